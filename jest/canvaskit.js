@@ -1,0 +1,3 @@
+module.exports = async () => {
+  globalThis.CanvasKit = await require('canvaskit-wasm/bin/full/canvaskit')({});
+};

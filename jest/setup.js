@@ -1,0 +1,6 @@
+/* global jest */
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+require('@shopify/flash-list/jestSetup');
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));

@@ -1,0 +1,26 @@
+import type { Paper } from '@/types';
+
+export const PAPER_COLORS: Record<Paper, string> = { light: '#FFFCF5', dark: '#181411', white: '#FFFFFF' };
+
+export const SWATCHES = [
+  { name: 'Black', color: '#26201AFF' },
+  { name: 'Pencil', color: '#8F8880FF' },
+  { name: 'Sepia', color: '#8C6443FF' },
+  { name: 'Red', color: '#CC3430FF' },
+  { name: 'Orange', color: '#E06917FF' },
+  { name: 'Ochre', color: '#AF890CFF' },
+  { name: 'Olive', color: '#6C751CFF' },
+  { name: 'Leaf', color: '#4DA03AFF' },
+  { name: 'Pine', color: '#0D7D57FF' },
+  { name: 'Teal', color: '#149E9EFF' },
+  { name: 'Slate', color: '#4B7187FF' },
+  { name: 'Sky', color: '#2A95DBFF' },
+  { name: 'Cobalt', color: '#3965D5FF' },
+  { name: 'Violet', color: '#9B74E1FF' },
+  { name: 'Plum', color: '#A546A4FF' },
+  { name: 'Rose', color: '#DE618AFF' },
+] as const;
+
+export const DEFAULT_PEN = { color: SWATCHES[0].color, width: 2 } as const;
+export const DEFAULT_HIGHLIGHTER = { color: '#FFD23FFF', width: 18 } as const;
+export const HIGHLIGHTER_ALPHA = 0.35;

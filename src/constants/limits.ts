@@ -1,0 +1,13 @@
+export const ZOOM_RANGE = { min: 0.1, max: 8 } as const;
+export const WIDTH_RANGE = { min: 1, max: 40 } as const;
+export const FONT_SIZE_RANGE = { min: 8, max: 96 } as const;
+
+/** Doubles still resolve a hundredth of a unit this far out, and no finger can pan there. */
+export const COORDINATE_LIMIT = 1e12;
+export const STROKE_POINT_LIMIT = 5000;
+export const BOARD_TEXT_LIMIT = 2000;
+export const TITLE_LIMIT = 200;
+export const FOLDER_NAME_LIMIT = 60;
+export const HISTORY_LIMIT = 100;
+export const RECENT_COLOR_LIMIT = 8;
+export const PAGE_ROWS = 50;
