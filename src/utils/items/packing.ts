@@ -1,0 +1,75 @@
+// Numbers are stored as differences on a 0.01 grid, zigzagged, five bits to a character, low bits first.
+// Characters 63–94 ("?" to "^") end a number and 95–126 ("_" to "~") continue it.
+const STEPS_PER_UNIT = 100;
+const FINAL_DIGIT = 63;
+const CONTINUED_DIGIT = 95;
+const LAST_DIGIT = 126;
+const BASE = 32;
+const LARGEST_PLACE = BASE ** 9;
+
+/** The value that packing would store. */
+export function snapToGrid(value: number): number {
+  'worklet';
+  return Math.round(value * STEPS_PER_UNIT) / STEPS_PER_UNIT;
+}
+
+// Arithmetic rather than bit operations: far from the origin a coordinate exceeds 32 bits.
+function pack(values: readonly number[], stride: number): string {
+  const codes: number[] = [];
+  const previous = [0, 0];
+  for (let i = 0; i < values.length; i++) {
+    const steps = Math.round(values[i] * STEPS_PER_UNIT);
+    const delta = steps - previous[i % stride];
+    previous[i % stride] = steps;
+    let rest = delta < 0 ? -2 * delta - 1 : 2 * delta;
+    for (; rest >= BASE; rest = Math.floor(rest / BASE)) codes.push(CONTINUED_DIGIT + (rest % BASE));
+    codes.push(FINAL_DIGIT + rest);
+  }
+  return String.fromCharCode(...codes);
+}
+
+function unpack(text: string, stride: number): number[] {
+  const values: number[] = [];
+  let first = 0;
+  let second = 0;
+  let zigzag = 0;
+  let place = 1;
+  for (let i = 0; i < text.length; i++) {
+    const code = text.charCodeAt(i);
+    if (code < FINAL_DIGIT || code > LAST_DIGIT || place > LARGEST_PLACE) throw new Error('Damaged stroke data');
+    if (code >= CONTINUED_DIGIT) {
+      zigzag += (code - CONTINUED_DIGIT) * place;
+      place *= BASE;
+      continue;
+    }
+    zigzag += (code - FINAL_DIGIT) * place;
+    const delta = zigzag & 1 ? -(zigzag + 1) / 2 : zigzag / 2;
+    values.push((values.length % stride ? (second += delta) : (first += delta)) / STEPS_PER_UNIT);
+    zigzag = 0;
+    place = 1;
+  }
+  if (place !== 1 || values.length === 0 || values.length % stride) throw new Error('Damaged stroke data');
+  return values;
+}
+
+export const packPoints = (points: readonly number[]) => pack(points, 2);
+export const unpackPoints = (text: string) => unpack(text, 2);
+export const packPressures = (pressures: readonly number[]) => pack(pressures, 1);
+export const unpackPressures = (text: string) => unpack(text, 1);
+
+const NUMBER = '[_-~]{0,9}[?-^]';
+const FIRST_POINT = new RegExp(`^${NUMBER}${NUMBER}`);
+const WHOLE_POINTS = new RegExp(`^(?:${NUMBER}${NUMBER})+$`);
+const WHOLE_PRESSURES = new RegExp(`^(?:${NUMBER})+$`);
+
+/** Whether unpacking would succeed, at a fraction of its cost. */
+export const isPackedPoints = (text: string) => WHOLE_POINTS.test(text);
+export const isPackedPressures = (text: string) => WHOLE_PRESSURES.test(text);
+
+/** Only the first point is absolute, so a move rewrites just that. */
+export function shiftPackedPoints(text: string, dx: number, dy: number): string {
+  return text.replace(FIRST_POINT, (start) => {
+    const [x, y] = unpackPoints(start);
+    return packPoints([x + dx, y + dy]);
+  });
+}
