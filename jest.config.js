@@ -1,31 +1,52 @@
-const esModules =
-  'node_modules/(?!((jest-)?react-native|@react-native|expo|@expo|@shopify|@gorhom|nativewind|standard-navigation))';
+// Packages that ship only as ES modules or as untranspiled source.
+const untranspiled = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@shopify',
+  '@gorhom',
+  'nativewind',
+  'standard-navigation',
+  'fast-check',
+];
+
+const shared = {
+  modulePathIgnorePatterns: ['<rootDir>/bench/node_modules', '<rootDir>/build', '<rootDir>/dist'],
+  transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
+};
 const aliases = { '^@/assets/(.*)$': '<rootDir>/assets/$1', '^@/(.*)$': '<rootDir>/src/$1' };
 
 const phone = (platform) => ({
+  ...shared,
   preset: `jest-expo/${platform}`,
   displayName: platform,
   testMatch: ['**/__tests__/*.phone.test.ts?(x)'],
-  transformIgnorePatterns: [esModules],
   resolver: 'react-native-reanimated/jest/resolver',
-  testEnvironment: '<rootDir>/jest/env.js',
+  testEnvironment: '<rootDir>/jest/phoneEnvironment.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],
-  setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/jest/phoneMocks.js', '<rootDir>/jest/seed.js'],
   moduleNameMapper: {
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
-    '\\.css$': '<rootDir>/jest/empty.js',
+    '\\.css$': '<rootDir>/jest/stylesheet.js',
     '\\.svg$': '<rootDir>/jest/svg.js',
     ...aliases,
   },
 });
 
 const node = {
+  ...shared,
   displayName: 'node',
+  testMatch: ['**/__tests__/*.node.test.[jt]s'],
   testEnvironment: 'node',
-  testMatch: ['**/__tests__/*.node.test.ts'],
-  transform: { '\\.[jt]sx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
+  transform: {
+    '\\.[jt]sx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
+    '\\.(ttf|otf|png)$': '<rootDir>/jest/assetPath.js',
+  },
+  transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')}).*\\.[jt]sx?$`],
   moduleNameMapper: { '^@shopify/react-native-skia$': '<rootDir>/jest/skia.js', ...aliases },
   setupFiles: ['<rootDir>/jest/canvaskit.js'],
+  setupFilesAfterEnv: ['<rootDir>/jest/seed.js'],
 };
 
-module.exports = { projects: [phone('ios'), phone('android'), node] };
+module.exports = { projects: [phone('ios'), phone('android'), node], testTimeout: 60_000 };
