@@ -1,0 +1,24 @@
+export type FileType = 'png' | 'pdf' | 'jsonl';
+
+/** `name` has no extension and must be safe as a file name. */
+export type FileName = { readonly name: string; readonly type: FileType };
+
+export type FileChunks = Iterable<string | Uint8Array> | AsyncIterable<string | Uint8Array>;
+
+export type Destination = 'share' | 'save';
+
+/** "handed-over" means that the system took the file and does not tell what the person did with it. */
+export type Delivery = 'saved' | 'handed-over' | 'dismissed';
+
+/** A finished temporary file. `deliver` rejects when the destination fails, and may be called again. */
+export type StagedFile = { deliver(destination: Destination): Promise<Delivery> };
+
+export type Output = {
+  /** What works on this platform, the main one first. */
+  readonly destinations: readonly Destination[];
+  stageFile(file: FileName, chunks: FileChunks): Promise<StagedFile>;
+  /** Lays `html` out on A4 pages. `margin`, in points, must match the document's own `@page` margin. */
+  stagePdf(name: string, html: string, margin: number): Promise<StagedFile>;
+  /** Deletes the temporary files of earlier launches. */
+  clearStaged(): void;
+};

@@ -1,0 +1,82 @@
+import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
+import { graphemeSegments } from 'unicode-segmenter/grapheme';
+import type { Bounds, Size } from '@/types';
+import { loadedFontCount } from './fonts';
+import { LAYOUT_EM, layOut, paintLayout, type BlockStyle, type TextLayout } from './layout';
+
+export const TEXT_LINE_HEIGHT = 1.4;
+export const TEXT_WRAP_EMS = 24;
+
+/** An item's bounds allow this much, in ems, for glyphs that reach past their box. */
+const OVERHANG = 0.5;
+/** Where a text field puts Kalam's baseline: half its ascent less its descent, below the middle of the line. */
+const BASELINE = TEXT_LINE_HEIGHT / 2 + 0.266;
+const BOARD_STYLE: BlockStyle = { lineHeight: TEXT_LINE_HEIGHT, baseline: BASELINE, wrap: TEXT_WRAP_EMS };
+const MEASURING_COLOR = '#000000';
+
+/** A paragraph's memory grows with its text; each also counts as this many characters for its fixed cost. */
+const CACHED_CHARACTERS = 200_000;
+const PARAGRAPH_COST = 60;
+
+const layouts = new Map<string, TextLayout>();
+let cachedCharacters = 0;
+
+function boardLayout(text: string, color: string) {
+  const key = `${loadedFontCount()}${color} ${text}`;
+  const cached = layouts.get(key);
+  const layout = cached ?? layOut([{ text, face: 'hand' }], BOARD_STYLE, color);
+  if (!cached) cachedCharacters += key.length + PARAGRAPH_COST;
+  layouts.delete(key);
+  for (const [oldKey, old] of layouts) {
+    if (cachedCharacters <= CACHED_CHARACTERS) break;
+    cachedCharacters -= oldKey.length + PARAGRAPH_COST;
+    layouts.delete(oldKey);
+    old.paragraph.dispose();
+  }
+  layouts.set(key, layout);
+  return layout;
+}
+
+export function measureText(text: string, fontSize: number): Size {
+  const { width, height } = boardLayout(text, MEASURING_COLOR);
+  return { width: width * fontSize, height: height * fontSize };
+}
+
+/** Draws with the measured box's top left at the canvas origin. */
+export function paintText(canvas: SkCanvas, text: string, fontSize: number, color: string) {
+  const layout = boardLayout(text, color);
+  const reach = {
+    x: -OVERHANG,
+    y: -OVERHANG,
+    width: layout.width + 2 * OVERHANG,
+    height: layout.height + 2 * OVERHANG,
+  };
+  canvas.save();
+  canvas.scale(fontSize, fontSize);
+  // Accents can be stacked without end, and ink outside an item's bounds would never be repainted.
+  canvas.clipRect(reach, ClipOp.Intersect, false);
+  paintLayout(canvas, layout);
+  canvas.restore();
+}
+
+/** The sides of a character, in ems from the measured box, and the line it is on. */
+function characterBox({ paragraph, left }: TextLayout, start: number, end: number) {
+  const rect = paragraph.getRectsForRange(start, end).at(-1);
+  if (!rect) return null;
+  const line = Math.floor((rect.y + rect.height / 2) / LAYOUT_EM / TEXT_LINE_HEIGHT);
+  return { minX: rect.x / LAYOUT_EM - left, maxX: (rect.x + rect.width) / LAYOUT_EM - left, line };
+}
+
+/** The caret before UTF-16 `offset`, as a line-high box of no width, relative to the measured box. */
+export function caretRect(text: string, fontSize: number, offset: number): Bounds {
+  const before = text.slice(0, offset);
+  const previous = [...graphemeSegments(before.slice(before.lastIndexOf('\n') + 1))].at(-1)?.segment;
+  const linesAbove = previous ? 0 : Math.round(measureText(before, 1).height / TEXT_LINE_HEIGHT) - 1;
+  const layout = boardLayout(text, MEASURING_COLOR);
+  const box = previous ? characterBox(layout, before.length - previous.length, before.length) : null;
+
+  const lineStart = layout.rightToLeft ? layout.width : 0;
+  const x = (box ? (layout.rightToLeft ? box.minX : box.maxX) : lineStart) * fontSize;
+  const top = (box?.line ?? linesAbove) * TEXT_LINE_HEIGHT * fontSize;
+  return { minX: x, minY: top, maxX: x, maxY: top + TEXT_LINE_HEIGHT * fontSize };
+}

@@ -1,0 +1,7 @@
+const FIRST_STRONG = /[\p{L}\u200E\u200F]/u;
+const RIGHT_TO_LEFT = /[\u0590-\u08FF\u200F\uFB1D-\uFDFF\uFE70-\uFEFF\u{10800}-\u{10FFF}\u{1E800}-\u{1EFFF}]/u;
+
+/** The first letter decides, as it does in a text field. */
+export function isRightToLeft(text: string) {
+  return RIGHT_TO_LEFT.test(FIRST_STRONG.exec(text)?.[0] ?? '');
+}

@@ -1,0 +1,18 @@
+import { loadData, Skia, type SkTypeface } from '@shopify/react-native-skia';
+
+// Required on use, so that importing the painter needs no asset loader.
+const FACE_FILES = {
+  hand: () => require('@expo-google-fonts/kalam/400Regular/Kalam_400Regular.ttf'),
+  handBold: () => require('@expo-google-fonts/kalam/700Bold/Kalam_700Bold.ttf'),
+  sans: () => require('@expo-google-fonts/geist/400Regular/Geist_400Regular.ttf'),
+  sansBold: () => require('@expo-google-fonts/geist/700Bold/Geist_700Bold.ttf'),
+  sansItalic: () => require('@expo-google-fonts/geist/400Regular_Italic/Geist_400Regular_Italic.ttf'),
+  sansBoldItalic: () => require('@expo-google-fonts/geist/700Bold_Italic/Geist_700Bold_Italic.ttf'),
+} satisfies Record<string, () => number>;
+
+/** A typeface that ships with the app on every platform. */
+export type Face = keyof typeof FACE_FILES;
+
+export function readFace(face: Face): Promise<SkTypeface | null> {
+  return loadData(FACE_FILES[face](), (data) => Skia.Typeface.MakeFreeTypeFaceFromData(data));
+}
