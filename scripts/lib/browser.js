@@ -8,13 +8,18 @@ const APPLICATIONS = [
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
+const findCommand = (command) =>
+  process.env.PATH.split(path.delimiter)
+    .map((folder) => path.join(folder, command))
+    .find(existsSync);
+
 /** The browser named by CHROMIUM_PATH, else an installed one, else Playwright's own; undefined if there is none. */
 function findBrowser() {
   const chosen = process.env.CHROMIUM_PATH;
   if (chosen && !existsSync(chosen)) throw new Error(`CHROMIUM_PATH is ${chosen}, but there is no such file.`);
-  const folders = process.env.PATH.split(path.delimiter);
-  const onPath = COMMANDS.flatMap((command) => folders.map((folder) => path.join(folder, command)));
-  return chosen || [...onPath, ...APPLICATIONS, chromium.executablePath()].find((file) => existsSync(file));
+  return (
+    chosen || COMMANDS.map(findCommand).find(Boolean) || [...APPLICATIONS, chromium.executablePath()].find(existsSync)
+  );
 }
 
 /** Playwright already turns off background networking. SwiftShader gives WebGL where there is no GPU. */
@@ -25,4 +30,4 @@ const launchOptions = () => ({
 
 const PHONE = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2, hasTouch: true, isMobile: true };
 
-module.exports = { findBrowser, launchOptions, PHONE };
+module.exports = { findBrowser, findCommand, launchOptions, PHONE };

@@ -1,0 +1,18 @@
+const { cpSync } = require('node:fs');
+const path = require('node:path');
+const { ROOT, runTool } = require('./run');
+
+const WEB_BUILD = path.join(ROOT, 'dist');
+
+/** Puts into public/ what only browsers need: Skia as WebAssembly, and the fonts that phones have built in. */
+function stageWebFiles() {
+  cpSync(require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm'), path.join(ROOT, 'public/canvaskit.wasm'));
+  runTool('scripts/fonts.js');
+}
+
+function buildWeb() {
+  stageWebFiles();
+  runTool('expo', ['export', '--platform', 'web', '--output-dir', WEB_BUILD]);
+}
+
+module.exports = { buildWeb, stageWebFiles, WEB_BUILD };
