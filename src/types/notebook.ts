@@ -24,9 +24,11 @@ export type SearchHit = {
 export type SearchResults = {
   readonly notes: readonly (SearchHit & { readonly preview: string })[];
   readonly boards: readonly (SearchHit & { readonly itemId: string | null })[];
+  /** Whether older matches were left out. */
+  readonly truncated: boolean;
 };
 
-export type NotebookTopic = 'notes' | 'folders' | 'boards';
+export type NotebookTopic = 'notes' | 'folders' | 'boards' | 'saving';
 
 /**
  * What screens read and write. Edits are queued and never throw: a failed write stays queued, raises the banner and
@@ -35,8 +37,9 @@ export type NotebookTopic = 'notes' | 'folders' | 'boards';
 export type Notebook = {
   /** A null `folderId` lists every note. */
   listNotes(page: NotePageRequest): Promise<Page<NoteSummary>>;
+  /** Rejects when the stored note is damaged. */
   getNote(id: string): Promise<Note | null>;
-  /** Typing is written 800 ms after the last keystroke and at least every 2 s. */
+  /** Typing is written 800 ms after the last keystroke and at least every 2 s. An empty note is removed. */
   saveNote(note: NoteDraft, when: 'typing' | 'now'): void;
   deleteNote(id: string): Promise<void>;
 
@@ -47,6 +50,7 @@ export type Notebook = {
   listBoards(after: string | null): Promise<Page<Board>>;
   getBoard(id: string): Promise<Board | null>;
   createBoard(board: Board): void;
+  /** Leaves `updatedAt`, and so the list's order, alone unless it is among the changes. */
   updateBoard(id: string, changes: Partial<Omit<Board, 'id' | 'createdAt'>>): void;
   /** Rejects when the copy cannot be written. */
   duplicateBoard(id: string, copy: Board): Promise<void>;
@@ -63,5 +67,7 @@ export type Notebook = {
 
   /** Writes whatever is queued; resolves to whether all of it is on disk. */
   flush(): Promise<boolean>;
+  /** True from a failed write until everything queued is on disk. The topic `saving` announces a change. */
+  hasSaveFailed(): boolean;
   subscribe(topic: NotebookTopic, listener: () => void): () => void;
 };

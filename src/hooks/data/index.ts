@@ -1,0 +1,3 @@
+export { useNotebookQuery } from './useNotebookQuery';
+export { usePagedRows } from './usePagedRows';
+export { useSaveFailed } from './useSaveFailed';

@@ -1,0 +1,3 @@
+export { claimDatabase } from './claimDatabase';
+export { onLeavingForeground } from './onLeavingForeground';
+export { openDatabase } from './openDatabase';

@@ -1,0 +1,5 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+export function openDatabase(): Promise<SQLiteDatabase> {
+  return openDatabaseAsync('notebook.db');
+}

@@ -1,0 +1,18 @@
+/** Nothing of the write was stored. SQLite on the web does not say why, so a full disk is not told apart. */
+export class StoreWriteError extends Error {
+  constructor(cause: unknown) {
+    super('The database could not be written.', { cause });
+  }
+}
+
+export class NewerDatabaseError extends Error {
+  constructor(version: number) {
+    super(`The database is at version ${version}, which this release does not know.`);
+  }
+}
+
+export class DamagedNoteError extends Error {
+  constructor() {
+    super('This note is damaged and cannot be read.');
+  }
+}

@@ -1,0 +1,4 @@
+export { NewerDatabaseError } from './errors';
+export { createNotebook } from './queue/createNotebook';
+export { createWriteQueue, type WriteQueue } from './queue/createWriteQueue';
+export { openSqlStore } from './sql/openSqlStore';

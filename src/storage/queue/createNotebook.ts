@@ -1,0 +1,103 @@
+import type { Notebook, NotebookTopic } from '@/types';
+import { DamagedNoteError, StoreWriteError } from '../errors';
+import type { BoardChanges } from '../Store';
+import type { WriteQueue } from './createWriteQueue';
+import { searchNotebook } from './searchNotebook';
+import type { BoardEdit } from './UnsavedEdits';
+
+const VIEW_FIELDS = ['viewX', 'viewY', 'zoom'];
+
+export function createNotebook(queue: WriteQueue): Notebook {
+  const { store, edits, view, timers, inTurn, flush, announce, subscribe, hasSaveFailed } = queue;
+
+  async function saveNow(...topics: NotebookTopic[]): Promise<void> {
+    const saving = flush();
+    announce(...topics);
+    await saving;
+  }
+
+  /** Null for a deleted board, whose late edits are dropped. */
+  function editBoard(id: string, changes: BoardChanges): BoardEdit | null {
+    const earlier = edits.boards.get(id);
+    if (earlier === null) return null;
+    const edit = { created: null, items: new Map(), ...earlier, changes: { ...earlier?.changes, ...changes } };
+    edits.boards.set(id, edit);
+    return edit;
+  }
+
+  return {
+    listNotes: (page) => inTurn(() => view.listNotes(page)),
+    listFolders: () => inTurn(view.listFolders),
+    listBoards: (after) => inTurn(() => view.listBoards(after)),
+    getBoard: (id) => inTurn(() => view.getBoard(id)),
+    loadItems: (boardId) => inTurn(() => view.loadItems(boardId)),
+    search: (query) => inTurn(() => searchNotebook(view, query)),
+    bytesUsed: () => inTurn(store.bytesUsed),
+    flush,
+    subscribe,
+    hasSaveFailed,
+
+    async getNote(id) {
+      const note = (await inTurn(() => view.getNotes([id]))).get(id);
+      if (note === null) throw new DamagedNoteError();
+      return note ?? null;
+    },
+
+    saveNote(note, when) {
+      edits.notes.set(note.id, note);
+      if (when === 'now') void flush();
+      else timers.afterKeystroke();
+      announce('notes', 'folders');
+    },
+
+    deleteNote(id) {
+      edits.notes.set(id, null);
+      return saveNow('notes', 'folders');
+    },
+
+    saveFolder(folder) {
+      edits.folders.set(folder.id, folder);
+      void saveNow('folders');
+    },
+
+    deleteFolder(id, mode) {
+      edits.folders.delete(id);
+      edits.deletedFolders.set(id, mode);
+      for (const [noteId, note] of edits.notes) {
+        if (note?.folderId === id) edits.notes.set(noteId, mode === 'delete' ? null : { ...note, folderId: null });
+      }
+      return saveNow('notes', 'folders');
+    },
+
+    createBoard(board) {
+      edits.boards.set(board.id, { created: board, changes: {}, items: new Map() });
+      void saveNow('boards');
+    },
+
+    updateBoard(id, changes) {
+      editBoard(id, changes);
+      if (Object.keys(changes).every((field) => VIEW_FIELDS.includes(field))) timers.afterBoardEdit();
+      else void saveNow('boards');
+    },
+
+    async duplicateBoard(id, copy) {
+      if (!(await flush()) && edits.boards.has(id)) throw new StoreWriteError('The board has unsaved edits.');
+      await inTurn(() => store.duplicateBoard(id, copy));
+      announce('boards');
+    },
+
+    deleteBoard(id) {
+      edits.boards.set(id, null);
+      return saveNow('boards');
+    },
+
+    saveItems(boardId, { put, removedIds }) {
+      const edit = editBoard(boardId, { updatedAt: Date.now() });
+      if (!edit) return;
+      for (const id of removedIds) edit.items.set(id, null);
+      for (const item of put) edit.items.set(item.id, item);
+      timers.afterBoardEdit();
+      announce('boards');
+    },
+  };
+}

@@ -1,0 +1,29 @@
+/** People's text is stored as JSON, because SQLite cuts at a NUL and replaces half a surrogate pair. */
+export const toJsonColumn = (value: unknown): string => JSON.stringify(value);
+
+/** Undefined when the column is damaged. */
+export function fromJsonColumn(column: string): unknown {
+  try {
+    return JSON.parse(column);
+  } catch {
+    return undefined;
+  }
+}
+
+/** A damaged title is shown as it is stored. */
+export function fromTextColumn(column: string): string {
+  const text = fromJsonColumn(column);
+  return typeof text === 'string' ? text : String(column);
+}
+
+/** For `LIKE ? ESCAPE '\'`. */
+export const containing = (needle: string): string => `%${needle.replace(/[\\%_]/g, '\\$&')}%`;
+
+/** Matches the ids in one JSON array parameter. */
+export const IN_IDS = 'IN (SELECT value FROM json_each(?))';
+
+/** Updates in place: `INSERT OR REPLACE` would delete the row first, and its children with it. */
+export function updatingOnConflict(columns: string): string {
+  const assignments = columns.split(', ').map((column) => `${column} = excluded.${column}`);
+  return `ON CONFLICT DO UPDATE SET ${assignments.join(', ')}`;
+}

@@ -1,0 +1,40 @@
+import type { Note, NoteDraft, NoteSummary, RichBlock } from '@/types';
+import { cutText } from '@/utils/text';
+
+const FALLBACK_TITLE_LENGTH = 40;
+const PREVIEW_LENGTH = 240;
+
+/** One line per block. */
+export function plainTextOf(body: readonly RichBlock[]): string {
+  return body.map((block) => block.spans.map((span) => span.text).join('')).join('\n');
+}
+
+export function countChecks(body: readonly RichBlock[]): Pick<Note, 'checkTotal' | 'checkDone'> {
+  const checks = body.filter((block) => block.type === 'check');
+  return { checkTotal: checks.length, checkDone: checks.filter((block) => block.checked).length };
+}
+
+/** White space and checkboxes with no text are not content. */
+export function isEmptyNote({ title, body }: Pick<NoteDraft, 'title' | 'body'>): boolean {
+  return !/\S/.test(title) && !body.some((block) => block.spans.some((span) => /\S/.test(span.text)));
+}
+
+function openingOf(text: string, limit: number): string {
+  const opening = text.trimStart().slice(0, limit * 8);
+  return cutText(opening.replace(/\s+/g, ' '), limit).trimEnd();
+}
+
+/** `text` is the note's plain text or its preview. */
+export function shownTitle(title: string, text: string): string {
+  return title.trim() || openingOf(text, FALLBACK_TITLE_LENGTH) || 'Untitled';
+}
+
+export function completeNote(draft: NoteDraft): Note {
+  const { id, title, folderId, pinned, pinnedAt, body, createdAt, updatedAt } = draft;
+  const derived = { plainText: plainTextOf(body), ...countChecks(body) };
+  return { id, title, folderId, pinned, pinnedAt, body, createdAt, updatedAt, ...derived };
+}
+
+export function summarizeNote({ body, plainText, ...fields }: Note): NoteSummary {
+  return { ...fields, preview: openingOf(plainText, PREVIEW_LENGTH) };
+}
