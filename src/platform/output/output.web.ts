@@ -25,7 +25,7 @@ async function loadPrintFrame(html: string) {
     frame.onload = resolve;
     document.body.append(frame);
   });
-  await frame.contentDocument?.fonts.ready;
+  await Promise.all(Array.from(frame.contentDocument?.fonts ?? [], (font) => font.load()));
   return frame;
 }
 

@@ -59,6 +59,24 @@ export function paintText(canvas: SkCanvas, text: string, fontSize: number, colo
   canvas.restore();
 }
 
+/** `left`, `width` and `baseline` are in ems from the measured box's top left. */
+export type TextLine = {
+  readonly text: string;
+  readonly left: number;
+  readonly width: number;
+  readonly baseline: number;
+};
+
+export function linesOf(text: string): TextLine[] {
+  const { paragraph, left } = boardLayout(text, MEASURING_COLOR);
+  return paragraph.getLineMetrics().map((line, index) => ({
+    text: text.slice(line.startIndex, line.endExcludingWhitespaces),
+    left: line.left / LAYOUT_EM - left,
+    width: line.width / LAYOUT_EM,
+    baseline: BASELINE + index * TEXT_LINE_HEIGHT,
+  }));
+}
+
 /** The sides of a character, in ems from the measured box, and the line it is on. */
 function characterBox({ paragraph, left }: TextLayout, start: number, end: number) {
   const rect = paragraph.getRectsForRange(start, end).at(-1);

@@ -1,6 +1,7 @@
 import { Skia } from '@shopify/react-native-skia';
 import type { FallbackFont, Fallbacks } from './fallbacks';
 
+const FOLDER = '/fonts/';
 const BEYOND_ASCII = /[^\0-\x7f]/gu;
 const DRAWN_AS_EMOJI = /\p{Emoji_Presentation}|\uFE0F|\u20E3/u;
 const KANA = /[\u3040-\u30FF]/;
@@ -14,7 +15,7 @@ let indexRead: Promise<void> | undefined;
 
 async function readOwnFile(file: string) {
   // eslint-disable-next-line no-restricted-globals -- the web app's own static files
-  const response = await fetch(`/fonts/${file}`);
+  const response = await fetch(FOLDER + file);
   if (!response.ok) throw new Error(`Could not read the font file ${file}`);
   return response;
 }
@@ -56,5 +57,13 @@ export const fallbacks: Fallbacks = {
       chosen.add((japanese && fonts.find((font) => font.family.includes('-jp-'))) || fonts[0]);
     }
     return [...chosen];
+  },
+
+  styleFor(text) {
+    const files = fallbacks.fontsFor(text).map((font) => font.family);
+    return {
+      rules: files.map((file) => `@font-face{font-family:"${file}";src:url("${FOLDER}${file}")}`).join(''),
+      families: files.map((file) => `"${file}"`),
+    };
   },
 };

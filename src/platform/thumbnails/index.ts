@@ -1,0 +1,2 @@
+export { thumbnailStore } from './thumbnailStore';
+export type { ThumbnailStore } from './types';
