@@ -42,6 +42,10 @@ module.exports = [
   { files: ['**/__tests__/**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   // Playwright's fixtures take an object pattern and call a function named `use`.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
-  // The benchmark installs its packages on first use.
-  { files: ['bench/**'], rules: { 'import/no-unresolved': ['error', { ignore: ['^[^.]'] }] } },
+  // The benchmark installs its packages on first use, and its pages share two globals with its runner.
+  {
+    files: ['bench/**'],
+    languageOptions: { globals: { probe: 'readonly', subject: 'readonly' } },
+    rules: { 'import/no-unresolved': ['error', { ignore: ['^[^.]'] }] },
+  },
 ];

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
-import { line, type Spot } from './paths';
+import { line, type Spot } from './paths.ts';
 
 /** `stepMs` is a pause after each move; `holdMs` is a rest before lifting, which keeps a drag from being a flick. */
 export type Pace = { stepMs?: number; holdMs?: number };

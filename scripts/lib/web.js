@@ -10,9 +10,9 @@ function stageWebFiles() {
   runTool('scripts/fonts.js');
 }
 
-function buildWeb() {
+function buildWeb(folder = WEB_BUILD, ...flags) {
   stageWebFiles();
-  runTool('expo', ['export', '--platform', 'web', '--output-dir', WEB_BUILD]);
+  runTool('expo', ['export', '--platform', 'web', '--output-dir', folder, ...flags]);
 }
 
 module.exports = { buildWeb, stageWebFiles, WEB_BUILD };
