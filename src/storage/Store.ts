@@ -52,6 +52,8 @@ export type Store = {
 
   /** `needle` is a folded query; an empty one matches every note and board, and no text item. */
   search(needle: string, limit: number): Promise<Matches>;
+  /** Hands the space of deleted records back to the system. Never rejects. */
+  shrink(): Promise<void>;
   bytesUsed(): Promise<number>;
 
   /** Joins the writes that `work` makes into one transaction. */

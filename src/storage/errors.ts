@@ -1,7 +1,7 @@
 /** Nothing of the write was stored. SQLite on the web does not say why, so a full disk is not told apart. */
 export class StoreWriteError extends Error {
   constructor(cause: unknown) {
-    super('The database could not be written.', { cause });
+    super('There may be no room on this device. Free some space and try again.', { cause });
   }
 }
 
@@ -14,5 +14,11 @@ export class NewerDatabaseError extends Error {
 export class DamagedNoteError extends Error {
   constructor() {
     super('This note is damaged and cannot be read.');
+  }
+}
+
+export class BackupFileError extends Error {
+  constructor(line: number, cause: string) {
+    super(`Line ${line}: ${cause}`);
   }
 }

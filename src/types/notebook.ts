@@ -28,6 +28,20 @@ export type SearchResults = {
   readonly truncated: boolean;
 };
 
+/** A file a person chose. `size` is in bytes. */
+export type BackupFile = { readonly size: number; chunks(): AsyncIterable<Uint8Array> };
+
+/** Aborting `signal` rejects the job and changes nothing. */
+export type BackupJob = { readonly signal: AbortSignal; onProgress(fraction: number): void };
+
+export type RecordCounts = { folders: number; notes: number; boards: number };
+
+/** `damaged` counts the notes and items that could not be read and were left out. */
+export type BackupReport = { written: RecordCounts; damaged: number };
+
+/** `copies` are among `added`: records that differ from the ones here. `skipped` ones were here already. */
+export type RestoreReport = { added: RecordCounts; copies: number; skipped: number };
+
 export type NotebookTopic = 'notes' | 'folders' | 'boards' | 'saving';
 
 /**
@@ -64,6 +78,14 @@ export type Notebook = {
   /** A blank query gives the most recent notes and boards. */
   search(query: string): Promise<SearchResults>;
   bytesUsed(): Promise<number>;
+
+  /** Streams everything, queued edits included, to `stage`. */
+  writeBackup<File>(
+    stage: (chunks: AsyncIterable<string>) => Promise<File>,
+    job: BackupJob,
+  ): Promise<{ file: File; report: BackupReport }>;
+  /** Only adds, and adds all or nothing. Rejects with a message that can be shown. */
+  restoreBackup(file: BackupFile, job: BackupJob): Promise<RestoreReport>;
 
   /** Writes whatever is queued; resolves to whether all of it is on disk. */
   flush(): Promise<boolean>;

@@ -1,4 +1,6 @@
 import type { Notebook, NotebookTopic } from '@/types';
+import { restoreBackup } from '../backup/restoreBackup';
+import { writeBackup } from '../backup/writeBackup';
 import { DamagedNoteError, StoreWriteError } from '../errors';
 import type { BoardChanges } from '../Store';
 import type { WriteQueue } from './createWriteQueue';
@@ -14,6 +16,11 @@ export function createNotebook(queue: WriteQueue): Notebook {
     const saving = flush();
     announce(...topics);
     await saving;
+  }
+
+  async function deleteNow(...topics: NotebookTopic[]): Promise<void> {
+    await saveNow(...topics);
+    void inTurn(store.shrink);
   }
 
   /** Null for a deleted board, whose late edits are dropped. */
@@ -33,6 +40,7 @@ export function createNotebook(queue: WriteQueue): Notebook {
     loadItems: (boardId) => inTurn(() => view.loadItems(boardId)),
     search: (query) => inTurn(() => searchNotebook(view, query)),
     bytesUsed: () => inTurn(store.bytesUsed),
+    writeBackup: (stage, job) => inTurn(() => writeBackup(view, stage, job)),
     flush,
     subscribe,
     hasSaveFailed,
@@ -52,7 +60,7 @@ export function createNotebook(queue: WriteQueue): Notebook {
 
     deleteNote(id) {
       edits.notes.set(id, null);
-      return saveNow('notes', 'folders');
+      return deleteNow('notes', 'folders');
     },
 
     saveFolder(folder) {
@@ -66,7 +74,7 @@ export function createNotebook(queue: WriteQueue): Notebook {
       for (const [noteId, note] of edits.notes) {
         if (note?.folderId === id) edits.notes.set(noteId, mode === 'delete' ? null : { ...note, folderId: null });
       }
-      return saveNow('notes', 'folders');
+      return deleteNow('notes', 'folders');
     },
 
     createBoard(board) {
@@ -88,7 +96,15 @@ export function createNotebook(queue: WriteQueue): Notebook {
 
     deleteBoard(id) {
       edits.boards.set(id, null);
-      return saveNow('boards');
+      return deleteNow('boards');
+    },
+
+    async restoreBackup(file, job) {
+      if (!(await flush())) throw new StoreWriteError('There are unsaved edits.');
+      const report = await inTurn(() => restoreBackup(store, file, job));
+      announce('notes', 'folders', 'boards');
+      void inTurn(store.shrink);
+      return report;
     },
 
     saveItems(boardId, { put, removedIds }) {

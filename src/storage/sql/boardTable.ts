@@ -69,10 +69,6 @@ export function boardTable(db: SqlDatabase, write: Write): BoardTable {
         );
       }),
 
-    async deleteBoard(id) {
-      await write(() => db.runAsync('DELETE FROM boards WHERE id = ?', [id]));
-      // Shrinking the file can fail on a full disk; the freed pages are reused all the same.
-      await db.execAsync('PRAGMA incremental_vacuum').catch(() => undefined);
-    },
+    deleteBoard: (id) => write(() => db.runAsync('DELETE FROM boards WHERE id = ?', [id])),
   };
 }

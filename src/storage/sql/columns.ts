@@ -1,18 +1,11 @@
+import { parseJson } from '../parseJson';
+
 /** People's text is stored as JSON, because SQLite cuts at a NUL and replaces half a surrogate pair. */
 export const toJsonColumn = (value: unknown): string => JSON.stringify(value);
 
-/** Undefined when the column is damaged. */
-export function fromJsonColumn(column: string): unknown {
-  try {
-    return JSON.parse(column);
-  } catch {
-    return undefined;
-  }
-}
-
 /** A damaged title is shown as it is stored. */
 export function fromTextColumn(column: string): string {
-  const text = fromJsonColumn(column);
+  const text = parseJson(column);
   return typeof text === 'string' ? text : String(column);
 }
 

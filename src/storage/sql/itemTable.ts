@@ -1,8 +1,9 @@
 import type { BoardItem } from '@/types';
 import { foldText } from '@/utils/text';
 import { textsOf } from '../matching';
+import { parseJson } from '../parseJson';
 import type { BoardText, Store } from '../Store';
-import { fromJsonColumn, IN_IDS, toJsonColumn, updatingOnConflict } from './columns';
+import { IN_IDS, toJsonColumn, updatingOnConflict } from './columns';
 import { fromItemFields, toItemFields } from './itemFields';
 import type { SqlDatabase } from './SqlDatabase';
 import type { Write } from './transactions';
@@ -21,13 +22,13 @@ const PUT_ITEMS = `
   INSERT INTO board_items (boardId, id, searchText, fields)
   SELECT ?, value ->> 0, value ->> 1, value -> 2 FROM json_each(?) WHERE true ${updatingOnConflict('searchText, fields')}`;
 
-const toItem = (row: ItemRow): BoardItem | null => fromItemFields(row.id, fromJsonColumn(row.fields));
+const toItem = (row: ItemRow): BoardItem | null => fromItemFields(row.id, parseJson(row.fields));
 
 export const toTexts = (rows: readonly ItemRow[]): BoardText[] => textsOf(rows.flatMap((row) => toItem(row) ?? []));
 
 /** Null when a row that is not JSON has spoilt the batch. */
 function splitBatch({ count, joined }: Batch): (BoardItem | null)[] | null {
-  const values = fromJsonColumn(joined ?? '[]');
+  const values = parseJson(joined ?? '[]');
   if (!Array.isArray(values) || values.length !== count * 2) return null;
   const items = [];
   for (let index = 0; index < values.length; index += 2) items.push(fromItemFields(values[index], values[index + 1]));

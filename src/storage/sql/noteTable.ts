@@ -4,8 +4,9 @@ import { completeNote, summarizeNote } from '@/utils/notes';
 import { bodySchema } from '../bodySchema';
 import { noteSearchText } from '../matching';
 import { inListOrder, noteKey, readCursor, recencyKey, toPage } from '../paging';
+import { parseJson } from '../parseJson';
 import type { Store } from '../Store';
-import { containing, fromJsonColumn, fromTextColumn, IN_IDS, toJsonColumn, updatingOnConflict } from './columns';
+import { containing, fromTextColumn, IN_IDS, toJsonColumn, updatingOnConflict } from './columns';
 import type { SqlDatabase } from './SqlDatabase';
 import type { Write } from './transactions';
 
@@ -31,7 +32,7 @@ function toSummary(row: SummaryRow): NoteSummary {
 }
 
 function toNote(row: NoteRow): Note | null {
-  const { data: body } = bodySchema.safeParse(fromJsonColumn(row.body));
+  const { data: body } = bodySchema.safeParse(parseJson(row.body));
   return body ? completeNote({ ...toSummary(row), body }) : null;
 }
 

@@ -23,6 +23,9 @@ export async function openSqlStore(db: SqlDatabase): Promise<Store> {
       boards: await searchBoards(db, needle, limit),
     }),
 
+    // On a full disk this can fail; the freed pages are reused all the same.
+    shrink: () => db.execAsync('PRAGMA incremental_vacuum').catch(() => undefined),
+
     async bytesUsed() {
       const sql = 'SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size';
       const [{ bytes }] = await db.getAllAsync<{ bytes: number }>(sql, []);

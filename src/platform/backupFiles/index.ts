@@ -1,0 +1,1 @@
+export { pickBackupFile } from './pickBackupFile';
