@@ -1,0 +1,84 @@
+import { useEffect, useRef, useState } from 'react';
+import { useBackupPicker } from '@/providers/BackupProvider';
+import { useNotebook } from '@/providers/NotebookProvider';
+import { useOutput, type Destination, type StagedFile } from '@/providers/OutputProvider';
+import type { BackupJob, BackupReport } from '@/types/notebook';
+import { describeBackup, describeRestore } from './backupMessages';
+
+type Progress = { readonly kind: 'backup' | 'restore'; readonly fraction: number | null };
+type Result = {
+  readonly title: string;
+  readonly message: string;
+  readonly action?: { readonly label: string; readonly onPress: () => void };
+};
+
+function backupName(): string {
+  const now = new Date();
+  const day = [now.getFullYear(), now.getMonth() + 1, now.getDate()].map((part) => String(part).padStart(2, '0'));
+  return `Notebook backup ${day.join('-')}`;
+}
+
+function describeFailure(kind: Progress['kind'], error: unknown): Result {
+  if (kind === 'backup') return { title: 'Couldn’t back up', message: 'Free some space and try again.' };
+  const cause = error instanceof Error ? error.message : 'The file could not be read.';
+  return { title: 'Couldn’t restore', message: `${cause} Nothing was changed.` };
+}
+
+/** Runs one backup or restore at a time. Show `job` modally, because the notebook is busy until it ends. */
+export function useBackup() {
+  const notebook = useNotebook();
+  const pickFile = useBackupPicker();
+  const { output } = useOutput();
+  const [job, setJob] = useState<Progress | null>(null);
+  const [result, setResult] = useState<Result | null>(null);
+  const running = useRef<AbortController | null>(null);
+
+  useEffect(() => () => running.current?.abort(), []);
+
+  async function run(kind: Progress['kind'], work: (job: BackupJob) => Promise<void>) {
+    if (running.current) return;
+    running.current = new AbortController();
+    const { signal } = running.current;
+    setResult(null);
+    setJob({ kind, fraction: null });
+    await work({ signal, onProgress: (fraction) => setJob({ kind, fraction }) }).catch((error: unknown) => {
+      if (!signal.aborted) setResult(describeFailure(kind, error));
+    });
+    running.current = null;
+    setJob(null);
+  }
+
+  async function deliver(file: StagedFile, report: BackupReport, destination: Destination) {
+    const delivery = await file.deliver(destination).catch(() => null);
+    if (delivery === 'dismissed') return;
+    if (delivery) {
+      return setResult({
+        title: delivery === 'saved' ? 'Backup saved' : 'Backup made',
+        message: describeBackup(report),
+      });
+    }
+    const share = { label: 'Share', onPress: () => void deliver(file, report, 'share') };
+    const canShare = destination === 'save' && output.destinations.includes('share');
+    const message = canShare ? 'You can share the file instead.' : 'Please try again.';
+    setResult({ title: 'Couldn’t save the backup', message, action: canShare ? share : undefined });
+  }
+
+  const backUp = () =>
+    run('backup', async (backupJob) => {
+      const { file, report } = await notebook.writeBackup(
+        (chunks) => output.stageFile({ name: backupName(), type: 'jsonl' }, chunks),
+        backupJob,
+      );
+      if (!backupJob.signal.aborted) await deliver(file, report, 'save');
+    });
+
+  async function restore() {
+    const file = await pickFile();
+    if (!file) return;
+    await run('restore', async (restoreJob) => {
+      setResult({ title: 'Restored', message: describeRestore(await notebook.restoreBackup(file, restoreJob)) });
+    });
+  }
+
+  return { job, result, backUp, restore, cancel: () => running.current?.abort(), dismiss: () => setResult(null) };
+}
