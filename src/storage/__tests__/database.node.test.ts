@@ -1,0 +1,185 @@
+import { copyFileSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { DamagedNoteError, NewerDatabaseError } from '../errors';
+import { openSqlStore } from '../sql/openSqlStore';
+import { connect } from './support/connect';
+import { backUp, contentsOf, openTestNotebook, restore } from './support/notebooks';
+import { adding, block, board, idsOf, label, note, stroke, strokes } from './support/records';
+
+const fixture = (name) => path.join(__dirname, 'fixtures', name);
+
+let directory, file;
+beforeEach(() => {
+  directory = mkdtempSync(path.join(tmpdir(), 'notebook-'));
+  file = path.join(directory, 'notebook.db');
+});
+afterEach(() => rmSync(directory, { recursive: true }));
+
+async function withBoard(items) {
+  const opened = await openTestNotebook('sql', file);
+  opened.notebook.createBoard(board('b'));
+  opened.notebook.saveItems('b', adding(items));
+  await opened.notebook.flush();
+  return opened;
+}
+
+describe('opening', () => {
+  test('the version 1 database and the version 1 backup open whole, and hold the same', async () => {
+    copyFileSync(fixture('version1.db'), file);
+    const opened = await contentsOf((await openTestNotebook('sql', file)).notebook);
+    expect(opened.folders).toMatchObject([{ name: 'Ärzte', noteCount: 1 }]);
+    expect(opened.notes).toMatchObject([
+      { title: 'Lab', pinned: true, plainText: 'Photosynthesis 🌱\nBuy slides\nWrite up', checkDone: 1, checkTotal: 2 },
+      { title: '', plainText: 'Всеобщая' },
+    ]);
+    const kinds = ['stroke', 'stroke', 'rect', 'ellipse', 'line', 'arrow', 'text'];
+    expect(opened.boards).toMatchObject([{ title: 'Plan', zoom: 2, items: kinds.map((kind) => ({ kind })) }]);
+
+    const { notebook } = await openTestNotebook();
+    await restore(notebook, readFileSync(fixture('version1.jsonl')));
+    const withoutBounds = (contents) =>
+      JSON.stringify(contents, (key, value) => (/^m(in|ax)[XY]$/.test(key) ? 0 : value));
+    expect(withoutBounds(await contentsOf(notebook))).toBe(withoutBounds(opened));
+  });
+
+  test('R1: a file that is not a database is refused and left alone', async () => {
+    const bytes = Buffer.alloc(20_000, 'not a database');
+    writeFileSync(file, bytes);
+    await expect(openSqlStore(connect(file))).rejects.toThrow('not a database');
+    expect(readFileSync(file).equals(bytes)).toBe(true);
+  });
+
+  test('a database from a newer version is refused and left alone', async () => {
+    (await withBoard(strokes(3))).sqlite.exec('PRAGMA user_version = 999');
+    const bytes = readFileSync(file);
+    await expect(openSqlStore(connect(file))).rejects.toBeInstanceOf(NewerDatabaseError);
+    expect(readFileSync(file).equals(bytes)).toBe(true);
+  });
+});
+
+describe('damage', () => {
+  test.each([
+    ['cut short', 'substr(fields, 1, 30)'],
+    ['empty', "''"],
+    ['two values', "'1,2'"],
+    ['three values', '\'1,"x",2\''],
+    ['bytes', "x'00ff00'"],
+    ['an unknown kind', "json_set(fields, '$[0]', 'star')"],
+    ['missing bounds', "json_set(fields, '$[5]', null)"],
+    ['a bad colour', "json_set(fields, '$[2]', 'red')"],
+    ['bad points', "json_set(fields, '$[10]', '?')"],
+    ['bad pressures', "json_set(fields, '$[11]', '1 2')"],
+  ])('an item that is %s is counted, kept and copied, and its board still works', async (_, damage) => {
+    const { notebook, sqlite } = await withBoard(strokes(3));
+    sqlite.exec(`UPDATE board_items SET fields = ${damage} WHERE id = 's1'`);
+    const damaged = () => sqlite.prepare("SELECT hex(fields) AS hex FROM board_items WHERE id = 's1'").all();
+    const [before] = damaged();
+
+    notebook.saveItems('b', { put: [stroke('new')], removedIds: ['s0'] });
+    await notebook.duplicateBoard('b', board('copy'));
+    const { items, unreadable } = await notebook.loadItems('b');
+    expect([idsOf(items).sort(), unreadable]).toEqual([['new', 's2'], 1]);
+    expect(damaged()).toEqual([before, before]);
+    expect((await backUp(notebook)).report.damaged).toBe(2);
+  });
+
+  test.each(['[{"type":', '[{"type":"table"}]'])(
+    'a note whose body is %s is listed, reported and kept',
+    async (body) => {
+      const { notebook, sqlite } = await openTestNotebook();
+      for (const id of ['good', 'bad']) notebook.saveNote(note(id), 'now');
+      await notebook.flush();
+      const { text } = await backUp(notebook);
+      sqlite.prepare("UPDATE notes SET body = ? WHERE id = 'bad'").run(body);
+
+      expect(idsOf((await notebook.listNotes({ folderId: null, after: null })).rows)).toEqual(['good', 'bad']);
+      expect(idsOf((await notebook.search('about')).notes)).toEqual(['good', 'bad']);
+      await expect(notebook.getNote('bad')).rejects.toBeInstanceOf(DamagedNoteError);
+      expect((await backUp(notebook)).report).toMatchObject({ written: { notes: 1 }, damaged: 1 });
+      expect(await restore(notebook, text)).toMatchObject({ copies: 1, skipped: 1 });
+      expect(sqlite.prepare("SELECT body FROM notes WHERE id = 'bad'").get().body).toBe(body);
+    },
+  );
+});
+
+describe('a full disk', () => {
+  async function fillDisk() {
+    const opened = await withBoard(strokes(3000));
+    opened.sqlite.exec('PRAGMA max_page_count = 1');
+    opened.notebook.createBoard(board('new'));
+    opened.notebook.saveItems('new', adding(strokes(1000), label('t', 'Roadmap')));
+    opened.notebook.saveNote(note('n', { body: [block('long '.repeat(8000))] }), 'now');
+    expect(await opened.notebook.flush()).toBe(false);
+    return opened;
+  }
+
+  test('unsaved work can be reopened, found and backed up, and all is written once there is room', async () => {
+    const { notebook, sqlite, relaunch } = await fillDisk();
+    const unsaved = await contentsOf(notebook);
+    expect(unsaved.boards.map(({ items }) => items.length).sort()).toEqual([1001, 3000]);
+    expect(idsOf((await contentsOf(relaunch())).boards)).toEqual(['b']);
+    expect((await notebook.search('road')).boards).toMatchObject([{ id: 'new', itemId: 't' }]);
+    const elsewhere = await openTestNotebook();
+    await restore(elsewhere.notebook, (await backUp(notebook)).text);
+    expect(await contentsOf(elsewhere.notebook)).toEqual(unsaved);
+
+    sqlite.exec('PRAGMA max_page_count = 100000');
+    expect([await notebook.flush(), notebook.hasSaveFailed()]).toEqual([true, false]);
+    expect(await contentsOf(relaunch())).toEqual(unsaved);
+    expect(sqlite.prepare('PRAGMA integrity_check').get().integrity_check).toBe('ok');
+  });
+
+  test('deleting a board makes room for the queued edits', async () => {
+    const { notebook, relaunch } = await fillDisk();
+    await notebook.deleteBoard('b');
+    expect(notebook.hasSaveFailed()).toBe(false);
+    expect(await contentsOf(relaunch())).toMatchObject({ notes: [{ id: 'n' }], boards: [{ id: 'new' }] });
+  });
+
+  test('a restore that runs out of room adds nothing', async () => {
+    const { text } = await backUp((await withBoard(strokes(3000))).notebook);
+    const { notebook, sqlite } = await openTestNotebook();
+    sqlite.exec('PRAGMA max_page_count = 20');
+    await expect(restore(notebook, text, { chunkBytes: 4096 })).rejects.toThrow('Free some space');
+    expect((await contentsOf(notebook)).boards).toEqual([]);
+  });
+});
+
+describe('work done', () => {
+  test('D15: one stroke writes one item row and its board’s date', async () => {
+    const { notebook, sqlite } = await withBoard(strokes(1000));
+    const changes = () => sqlite.prepare('SELECT total_changes() AS rows').get().rows;
+    const before = changes();
+    notebook.saveItems('b', adding(stroke('one')));
+    await notebook.flush();
+    expect(changes() - before).toBe(2);
+  });
+
+  test('lists and search go by index: nothing is sorted whole and no stroke is read', async () => {
+    const db = connect();
+    const store = await openSqlStore(db);
+    const reads = jest.spyOn(db, 'getAllAsync');
+    await store.listNotes({ folderId: null, after: null });
+    await store.listNotes({ folderId: 'f', after: null });
+    await store.listBoards(null);
+    await store.search('road', 10);
+    const plans = reads.mock.calls.map(([sql, params]) =>
+      db.sqlite
+        .prepare(`EXPLAIN QUERY PLAN ${sql}`)
+        .all(...params)
+        .map(({ detail }) => detail),
+    );
+    expect(plans.slice(0, 3).flat()).toEqual(Array(3).fill(expect.stringMatching(/^SEARCH \w+ USING INDEX/)));
+    const itemReads = plans.flat().filter((step) => step.includes('board_items'));
+    expect(itemReads.filter((step) => !/COVERING INDEX board_texts|boardId=\? AND id=\?/.test(step))).toEqual([]);
+    expect(itemReads.length).toBeGreaterThan(0);
+  });
+
+  test('deleting a board gives its space back', async () => {
+    const { notebook } = await withBoard(strokes(10_000));
+    const before = await notebook.bytesUsed();
+    await notebook.deleteBoard('b');
+    expect(await notebook.bytesUsed()).toBeLessThan(before / 3);
+  });
+});

@@ -1,0 +1,39 @@
+import type { Board, Folder, NoteDraft, RichBlock } from '@/types';
+import { packPoints, withBounds } from '@/utils/items';
+
+const DATES = { createdAt: 1000, updatedAt: 1000 };
+const INK = { z: 0, color: '#26201AFF', width: 2, createdAt: 1000 };
+
+export const block = (text: string, fields = {}): RichBlock => ({
+  type: 'paragraph',
+  checked: false,
+  spans: [{ text, bold: false, italic: false, underline: false }],
+  ...fields,
+});
+
+export const folder = (id: string, fields = {}): Folder => ({ id, name: id, sortIndex: 0, ...DATES, ...fields });
+
+export const note = (id: string, fields = {}): NoteDraft => ({
+  ...{ id, title: id, folderId: null, pinned: false, pinnedAt: null, body: [block(`About ${id}`)] },
+  ...DATES,
+  ...fields,
+});
+
+export const board = (id: string, fields = {}): Board => ({
+  ...{ id, title: id, viewX: 0, viewY: 0, zoom: 1, background: 'theme', thumbnailPath: null },
+  ...DATES,
+  ...fields,
+});
+
+export const stroke = (id: string, points = [0, 0, 5, 5.25], fields = {}) =>
+  withBounds({ id, ...INK, kind: 'stroke', tool: 'pen', points: packPoints(points), pressures: null, ...fields });
+
+export const label = (id: string, text: string) =>
+  withBounds({ id, ...INK, kind: 'text', x: 0, y: 0, w: 80, h: 28, text, fontSize: 20 });
+
+export const strokes = (count: number) =>
+  Array.from({ length: count }, (_, z) => stroke(`s${z}`, [z, 0, z + 3.5, 4, z + 9, -2.25], { z }));
+
+export const adding = (...put) => ({ put: put.flat(), removedIds: [] });
+
+export const idsOf = (rows: readonly { id: string }[]) => rows.map(({ id }) => id);

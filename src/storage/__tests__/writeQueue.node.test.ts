@@ -1,0 +1,166 @@
+import * as fc from 'fast-check';
+import { anyBoard, anyFolder, anyItem, anyNote, anyText, idFrom } from './support/arbitraries';
+import { allRows, contentsOf, openTestNotebook, STORE_KINDS } from './support/notebooks';
+import { adding, block, board, folder, idsOf, note, stroke } from './support/records';
+
+beforeEach(() => jest.useFakeTimers({ now: 5000 }));
+afterEach(() => jest.useRealTimers());
+
+describe.each(STORE_KINDS)('the write queue over the %s store', (kind) => {
+  let notebook, store, failWrites, relaunch;
+  beforeEach(async () => {
+    ({ notebook, store, failWrites, relaunch } = await openTestNotebook(kind));
+    notebook.createBoard(board('b'));
+    await notebook.flush();
+  });
+
+  const storedItems = async () => idsOf((await relaunch().loadItems('b')).items);
+
+  test('R2: steady writing is on disk 500 ms after each stroke', async () => {
+    for (let count = 1; count <= 33; count++) {
+      notebook.saveItems('b', adding(stroke(`s${count}`)));
+      await jest.advanceTimersByTimeAsync(300);
+      expect((await storedItems()).length).toBe(count - (count % 2));
+    }
+  });
+
+  test('typing is saved 800 ms after the last keystroke', async () => {
+    notebook.saveNote(note('n', { title: 'L' }), 'typing');
+    await jest.advanceTimersByTimeAsync(500);
+    notebook.saveNote(note('n', { title: 'Lab' }), 'typing');
+    await jest.advanceTimersByTimeAsync(799);
+    expect(await relaunch().getNote('n')).toBeNull();
+    await jest.advanceTimersByTimeAsync(1);
+    expect(await relaunch().getNote('n')).toMatchObject({ title: 'Lab' });
+  });
+
+  test('typing with no pause is never more than 2 s ahead of the disk', async () => {
+    for (let length = 1; length <= 60; length++) {
+      notebook.saveNote(note('n', { title: 'x'.repeat(length) }), 'typing');
+      await jest.advanceTimersByTimeAsync(100);
+      expect(length - ((await relaunch().getNote('n'))?.title.length ?? 0)).toBeLessThan(20);
+    }
+  });
+
+  test('an empty note is never stored, and one that is emptied goes until it is typed in again', async () => {
+    const empty = note('n', { title: ' ', body: [block('')] });
+    for (const draft of [empty, note('n'), empty, note('n')]) {
+      notebook.saveNote(draft, 'now');
+      await notebook.flush();
+      expect((await contentsOf(relaunch())).notes).toHaveLength(draft === empty ? 0 : 1);
+    }
+  });
+
+  test('a failed write raises the flag, stays readable and is retried on the next change', async () => {
+    const flags = [];
+    notebook.subscribe('saving', () => flags.push(notebook.hasSaveFailed()));
+    failWrites(true);
+    notebook.saveItems('b', adding(stroke('s')));
+    await jest.advanceTimersByTimeAsync(500);
+    expect([flags, idsOf((await notebook.loadItems('b')).items), await storedItems()]).toEqual([[true], ['s'], []]);
+    await expect(notebook.duplicateBoard('b', board('copy'))).rejects.toThrow('Free some space');
+
+    failWrites(false);
+    notebook.saveNote(note('n'), 'now');
+    await jest.advanceTimersByTimeAsync(0);
+    expect([flags, await storedItems()]).toEqual([[true, false], ['s']]);
+  });
+
+  test('a stroke undone while it is being written does not come back', async () => {
+    const { saveItems } = store;
+    jest.spyOn(store, 'saveItems').mockImplementationOnce((...args) => {
+      notebook.saveItems('b', { put: [stroke('later')], removedIds: ['s'] });
+      return saveItems(...args);
+    });
+    notebook.saveItems('b', adding(stroke('s')));
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(await storedItems()).toEqual(['later']);
+  });
+
+  test('moving the view neither reorders the list nor reloads it', async () => {
+    const listener = jest.fn();
+    notebook.subscribe('boards', listener);
+    notebook.updateBoard('b', { viewX: 0.1 + 0.2, viewY: -1e7, zoom: 8 });
+    await jest.advanceTimersByTimeAsync(500);
+    expect(await relaunch().getBoard('b')).toEqual(board('b', { viewX: 0.1 + 0.2, viewY: -1e7, zoom: 8 }));
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  test('an edit that arrives after its board was deleted is dropped', async () => {
+    await notebook.deleteBoard('b');
+    notebook.saveItems('b', adding(stroke('s')));
+    expect(await notebook.flush()).toBe(true);
+    expect([await notebook.getBoard('b'), await storedItems()]).toEqual([null, []]);
+  });
+
+  test('a duplicate includes strokes that were still queued', async () => {
+    notebook.saveItems('b', adding(stroke('s')));
+    await notebook.duplicateBoard('b', board('copy'));
+    expect((await relaunch().loadItems('copy')).items).toEqual([stroke('s')]);
+  });
+
+  test('a note moved out of a folder survives the folder, even if the move could not be written', async () => {
+    notebook.saveFolder(folder('f'));
+    notebook.saveNote(note('n', { folderId: 'f' }), 'now');
+    await notebook.flush();
+    jest.spyOn(store, 'saveNote').mockRejectedValue(new Error('full'));
+    notebook.saveNote(note('n'), 'now');
+    await notebook.deleteFolder('f', 'delete');
+    expect(await relaunch().getNote('n')).toMatchObject({ folderId: null });
+  });
+
+  test('unsaved notes take their place among the pages of stored ones', async () => {
+    for (let time = 0; time < 240; time += 2) notebook.saveNote(note(`n${time}`, { updatedAt: time }), 'now');
+    await notebook.flush();
+    failWrites(true);
+    for (let time = 1; time < 240; time += 2) notebook.saveNote(note(`n${time}`, { updatedAt: time }), 'now');
+    const rows = await allRows((after) => notebook.listNotes({ folderId: null, after }));
+    expect(rows.map(({ updatedAt }) => updatedAt)).toEqual(Array.from({ length: 240 }, (_, index) => 239 - index));
+    const results = await notebook.search('about');
+    expect([results.notes.length, results.notes[0].id, results.truncated]).toEqual([100, 'n239', true]);
+  });
+});
+
+test('whatever writes fail, a notebook reads the same as one whose writes all succeed', async () => {
+  const anyEdit = fc.oneof(
+    fc.tuple(fc.constant('saveFolder'), anyFolder),
+    fc.tuple(fc.constant('deleteFolder'), idFrom('f'), fc.constantFrom('unfile', 'delete')),
+    fc.tuple(fc.constant('saveNote'), anyNote, idFrom('f')),
+    fc.tuple(fc.constant('deleteNote'), idFrom('n')),
+    fc.tuple(fc.constant('createBoard'), anyBoard),
+    fc.tuple(fc.constant('updateBoard'), idFrom('b'), fc.record({ title: anyText })),
+    fc.tuple(fc.constant('deleteBoard'), idFrom('b')),
+    fc.tuple(
+      fc.constant('saveItems'),
+      idFrom('b'),
+      fc.record({ put: fc.array(anyItem), removedIds: fc.array(idFrom('i')) }),
+    ),
+  );
+  const readAll = async (notebook) => [
+    await contentsOf(notebook),
+    await notebook.listNotes({ folderId: 'f0', after: null }),
+    ...(await Promise.all(['', 'e', '%', 'Я'].map(notebook.search))),
+  ];
+
+  const steps = fc.array(fc.tuple(anyEdit, fc.boolean()), { minLength: 10, maxLength: 40 });
+  await fc.assert(
+    fc.asyncProperty(steps, async (script) => {
+      const [flaky, steady] = [await openTestNotebook('sql'), await openTestNotebook('memory')];
+      // As in the app, a board or a folder never takes the id of a deleted one.
+      const spent = new Set();
+      for (const [[method, subject, detail], failing] of script) {
+        if (['createBoard', 'saveFolder'].includes(method) && spent.has(subject.id)) continue;
+        spent.add(method === 'createBoard' ? subject.id : method.startsWith('delete') && subject);
+        const folderId = idsOf(await steady.notebook.listFolders()).find((id) => id === detail) ?? null;
+        const args = method === 'saveNote' ? [{ ...subject, folderId }, 'now'] : [subject, detail];
+        flaky.failWrites(failing);
+        for (const { notebook } of [flaky, steady]) await Promise.all([notebook[method](...args), notebook.flush()]);
+        expect(await readAll(flaky.notebook)).toEqual(await readAll(steady.notebook));
+      }
+      flaky.failWrites(false);
+      expect(await flaky.notebook.flush()).toBe(true);
+      expect(await readAll(flaky.relaunch())).toEqual(await readAll(steady.notebook));
+    }),
+    { numRuns: 40 },
+  );
+}, 60_000);

@@ -1,0 +1,62 @@
+import * as fc from 'fast-check';
+import { cutText, excerptAround, findMatch, findMatches, foldQuery, foldText } from '..';
+
+const FAMILY = '👨‍👩‍👧';
+const anyText = (maxLength) =>
+  fc.string({
+    unit: fc.constantFrom('a', 'É', 'e\u0301', 'ß', 'Σ', 'İ', ' ', '\n', 'ﬁ', '한', FAMILY),
+    maxLength,
+    size: 'max',
+  });
+const matched = (text, query) => findMatches(text, query).map(({ start, end }) => text.slice(start, end));
+
+test.each([
+  ['Déclaration', 'declaration', 'Déclaration'],
+  ['cafe\u0301 noir', 'CAFÉ', 'cafe\u0301'],
+  ['ВСЕОБЩАЯ', 'всеобщая', 'ВСЕОБЩАЯ'],
+  ['die Straße hinab', 'STRASSE', 'Straße'],
+  ['ΟΔΟΣ', 'οδός', 'ΟΔΟΣ'],
+  ['İSTANBUL ışık', 'istanbul isik', 'İSTANBUL ışık'],
+  ['Łódź', 'lodz', 'Łódź'],
+  ['Tiếng Việt', ' viet ', 'Việt'],
+  ['كَتَبَ', 'كتب', 'كَتَبَ'],
+  ['it’s', "it's", 'it’s'],
+  ['two\nlines', 'two lines', 'two\nlines'],
+])('in %j, the query %j finds %j', (text, query, found) => {
+  expect(matched(text, query)).toEqual([found]);
+});
+
+test('vowel signs that make another word are not ignored, and a blank query finds nothing', () => {
+  expect([findMatch('कुल', 'कल'), findMatch('a b', ' ')]).toEqual([null, null]);
+});
+
+test('every match is found', () => {
+  expect(matched('Été, ete, ÉTÉ', 'ete')).toEqual(['Été', 'ete', 'ÉTÉ']);
+});
+
+test('a match is mapped back exactly, however much folding changes the text before it', () => {
+  fc.assert(
+    fc.property(anyText(400), anyText(20), (before, after) => {
+      const text = `${before}Žižka${after}`;
+      expect(findMatch(text, 'zizka')).toEqual({ start: before.length, end: before.length + 5 });
+      const excerpt = excerptAround(text, 'zizka');
+      expect(foldText(excerpt)).toContain(foldQuery('zizka'));
+      expect([excerpt.indexOf('Ž') < 45, excerpt.isWellFormed()]).toEqual([true, true]);
+    }),
+  );
+});
+
+test('an excerpt starts at a word and shows where it was cut', () => {
+  const text = `${'before '.repeat(20)}match ${'after '.repeat(40)}`;
+  expect(excerptAround(text, 'match')).toMatch(/^…(before ){4}match (after )+\w*…$/);
+  expect(excerptAround('Short\nnote', 'absent')).toBe('Short note');
+});
+
+test('cutText keeps as many whole characters as fit', () => {
+  fc.assert(
+    fc.property(anyText(12), fc.nat(30), (text, limit) => {
+      const ends = [...new Intl.Segmenter().segment(text)].map(({ index, segment }) => index + segment.length);
+      expect(cutText(text, limit)).toBe(text.slice(0, ends.findLast((end) => end <= limit) ?? 0));
+    }),
+  );
+});
