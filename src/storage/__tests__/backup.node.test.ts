@@ -201,6 +201,17 @@ describe('reading a file', () => {
     expect(chunks).not.toHaveBeenCalled();
   });
 
+  test('a file that stops being readable adds nothing', async () => {
+    const { notebook } = await openTestNotebook();
+    async function* chunks() {
+      yield Buffer.from(SAMPLE.slice(0, 1500));
+      throw new Error('EIO');
+    }
+    const job = { signal: new AbortController().signal, onProgress() {} };
+    await expect(notebook.restoreBackup({ size: 3000, chunks }, job)).rejects.toThrow('could not be read');
+    expect(await contentsOf(notebook)).toEqual(NOTHING);
+  });
+
   test('a file cut at any byte is noticed', async () => {
     const { notebook } = await openTestNotebook('memory');
     const bytes = Buffer.from(SAMPLE.trimEnd());

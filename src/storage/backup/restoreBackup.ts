@@ -7,6 +7,14 @@ import { FILE_LIMIT_GB } from './format';
 import { readLines } from './readLines';
 import { stopIfCancelled } from './stopIfCancelled';
 
+async function* chunksOf(file: BackupFile) {
+  try {
+    yield* file.chunks();
+  } catch (cause) {
+    throw new Error('The file could not be read. Copy it to this device and try again.', { cause });
+  }
+}
+
 /** Streams the file into one transaction, a chunk at a time. */
 export async function restoreBackup(store: Store, file: BackupFile, job: BackupJob): Promise<RestoreReport> {
   if (file.size > FILE_LIMIT_GB * 2 ** 30) throw new Error(`A backup can be ${FILE_LIMIT_GB} GB at most.`);
@@ -17,7 +25,7 @@ export async function restoreBackup(store: Store, file: BackupFile, job: BackupJ
     const notes = await createNoteRestorer(store, report);
     const boards = createBoardRestorer(store, report);
 
-    for await (const { lines, bytesRead } of readLines(file.chunks())) {
+    for await (const { lines, bytesRead } of readLines(chunksOf(file))) {
       for (const line of lines) {
         const record = reader.read(line);
         if (record?.kind === 'item') boards.addItem(record.value);

@@ -11,7 +11,7 @@ import type { Write } from './transactions';
 export type ItemRow = { readonly id: string; readonly fields: string };
 type Batch = { readonly count: number; readonly lastId: string; readonly joined: string | null };
 
-const BATCH_ROWS = 2000;
+const BATCH_ROWS = 1000;
 
 const NEXT_ROWS = `SELECT id, fields FROM board_items WHERE boardId = ? AND id > ? ORDER BY id LIMIT ${BATCH_ROWS}`;
 // Handing rows to JavaScript costs far more than reading them, so SQLite joins each batch into one text.
