@@ -1,6 +1,7 @@
 import type { NoteDraft } from '@/types';
 import { completeNote, isEmptyNote } from '@/utils/notes';
 import type { Store } from '../Store';
+import { removeBoard } from './removeBoard';
 import { editedBoard, toItemWrites, type BoardEdit, type UnsavedEdits } from './UnsavedEdits';
 
 const isRemoval = (note: NoteDraft | null): boolean => note === null || isEmptyNote(note);
@@ -45,7 +46,7 @@ export async function writeEdits(store: Store, edits: UnsavedEdits): Promise<boo
   const editedNoteIds = () => [...edits.notes].filter(([, note]) => note).map(([id]) => id);
   const awaitsFolder = ({ folderId }: NoteDraft) => folderId !== null && edits.folders.has(folderId);
 
-  await drain(edits.boards, (id, edit) => edit === null && store.deleteBoard(id));
+  await drain(edits.boards, (id, edit) => edit === null && removeBoard(store, id));
   await drain(edits.deletedFolders, (id, mode) => store.deleteFolder(id, mode, editedNoteIds()));
   await drain(edits.notes, (id, note) => isRemoval(note) && store.deleteNote(id));
   await drain(edits.folders, (_, folder) => store.saveFolder(folder));

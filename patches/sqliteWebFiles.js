@@ -1,0 +1,25 @@
+import { AccessHandlePoolVFS as BrowserFiles } from '../node_modules/expo-sqlite/web/wa-sqlite/AccessHandlePoolVFS';
+import { SQLITE_FULL, SQLITE_IOERR } from '../node_modules/expo-sqlite/web/wa-sqlite/sqlite-constants';
+
+function asResultCode(operation) {
+  try {
+    return operation();
+  } catch (error) {
+    return error.name === 'QuotaExceededError' ? SQLITE_FULL : SQLITE_IOERR;
+  }
+}
+
+/**
+ * metro.config.js gives this to expo-sqlite's web worker in place of its own file system, which lets the browser's
+ * exceptions unwind through SQLite. After one full disk, that connection never reports a successful write again.
+ */
+export class AccessHandlePoolVFS extends BrowserFiles {
+  static async create(name, module) {
+    const vfs = await super.create(name, module);
+    for (const method of ['jWrite', 'jTruncate', 'jSync']) {
+      const operate = vfs[method].bind(vfs);
+      vfs[method] = (...args) => asResultCode(() => operate(...args));
+    }
+    return vfs;
+  }
+}
