@@ -53,9 +53,9 @@ export function createNotebook(queue: WriteQueue): Notebook {
 
     saveNote(note, when) {
       edits.notes.set(note.id, note);
-      if (when === 'now') void flush();
-      else timers.afterKeystroke();
-      announce('notes', 'folders');
+      if (when === 'now') return void saveNow('notes', 'folders');
+      timers.afterKeystroke();
+      announce('notes');
     },
 
     deleteNote(id) {
@@ -102,8 +102,8 @@ export function createNotebook(queue: WriteQueue): Notebook {
     async restoreBackup(file, job) {
       if (!(await flush())) throw new StoreWriteError('There are unsaved edits.');
       const report = await inTurn(() => restoreBackup(store, file, job));
-      announce('notes', 'folders', 'boards');
       void inTurn(store.shrink);
+      announce('notes', 'folders', 'boards');
       return report;
     },
 
