@@ -24,3 +24,6 @@ export const SWATCHES = [
 export const DEFAULT_PEN = { color: SWATCHES[0].color, width: 2 } as const;
 export const DEFAULT_HIGHLIGHTER = { color: '#FFD23FFF', width: 18 } as const;
 export const HIGHLIGHTER_ALPHA = 0.35;
+
+/** Selection marks, the lasso and the eraser's ring. */
+export const MARK_COLORS: Record<Paper, string> = { light: '#8A4B14', dark: '#F2B872', white: '#8A4B14' };

@@ -37,6 +37,10 @@ export function traceCurve(
     const length = Math.sqrt(dx * dx + dy * dy);
 
     if (length > straightLength) {
+      if (ax !== keptX || ay !== keptY) {
+        points.push(ax, ay);
+        pressures?.push(sourcePressures![i]);
+      }
       // How far each end's tangent leans off the chord, from the turn at that sample.
       let startLean = 0;
       let endLean = 0;

@@ -1,0 +1,2 @@
+export { device } from './device';
+export { readPreferences, writePreferences } from './preferences';

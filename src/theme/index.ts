@@ -1,0 +1,4 @@
+export { PaletteScope, usePalette } from './PaletteScope';
+export type { ColorRole, Scheme } from './PaletteScope';
+export { TYPEFACE_FILES, TYPEFACES } from './typefaces';
+export { useElevation } from './useElevation';

@@ -1,0 +1,2 @@
+export { inkOnPaper, paperFor } from './inkOnPaper';
+export { parseColor, shortColor, toStoredColor } from './storedColor';

@@ -1,0 +1,1 @@
+export { countOf, datedTitle, formatBytes, formatDate } from './format';
