@@ -1,0 +1,148 @@
+import type { Point } from '@/types';
+import { containsPoint, distanceBetween } from '@/utils/geometry';
+import { panCamera, pinCamera, toCanvas } from './camera';
+import { pressInk, startInk } from './liveInk';
+import { advanceMotion, glideAfter } from './motion';
+import { followGrip, takeGrip } from './navigation';
+import type { Contact, Router, TouchInput } from './routerState';
+import { emitAt, endTool, interruptTool, moveTool, straightenAfterRest, TOUCH_SLOP } from './toolTouch';
+
+const HOLD_MS = 400;
+const MULTI_TAP_MS = 350;
+const HAND_LINGERS_MS = 500;
+// A touch only counts as stopping a glide while the board is still visibly moving.
+const BRISK_GLIDE_MS = 700;
+
+function isOnSelection(router: Router): boolean {
+  'worklet';
+  const { role } = router;
+  return (
+    role.kind === 'select' && !!role.grab && containsPoint(role.grab, toCanvas(router.camera, router.contacts[0].start))
+  );
+}
+
+function landFirst(router: Router, contact: Contact, time: number): void {
+  'worklet';
+  const { motion, rules } = router;
+  const role = contact.isStylus || rules.fingersDraw ? rules.role : ({ kind: 'pan' } as const);
+  const stopsGlide = motion?.kind === 'glide' && time - motion.startedAt < BRISK_GLIDE_MS;
+  router.mayTap = !stopsGlide && (contact.isStylus || time - router.stylusLiftedAt > HAND_LINGERS_MS);
+  router.motion = null;
+  router.contacts = [contact];
+  router.role = role;
+  router.startedAt = time;
+  router.reach = 0;
+  router.mostContacts = 1;
+  router.trail = [];
+  if (contact.isStylus) router.gestures.push({ type: 'stylus' });
+  takeGrip(router);
+
+  router.phase = role.kind === 'ink' || role.kind === 'drag' ? role.kind : 'undecided';
+  if (role.kind === 'drag') emitAt(router, 'dragStart', contact.at);
+  if (role.kind === 'ink') {
+    router.ink = startInk(++router.inkCount, role.style, toCanvas(router.camera, contact.at), router.camera.zoom);
+  }
+}
+
+function land(router: Router, contact: Contact, time: number): void {
+  'worklet';
+  if (router.contacts[0]?.isStylus) return;
+  if (contact.isStylus || router.phase === 'idle') {
+    // Whatever was down before a stylus is the hand that holds it.
+    endTool(router, false);
+    return landFirst(router, contact, time);
+  }
+  interruptTool(router, time);
+  router.contacts.push(contact);
+  router.mostContacts = Math.max(router.mostContacts, router.contacts.length);
+  router.phase = 'navigate';
+  takeGrip(router);
+}
+
+function move(router: Router, contact: Contact, at: Point, time: number): void {
+  'worklet';
+  if (at.x === contact.at.x && at.y === contact.at.y) return;
+  contact.at = at;
+  router.reach = Math.max(router.reach, distanceBetween(at, contact.start));
+  const hasMoved = router.reach > TOUCH_SLOP;
+  if (router.phase === 'undecided' && hasMoved) {
+    router.phase = isOnSelection(router) ? 'drag' : 'navigate';
+    if (router.phase === 'drag') emitAt(router, 'dragStart', contact.start);
+  }
+  if (router.phase === 'ink' || router.phase === 'drag') moveTool(router, at, time);
+  else if (hasMoved) followGrip(router, time);
+}
+
+function lift(router: Router, contact: Contact, time: number): void {
+  'worklet';
+  router.contacts = router.contacts.filter((other) => other !== contact);
+  if (router.contacts.length > 0) return takeGrip(router);
+
+  if (router.phase === 'undecided' && router.mayTap && router.role.kind !== 'pan') emitAt(router, 'tap', contact.start);
+  if (router.phase === 'navigate') {
+    const isTap = router.mayTap && router.reach <= TOUCH_SLOP && time - router.startedAt < MULTI_TAP_MS;
+    if (isTap && router.mostContacts < 4) router.gestures.push({ type: router.mostContacts === 2 ? 'undo' : 'redo' });
+    router.motion = glideAfter(router.trail, router.camera, time);
+  }
+  endTool(router, true);
+  router.phase = 'idle';
+  if (contact.isStylus) router.stylusLiftedAt = time;
+}
+
+function tick(router: Router, time: number): void {
+  'worklet';
+  if (router.motion) {
+    const { camera, isOver } = advanceMotion(router.motion, time);
+    router.camera = camera;
+    if (isOver) router.motion = null;
+  }
+  straightenAfterRest(router, time);
+  const isHeld = router.phase === 'undecided' && router.role.kind === 'select' && time - router.startedAt > HOLD_MS;
+  if (isHeld && !isOnSelection(router)) {
+    router.phase = 'drag';
+    emitAt(router, 'hold', router.contacts[0].start);
+  }
+}
+
+/** Decides between tool, pan and pinch. It moves the camera and the live ink, and queues gestures for the tools. */
+export function routeTouch(router: Router, input: TouchInput, time: number): void {
+  'worklet';
+  switch (input.type) {
+    case 'down':
+      return land(router, { id: input.id, start: input.at, at: input.at, isStylus: input.isStylus }, time);
+    case 'move':
+    case 'up': {
+      const contact = router.contacts.find(({ id }) => id === input.id);
+      if (contact) move(router, contact, input.at, time);
+      if (contact && input.type === 'up') lift(router, contact, time);
+      return;
+    }
+    case 'cancel':
+    case 'release':
+      if (input.type === 'release') endTool(router, true);
+      else if (router.phase !== 'idle') interruptTool(router, time);
+      router.contacts = [];
+      router.phase = 'idle';
+      return;
+    case 'pressure':
+      if (router.ink && router.contacts[0].isStylus && input.value > 0) pressInk(router.ink, Math.min(1, input.value));
+      return;
+    case 'wheel': {
+      if (router.phase !== 'idle') return;
+      const { camera } = router;
+      const zoomed = pinCamera(toCanvas(camera, input.at), input.at, camera.zoom * input.zoomBy);
+      router.camera = panCamera(zoomed, input.pan.x, input.pan.y);
+      router.motion = { kind: 'wheel', from: router.camera, startedAt: time };
+      return;
+    }
+    case 'look':
+      if (router.phase !== 'idle') return;
+      router.motion = input.isAnimated
+        ? { kind: 'flight', from: router.camera, to: input.camera, startedAt: time }
+        : null;
+      if (!input.isAnimated) router.camera = input.camera;
+      return;
+    case 'tick':
+      return tick(router, time);
+  }
+}

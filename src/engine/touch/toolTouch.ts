@@ -1,0 +1,54 @@
+import type { Point } from '@/types';
+import { distanceBetween } from '@/utils/geometry';
+import { toCanvas } from './camera';
+import { extendInk, straightenInk } from './liveInk';
+import type { Router } from './routerState';
+
+// Distances are in screen pixels.
+export const TOUCH_SLOP = 7;
+const JUST_BEGUN_MS = 220;
+const JUST_BEGUN_REACH = 48;
+const REST_SLOP = 4;
+const STRAIGHTEN_REST_MS = 550;
+
+export function emitAt(router: Router, type: 'tap' | 'hold' | 'dragStart' | 'dragMove', at: Point): void {
+  'worklet';
+  router.gestures.push({ type, at: toCanvas(router.camera, at), zoom: router.camera.zoom });
+}
+
+export function moveTool(router: Router, at: Point, time: number): void {
+  'worklet';
+  if (!router.ink) return emitAt(router, 'dragMove', at);
+  extendInk(router.ink, toCanvas(router.camera, at));
+  if (!router.rest || distanceBetween(router.rest.at, at) > REST_SLOP) router.rest = { at, since: time };
+}
+
+export function straightenAfterRest(router: Router, time: number): void {
+  'worklet';
+  const { ink, rest } = router;
+  if (!ink || !rest || time - rest.since < STRAIGHTEN_REST_MS) return;
+  rest.since = Infinity;
+  if (straightenInk(ink)) router.gestures.push({ type: 'straightened' });
+}
+
+/** Ends the stroke or drag, if there is one, keeping its work or not. */
+export function endTool(router: Router, isKept: boolean): void {
+  'worklet';
+  const { ink } = router;
+  if (ink && isKept) {
+    const samples = { points: ink.points, pressures: ink.pressures };
+    router.gestures.push({ type: 'inked', serial: ink.serial, style: ink.style, samples });
+  }
+  if (router.phase === 'drag') router.gestures.push({ type: isKept ? 'dragEnd' : 'dragCancel' });
+  router.ink = null;
+  router.rest = null;
+}
+
+/** Ends a stroke or drag that was cut short: one that has just begun was the start of something else. */
+export function interruptTool(router: Router, time: number): void {
+  'worklet';
+  const isNew = time - router.startedAt < JUST_BEGUN_MS && router.reach < JUST_BEGUN_REACH;
+  const isKept = router.contacts[0].isStylus || !(isNew || router.reach < TOUCH_SLOP);
+  if (isKept && (router.phase === 'ink' || router.phase === 'drag')) router.mayTap = false;
+  endTool(router, isKept);
+}

@@ -1,0 +1,121 @@
+import type { BoardDocument, Display } from '@/engine';
+import type { BoardItem, Bounds, Camera } from '@/types';
+import { createOverlayLayer } from './overlay/overlayLayer';
+import { viewThrough, type Screen, type Sheet } from './paint/sheet';
+import { createTileLayer } from './tiles/tileLayer';
+import type { Sight } from './tiles/tilePlan';
+
+/** New sheets for the UI thread, which owns them from here on. Null leaves the last one up. */
+export type Delivery = {
+  readonly tiles: Sheet | null;
+  readonly overlay: Sheet | null;
+  /** The tiles show every stroke up to this one. */
+  readonly settledInk: number;
+  /** The camera under which the delivery changes nothing on screen, if there is one. */
+  readonly unseenFrom: Camera | null;
+};
+
+const SLICE_MS = { gesture: 4, rest: 12 };
+
+export type BoardRenderer = ReturnType<typeof createBoardRenderer>;
+
+/** Keeps tiles and overlay up with the board, in short slices of the JS thread. */
+export function createBoardRenderer(
+  document: BoardDocument,
+  initial: { readonly sight: Sight; readonly screen: Screen },
+  deliver: (delivery: Delivery) => void,
+) {
+  let { sight, screen } = initial;
+  const concealed = new Set<string>();
+  const shown = (items: readonly BoardItem[]) =>
+    concealed.size ? items.filter(({ id }) => !concealed.has(id)) : items;
+  const tiles = createTileLayer((area: Bounds) => shown(document.scene.query(area)), sight, screen);
+  const overlay = createOverlayLayer(conceal);
+  const view = () => viewThrough(sight.camera, screen);
+  // While ink passes between a preview and the tiles, the old sheets stay up, so it is never missing or doubled.
+  let isHandingOver = false;
+  let ink = { committed: 0, delivered: 0 };
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let isDisposed = false;
+
+  function conceal(items: readonly BoardItem[]) {
+    const fresh = shown(items);
+    fresh.forEach(({ id }) => concealed.add(id));
+    tiles.mark(fresh, false);
+    isHandingOver ||= fresh.length > 0 && !overlay.isErasing();
+  }
+
+  function deliverNews() {
+    isHandingOver &&= !tiles.isSharp();
+    const isSeen = tiles.news() === 'onScreen' || overlay.hasNews() || ink.delivered !== ink.committed;
+    if (isHandingOver || (!isSeen && tiles.news() === 'none')) return;
+    ink.delivered = ink.committed;
+    deliver({
+      tiles: tiles.news() === 'none' ? null : tiles.record(),
+      overlay: overlay.hasNews() ? overlay.record(view(), screen.pixelRatio) : null,
+      settledInk: ink.delivered,
+      unseenFrom: isSeen ? null : sight.camera,
+    });
+  }
+
+  function workSlice() {
+    clearTimeout(timer);
+    timer = undefined;
+    if (isDisposed) return;
+    const deadline = performance.now() + (sight.isTouching && !isHandingOver ? SLICE_MS.gesture : SLICE_MS.rest);
+    const wasSharp = tiles.isSharp();
+    // The slice ends as soon as the screen is sharp, so that off-screen tiles never delay it.
+    while ((overlay.step() || tiles.step()) && performance.now() < deadline && (wasSharp || !tiles.isSharp()));
+    deliverNews();
+    if (overlay.hasWork() || tiles.hasWork()) schedule();
+  }
+
+  function schedule() {
+    timer ??= setTimeout(workSlice);
+  }
+
+  const unsubscribe = document.subscribe(({ before, after }, isOnTop) => {
+    tiles.mark(shown(before.concat(after)), isOnTop);
+    isHandingOver = true;
+    schedule();
+  });
+
+  const display: Display = {
+    preview: (preview) => overlay.preview(preview, view()),
+    select: overlay.select,
+    conceal,
+    reveal() {
+      const returning = [...concealed].flatMap((id) => document.scene.get(id) ?? []);
+      concealed.clear();
+      tiles.mark(returning, false);
+      isHandingOver ||= returning.length > 0;
+    },
+  };
+
+  return {
+    display,
+    /** Call after a command or gesture, to show its effect without waiting for a timer. */
+    catchUp: workSlice,
+
+    inkCommitted(serial: number): void {
+      ink = { ...ink, committed: serial };
+    },
+
+    look(next: { readonly sight: Sight; readonly screen: Screen }): void {
+      if (isDisposed) return;
+      isHandingOver ||= next.screen.paper !== screen.paper;
+      ({ sight, screen } = next);
+      tiles.look(sight, screen);
+      overlay.look();
+      schedule();
+    },
+
+    dispose(): void {
+      isDisposed = true;
+      clearTimeout(timer);
+      unsubscribe();
+      tiles.dispose();
+      overlay.dispose();
+    },
+  };
+}

@@ -1,0 +1,12 @@
+export { createBoardRenderer } from './boardRenderer';
+export type { BoardRenderer, Delivery } from './boardRenderer';
+export { clearStage, createStage, feedStage, receiveDelivery, recordFrame, sightOf } from './live/stage';
+export type { Stage } from './live/stage';
+export { splitIntoBatches } from './paint/batches';
+export { brushFor } from './paint/brush';
+export type { Brush } from './paint/brush';
+export { createSurface } from './paint/createSurface';
+export { paintItems } from './paint/paintItems';
+export type { Screen } from './paint/sheet';
+export type { PaintView } from './paint/view';
+export type { Sight } from './tiles/tilePlan';

@@ -1,0 +1,63 @@
+import { extentOf, type Preview } from '@/engine';
+import type { BoardItem } from '@/types';
+import type { Job } from '../paint/paintInBatches';
+import { recordPicture, type Sheet } from '../paint/sheet';
+import type { PaintView } from '../paint/view';
+import { paintOverlay, type Overlay } from './paintOverlay';
+import { paintSprite } from './sprite';
+
+/** Previews and selection marks. `onLifted` says that carried items can now be shown without their tiles. */
+export function createOverlayLayer(onLifted: (items: readonly BoardItem[]) => void) {
+  let overlay: Overlay = { preview: null, selected: [], extent: null, sprite: null };
+  let lifting: Job | null = null;
+  let hasNews = false;
+
+  const isEmpty = () => !overlay.preview && !overlay.extent;
+
+  function update(changes: Partial<Overlay>) {
+    overlay = { ...overlay, ...changes };
+    hasNews = true;
+  }
+
+  function* lift(items: readonly BoardItem[], view: PaintView): Job {
+    update({ sprite: yield* paintSprite(items, view) });
+    onLifted(items);
+  }
+
+  function dropSprite() {
+    lifting?.return();
+    lifting = null;
+    overlay.sprite?.image.dispose();
+    update({ sprite: null });
+  }
+
+  return {
+    hasNews: () => hasNews,
+    hasWork: () => lifting !== null,
+    isErasing: () => overlay.preview?.kind === 'eraser',
+    dispose: dropSprite,
+    select: (selected: readonly BoardItem[]) => update({ selected, extent: extentOf(selected) }),
+
+    /** Marks keep their size on screen, so they are recorded again for each view. */
+    look(): void {
+      hasNews ||= !isEmpty();
+    },
+
+    preview(preview: Preview | null, view: PaintView): void {
+      if (preview?.kind !== 'carry') dropSprite();
+      else if (overlay.preview?.kind !== 'carry') lifting = lift(preview.items, view);
+      update({ preview });
+    },
+
+    step(): boolean {
+      if (!lifting) return false;
+      if (lifting.next().done) lifting = null;
+      return true;
+    },
+
+    record(view: PaintView, pixelRatio: number): Sheet {
+      hasNews = false;
+      return { picture: recordPicture((canvas) => isEmpty() || paintOverlay(canvas, overlay, view, pixelRatio)), view };
+    },
+  };
+}

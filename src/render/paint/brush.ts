@@ -1,0 +1,65 @@
+import {
+  BlendMode,
+  PaintStyle,
+  Skia,
+  StrokeCap,
+  StrokeJoin,
+  type SkCanvas,
+  type SkPaint,
+} from '@shopify/react-native-skia';
+import { HIGHLIGHTER_ALPHA } from '@/constants';
+import type { InkTool, Paper } from '@/types';
+import { inkOnPaper } from '@/utils/color';
+import { radiusAt, type Polyline } from '@/utils/items';
+import { addCenterLine, addOutline } from './linePaths';
+import type { PaintView } from './view';
+
+/** How an ink goes onto one paper. `color` is opaque. */
+export type Brush = { readonly color: string; readonly alpha: number; readonly blend: BlendMode };
+
+export function brushFor(tool: InkTool, color: string, paper: Paper): Brush {
+  const shown = inkOnPaper(color, paper);
+  const opaque = shown.slice(0, 7);
+  if (tool === 'pen') return { color: opaque, alpha: parseInt(shown.slice(7), 16) / 255, blend: BlendMode.SrcOver };
+  // Multiplying leaves nothing to see on dark paper; screening is its mirror.
+  return { color: opaque, alpha: HIGHLIGHTER_ALPHA, blend: paper === 'dark' ? BlendMode.Screen : BlendMode.Multiply };
+}
+
+export function createPaint(brush: Brush): SkPaint {
+  'worklet';
+  const paint = Skia.Paint();
+  paint.setColor(Skia.Color(brush.color));
+  paint.setAlphaf(brush.alpha);
+  paint.setBlendMode(brush.blend);
+  paint.setStrokeCap(StrokeCap.Round);
+  paint.setStrokeJoin(StrokeJoin.Round);
+  return paint;
+}
+
+/** Under a pixel wide, Skia draws a faded hairline, segment by segment, which is far quicker than filling. */
+export function isHairline(width: number, scale: number): boolean {
+  'worklet';
+  return width * scale <= 1;
+}
+
+/** Paints the lines as one shape, so a translucent ink keeps an even tone where they cross. */
+export function paintLines(
+  canvas: SkCanvas,
+  lines: readonly Polyline[],
+  width: number,
+  paint: SkPaint,
+  view: PaintView,
+) {
+  'worklet';
+  const { pressures } = lines[0];
+  const meanWidth = pressures ? 2 * radiusAt(width, pressures.reduce((a, b) => a + b) / pressures.length) : width;
+  const isStroked = isHairline(meanWidth, view.scale);
+  const builder = Skia.PathBuilder.Make();
+  for (const line of lines) (isStroked ? addCenterLine : addOutline)(builder, line, width, view);
+  paint.setStyle(isStroked ? PaintStyle.Stroke : PaintStyle.Fill);
+  if (isStroked) paint.setStrokeWidth(meanWidth * view.scale);
+  const path = builder.detach();
+  canvas.drawPath(path, paint);
+  path.dispose();
+  builder.dispose();
+}

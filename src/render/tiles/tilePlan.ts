@@ -1,0 +1,69 @@
+import { ZOOM_RANGE } from '@/constants';
+import { visibleArea } from '@/engine';
+import type { Bounds, Camera } from '@/types';
+import { centerOf, distanceBetween, inflate } from '@/utils/geometry';
+import { viewThrough, type Screen } from '../paint/sheet';
+import { TILE_PIXELS, type Tile } from './tile';
+import type { TileCache } from './tileCache';
+
+/** What the UI thread reports about the camera. */
+export type Sight = {
+  readonly camera: Camera;
+  /** Where an animation will end. */
+  readonly heading: Camera | null;
+  readonly isZooming: boolean;
+  readonly isMoving: boolean;
+  readonly isTouching: boolean;
+};
+
+/** Tiles in the order they are painted: on screen, just off it, then the coarse ones that gestures fall back on. */
+export type TilePlan = {
+  readonly scale: number;
+  readonly visible: readonly Tile[];
+  readonly nearby: readonly Tile[];
+  readonly backdrop: readonly Tile[];
+};
+
+// During a pinch the tiles at hand are stretched this far before others are painted.
+const STRETCH_RANGE = { min: 0.7, max: 2 };
+const MIDDLE_COARSENESS = 4;
+
+const powerOfTwoBelow = (scale: number) => 2 ** Math.floor(Math.log2(scale));
+
+/** What the screen would show if it zoomed out from here to `zoom`. */
+export function areaAtZoom(camera: Camera, zoom: number, { size }: Screen): Bounds {
+  const { x, y } = centerOf(visibleArea(camera, size));
+  return visibleArea({ x: x - size.width / zoom / 2, y: y - size.height / zoom / 2, zoom }, size);
+}
+
+/** Powers of two, which are reused, while the zoom changes; the screen's own scale, pixel for pixel, otherwise. */
+function workingScale(exact: number, isZooming: boolean, current: number | undefined): number {
+  if (!isZooming) return exact;
+  const stretch = exact / (current ?? Infinity);
+  return current && stretch >= STRETCH_RANGE.min && stretch <= STRETCH_RANGE.max ? current : powerOfTwoBelow(exact);
+}
+
+export function planTiles(cache: TileCache, sight: Sight, screen: Screen, previous: TilePlan | null): TilePlan {
+  const camera = sight.heading ?? sight.camera;
+  const { area, scale: exact } = viewThrough(camera, screen);
+  const scale = workingScale(exact, sight.isZooming, previous?.scale);
+  const center = centerOf(area);
+  const centerFirst = (tiles: Tile[]) =>
+    tiles
+      .map((tile) => ({ tile, gap: distanceBetween(centerOf(tile.area), center) }))
+      .sort((a, b) => a.gap - b.gap)
+      .map(({ tile }) => tile);
+
+  const overviewScale = powerOfTwoBelow(ZOOM_RANGE.min * screen.pixelRatio);
+  const middleScale = powerOfTwoBelow(exact / MIDDLE_COARSENESS);
+  const overview = cache.cover(
+    inflate(areaAtZoom(camera, ZOOM_RANGE.min, screen), TILE_PIXELS / overviewScale),
+    overviewScale,
+  );
+  const middle =
+    middleScale > overviewScale
+      ? cache.cover(areaAtZoom(camera, camera.zoom / MIDDLE_COARSENESS, screen), middleScale)
+      : [];
+  const nearby = cache.cover(inflate(area, TILE_PIXELS / scale), scale);
+  return { scale, visible: centerFirst(cache.cover(area, scale)), nearby, backdrop: [...middle, ...overview] };
+}
