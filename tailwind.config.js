@@ -9,6 +9,7 @@ module.exports = {
   theme: {
     extend: {
       colors: Object.fromEntries(Object.keys(palette.light).map((role) => [kebab(role), `var(--${role})`])),
+      fontFamily: { hand: 'Kalam_700Bold', sans: 'Geist_400Regular' },
       borderRadius: { card: '16px' },
     },
   },

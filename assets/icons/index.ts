@@ -1,0 +1,104 @@
+import ArrowLeftSvg from 'lucide-static/icons/arrow-left.svg';
+import BoldSvg from 'lucide-static/icons/bold.svg';
+import CheckSvg from 'lucide-static/icons/check.svg';
+import ChevronRightSvg from 'lucide-static/icons/chevron-right.svg';
+import CircleSvg from 'lucide-static/icons/circle.svg';
+import CopySvg from 'lucide-static/icons/copy.svg';
+import DownloadSvg from 'lucide-static/icons/download.svg';
+import EllipsisSvg from 'lucide-static/icons/ellipsis.svg';
+import EllipsisVerticalSvg from 'lucide-static/icons/ellipsis-vertical.svg';
+import EraserSvg from 'lucide-static/icons/eraser.svg';
+import FileTextSvg from 'lucide-static/icons/file-text.svg';
+import FolderSvg from 'lucide-static/icons/folder.svg';
+import FolderInputSvg from 'lucide-static/icons/folder-input.svg';
+import FolderPlusSvg from 'lucide-static/icons/folder-plus.svg';
+import HardDriveSvg from 'lucide-static/icons/hard-drive.svg';
+import HighlighterSvg from 'lucide-static/icons/highlighter.svg';
+import ImageSvg from 'lucide-static/icons/image.svg';
+import ItalicSvg from 'lucide-static/icons/italic.svg';
+import LineSquiggleSvg from 'lucide-static/icons/line-squiggle.svg';
+import ListChecksSvg from 'lucide-static/icons/list-checks.svg';
+import LocateFixedSvg from 'lucide-static/icons/locate-fixed.svg';
+import MousePointer2Svg from 'lucide-static/icons/mouse-pointer-2.svg';
+import MoveUpRightSvg from 'lucide-static/icons/move-up-right.svg';
+import NotebookTextSvg from 'lucide-static/icons/notebook-text.svg';
+import PaletteSvg from 'lucide-static/icons/palette.svg';
+import PenLineSvg from 'lucide-static/icons/pen-line.svg';
+import PencilSvg from 'lucide-static/icons/pencil.svg';
+import PinSvg from 'lucide-static/icons/pin.svg';
+import PinOffSvg from 'lucide-static/icons/pin-off.svg';
+import PlusSvg from 'lucide-static/icons/plus.svg';
+import PointerSvg from 'lucide-static/icons/pointer.svg';
+import PresentationSvg from 'lucide-static/icons/presentation.svg';
+import Redo2Svg from 'lucide-static/icons/redo-2.svg';
+import ScanSvg from 'lucide-static/icons/scan.svg';
+import SearchSvg from 'lucide-static/icons/search.svg';
+import SettingsSvg from 'lucide-static/icons/settings.svg';
+import Share2Svg from 'lucide-static/icons/share-2.svg';
+import ShieldCheckSvg from 'lucide-static/icons/shield-check.svg';
+import SlashSvg from 'lucide-static/icons/slash.svg';
+import SquareSvg from 'lucide-static/icons/square.svg';
+import SquareCheckSvg from 'lucide-static/icons/square-check.svg';
+import StickyNoteSvg from 'lucide-static/icons/sticky-note.svg';
+import SunMoonSvg from 'lucide-static/icons/sun-moon.svg';
+import TrashSvg from 'lucide-static/icons/trash.svg';
+import TriangleAlertSvg from 'lucide-static/icons/triangle-alert.svg';
+import TypeSvg from 'lucide-static/icons/type.svg';
+import UnderlineSvg from 'lucide-static/icons/underline.svg';
+import Undo2Svg from 'lucide-static/icons/undo-2.svg';
+import UploadSvg from 'lucide-static/icons/upload.svg';
+import XSvg from 'lucide-static/icons/x.svg';
+
+export const ICONS = {
+  pen: PenLineSvg,
+  highlighter: HighlighterSvg,
+  eraser: EraserSvg,
+  rect: SquareSvg,
+  ellipse: CircleSvg,
+  line: SlashSvg,
+  arrow: MoveUpRightSvg,
+  text: TypeSvg,
+  select: MousePointer2Svg,
+  undo: Undo2Svg,
+  redo: Redo2Svg,
+  fit: ScanSvg,
+  copy: CopySvg,
+  trash: TrashSvg,
+  finger: PointerSvg,
+  locate: LocateFixedSvg,
+  check: CheckSvg,
+  more: EllipsisVerticalSvg,
+  moreHorizontal: EllipsisSvg,
+  back: ArrowLeftSvg,
+  image: ImageSvg,
+  document: FileTextSvg,
+  share: Share2Svg,
+  download: DownloadSvg,
+  upload: UploadSvg,
+  rename: PencilSvg,
+  paper: StickyNoteSvg,
+  bold: BoldSvg,
+  italic: ItalicSvg,
+  underline: UnderlineSvg,
+  checklist: ListChecksSvg,
+  checkbox: SquareSvg,
+  checkboxChecked: SquareCheckSvg,
+  folder: FolderSvg,
+  folderAdd: FolderPlusSvg,
+  folderMove: FolderInputSvg,
+  pin: PinSvg,
+  unpin: PinOffSvg,
+  search: SearchSvg,
+  close: XSvg,
+  plus: PlusSvg,
+  chevron: ChevronRightSvg,
+  notes: NotebookTextSvg,
+  boards: PresentationSvg,
+  settings: SettingsSvg,
+  theme: SunMoonSvg,
+  palette: PaletteSvg,
+  width: LineSquiggleSvg,
+  storage: HardDriveSvg,
+  shield: ShieldCheckSvg,
+  alert: TriangleAlertSvg,
+};

@@ -1,0 +1,17 @@
+import { View } from 'react-native';
+import { ICONS } from '@/assets/icons';
+import { usePalette, type ColorRole } from '@/theme';
+
+export type IconName = keyof typeof ICONS;
+
+type IconProps = { name: IconName; size?: number; color?: ColorRole; filled?: boolean };
+
+export function Icon({ name, size = 22, color = 'onSurfaceVariant', filled = false }: IconProps) {
+  const tint = usePalette().colors[color];
+  const Glyph = ICONS[name];
+  return (
+    <View aria-hidden>
+      <Glyph width={size} height={size} color={tint} fill={filled ? tint : 'none'} strokeWidth={1.6} />
+    </View>
+  );
+}
