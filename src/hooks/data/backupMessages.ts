@@ -1,6 +1,5 @@
 import type { BackupReport, RecordCounts, RestoreReport } from '@/types/notebook';
-
-const countOf = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+import { countOf } from '@/utils/format';
 
 function listCounts({ notes, boards, folders }: RecordCounts): string {
   const parts = Object.entries({ note: notes, board: boards, folder: folders })
