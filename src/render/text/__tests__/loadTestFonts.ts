@@ -4,7 +4,6 @@ import path from 'node:path';
 import { Skia } from '@shopify/react-native-skia';
 import * as faces from '../faces';
 import { fallbacks } from '../fallbacks';
-import { fallbacks as webFallbacks } from '../fallbacks.web';
 import { loadFontsFor } from '../fonts';
 
 const root = path.join(__dirname, '../../../..');
@@ -27,6 +26,6 @@ export function loadTestFonts(texts = []) {
     if (url.endsWith('index.json')) execFileSync(process.execPath, [path.join(root, 'scripts/fonts.js')]);
     return new Response(readFileSync(path.join(root, 'public', url)));
   };
-  Object.assign(fallbacks, webFallbacks);
+  Object.assign(fallbacks, jest.requireActual('../fallbacks.web').fallbacks);
   return loadFontsFor(texts);
 }

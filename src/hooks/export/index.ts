@@ -1,0 +1,13 @@
+export { PAGE_LIMIT, PNG_SIDE_LIMIT } from '@/export';
+export type { ExportPlan } from '@/export';
+export type { ExportRequest, ExportSource } from './exportSource';
+export { useExportChoices } from './useExportChoices';
+export type { ExportChoices } from './useExportChoices';
+export type { PreviewState } from './useExportPreview';
+export { useExportPreview } from './useExportPreview';
+export { useExportRun } from './useExportRun';
+export type { ExportFailure, ExportRun } from './useExportRun';
+export { useExportSource } from './useExportSource';
+export { useThumbnail } from './useThumbnail';
+export { useThumbnailRefresh } from './useThumbnailRefresh';
+export { useThumbnailRemoval } from './useThumbnailRemoval';

@@ -1,0 +1,73 @@
+import { thumbnailDrawing } from '@/export';
+import type { ThumbnailStore } from '@/providers/OutputProvider';
+import { renderPng } from '@/render/snapshot';
+import type { Board, BoardItem, Notebook } from '@/types';
+import { paperFor } from '@/utils/color';
+import { readBoardItems } from '../board/readBoardItems';
+
+export type ThumbnailContext = {
+  readonly notebook: Notebook;
+  readonly store: ThumbnailStore;
+  readonly scheme: 'light' | 'dark';
+};
+
+/** Short enough for the list to scroll while a thumbnail is painted. */
+const SLICE_MS = 8;
+
+let queue: Promise<unknown> = Promise.resolve();
+
+/** One at a time, so that a screen of large boards is never in memory at once. */
+function inTurn<Result>(work: () => Promise<Result>) {
+  const result = queue.then(work);
+  queue = result.catch(() => {});
+  return result;
+}
+
+// A restored board's id can be any text.
+const folderOf = (boardId: string) => boardId.replace(/[^a-z0-9-]/g, (unit) => `_${unit.charCodeAt(0).toString(16)}_`);
+
+/** The path names what the image shows, so one that is out of date is known without opening it. */
+export function wantedPath(board: Board, scheme: ThumbnailContext['scheme']) {
+  return `${folderOf(board.id)}/${board.updatedAt}.${paperFor(board.background, scheme)}.png`;
+}
+
+/** The board's stored image, even of an earlier state, as long as it is on the right paper. */
+export async function storedThumbnail({ store, scheme }: ThumbnailContext, board: Board) {
+  const [folder, file] = board.thumbnailPath?.split('/') ?? [];
+  const suits = folder === folderOf(board.id) && file.endsWith(`.${paperFor(board.background, scheme)}.png`);
+  return suits ? store.locate(folder, file) : null;
+}
+
+/** Draws the board's thumbnail unless it is up to date. Without `items` they are read from the notebook. */
+export function renewThumbnail(
+  context: ThumbnailContext,
+  boardId: string,
+  signal: AbortSignal,
+  items?: readonly BoardItem[],
+) {
+  const { notebook, store, scheme } = context;
+  // Read now, so that `items` are never stored under the time of a later edit.
+  const boardOfItems = items && notebook.getBoard(boardId);
+  boardOfItems?.catch(() => {});
+
+  return inTurn(async () => {
+    signal.throwIfAborted();
+    const board = await (boardOfItems ?? notebook.getBoard(boardId));
+    if (!board) return null;
+    const path = wantedPath(board, scheme);
+    const current = board.thumbnailPath === path && (await storedThumbnail(context, board));
+    if (current) return current;
+
+    const shown = items ?? (await readBoardItems(notebook, boardId)).items;
+    const drawing = thumbnailDrawing(shown, paperFor(board.background, scheme));
+    const [folder, file] = path.split('/');
+    await store.replace(folder, file, await renderPng(drawing, { signal, sliceMs: SLICE_MS }));
+    notebook.updateBoard(boardId, { thumbnailPath: path });
+    return store.locate(folder, file);
+  });
+}
+
+/** Waits its turn, so an image that is being drawn for the board goes too. */
+export function removeThumbnail(store: ThumbnailStore, boardId: string) {
+  return inTurn(() => store.remove(folderOf(boardId)));
+}

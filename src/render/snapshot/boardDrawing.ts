@@ -1,0 +1,38 @@
+import { PAPER_COLORS } from '@/constants';
+import type { BoardItem, Bounds, Paper, Point, Size } from '@/types';
+import { inflate, overlaps } from '@/utils/geometry';
+import { splitIntoBatches } from '../paint/batches';
+import { paintItems } from '../paint/paintItems';
+import { EDGE_BLEED } from '../paint/view';
+import type { Drawing } from './types';
+
+/** An image of `size` pixels whose top left is the point `origin`, at `scale` pixels to a unit. */
+export type Framing = { readonly origin: Point; readonly scale: number; readonly size: Size };
+
+/** Ink on a very large board is kept this many pixels wide, rather than fading to nothing. */
+const THINNEST_INK = 0.6;
+
+/** What the image shows, or what `height` of its rows from row `top` do. */
+export function areaOf({ origin, scale, size }: Framing, top = 0, height = size.height): Bounds {
+  const minY = origin.y + top / scale;
+  return { minX: origin.x, minY, maxX: origin.x + size.width / scale, maxY: minY + height / scale };
+}
+
+/** `items` may be in any order. */
+export function boardDrawing(items: readonly BoardItem[], framing: Framing, paper: Paper): Drawing {
+  const { scale, size } = framing;
+  const thinnest = THINNEST_INK / scale;
+  return {
+    size,
+    background: PAPER_COLORS[paper],
+    stepsFor(top, height) {
+      const area = areaOf(framing, top, height);
+      const reach = inflate(area, EDGE_BLEED / scale);
+      const visible = items.filter((item) => overlaps(item, reach)).sort((a, b) => a.z - b.z);
+      return splitIntoBatches(visible).map((batch) => (canvas) => {
+        const widened = batch.map((item) => (item.width < thinnest ? { ...item, width: thinnest } : item));
+        paintItems(canvas, widened, { area, scale, paper });
+      });
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { PaintStyle, Skia, StrokeCap, type SkCanvas } from '@shopify/react-native-skia';
+import { DEFAULT_PEN, PAPER_COLORS } from '@/constants';
+import type { Paper } from '@/types';
+import { inkOnPaper } from '@/utils/color';
+import { layOut, paintLayout } from '../text';
+import { areaOf, type Framing } from './boardDrawing';
+import { CHECK_INDENT, type NoteLayout, type NoteRow } from './noteLayout';
+import type { Drawing } from './types';
+
+const CHECKBOX = { y: 4.5, width: 15, height: 15 };
+
+function paintCheckbox(canvas: SkCanvas, x: number, checked: boolean, ink: string) {
+  const paint = Skia.Paint();
+  paint.setColor(Skia.Color(ink));
+  paint.setStyle(PaintStyle.Stroke);
+  paint.setStrokeWidth(1.4);
+  paint.setStrokeCap(StrokeCap.Round);
+  canvas.drawRRect({ rect: { x, ...CHECKBOX }, rx: 3, ry: 3 }, paint);
+  if (checked) {
+    canvas.drawLine(x + 3.8, 12.2, x + 6.5, 15, paint);
+    canvas.drawLine(x + 6.5, 15, x + 11.4, 9, paint);
+  }
+  paint.dispose();
+}
+
+function paintRow(canvas: SkCanvas, { runs, style, fontSize, check, box }: NoteRow, ink: string) {
+  if (check) {
+    const x = check.atRight ? box.maxX - box.minX + CHECK_INDENT - CHECKBOX.width : -CHECK_INDENT;
+    paintCheckbox(canvas, x, check.checked, ink);
+  }
+  const layout = layOut(runs, style, ink);
+  canvas.scale(fontSize, fontSize);
+  paintLayout(canvas, layout);
+  layout.paragraph.dispose();
+}
+
+export function noteDrawing({ rows }: NoteLayout, framing: Framing, paper: Paper): Drawing {
+  const { origin, scale, size } = framing;
+  const ink = inkOnPaper(DEFAULT_PEN.color, paper);
+  return {
+    size,
+    background: PAPER_COLORS[paper],
+    stepsFor(top, height) {
+      const { minY, maxY } = areaOf(framing, top, height);
+      return rows
+        .filter(({ box, fontSize }) => box.maxY + fontSize > minY && box.minY - fontSize < maxY)
+        .map((row) => (canvas) => {
+          canvas.save();
+          canvas.translate((row.box.minX - origin.x) * scale, (row.box.minY - minY) * scale);
+          canvas.scale(scale, scale);
+          paintRow(canvas, row, ink);
+          canvas.restore();
+        });
+    },
+  };
+}
