@@ -1,0 +1,2 @@
+export type { ExportRequest } from '@/hooks/export';
+export { ExportSheet } from './ExportSheet';
