@@ -1,1 +1,2 @@
+export { useBoardActions } from './useBoardActions';
 export { useGoBack } from './useGoBack';

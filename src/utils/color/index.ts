@@ -1,2 +1,2 @@
 export { inkOnPaper, paperFor } from './inkOnPaper';
-export { parseColor, shortColor, toStoredColor } from './storedColor';
+export { colorName, parseColor, shortColor, toStoredColor } from './storedColor';

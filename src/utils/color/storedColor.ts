@@ -1,4 +1,5 @@
 import { colord, type Colord } from 'colord';
+import { SWATCHES } from '@/constants';
 
 /** Upper-case #RRGGBBAA. */
 export function toStoredColor(color: Colord): string {
@@ -15,4 +16,9 @@ export function parseColor(text: string): string | null {
 /** As shown to people: without the alpha when it is opaque. */
 export function shortColor(color: string): string {
   return colord(color).alpha() === 1 ? color.slice(0, 7) : color;
+}
+
+/** A swatch's name, or the hex of any other colour. */
+export function colorName(color: string): string {
+  return SWATCHES.find((swatch) => swatch.color === color)?.name ?? shortColor(color);
 }

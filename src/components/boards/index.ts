@@ -1,0 +1,3 @@
+export { BoardGrid } from './BoardGrid';
+export { BoardMenu } from './BoardMenu';
+export type { BoardMenuTarget } from './BoardMenu';

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { ColorSheet, InkDot, SettingRow } from '@/components/ui';
+import { usePreferences } from '@/providers/PreferencesProvider';
+import { usePalette } from '@/theme';
+import { colorName, inkOnPaper } from '@/utils/color';
+
+export function PenColorSetting() {
+  const { preferences, setPreferences, rememberColor } = usePreferences();
+  const { scheme } = usePalette();
+  const [isOpen, setIsOpen] = useState(false);
+  const shownAs = (color: string) => inkOnPaper(color, scheme);
+
+  return (
+    <>
+      <SettingRow
+        icon="palette"
+        label="Pen colour"
+        value={colorName(preferences.penColor)}
+        sample={<InkDot color={shownAs(preferences.penColor)} size={16} />}
+        onPress={() => setIsOpen(true)}
+      />
+      <ColorSheet
+        open={isOpen}
+        color={preferences.penColor}
+        recents={preferences.recentColors}
+        shownAs={shownAs}
+        onPick={(penColor) => setPreferences({ penColor })}
+        onSettle={rememberColor}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { useState } from 'react';
+import { SettingRow, SizeSheet } from '@/components/ui';
+import { usePreferences } from '@/providers/PreferencesProvider';
+import { usePalette } from '@/theme';
+import { inkOnPaper } from '@/utils/color';
+
+export function PenWidthSetting() {
+  const { preferences, setPreferences } = usePreferences();
+  const { scheme } = usePalette();
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <SettingRow icon="width" label="Pen width" value={`${preferences.penWidth}`} onPress={() => setIsOpen(true)} />
+      <SizeSheet
+        open={isOpen}
+        kind="width"
+        value={preferences.penWidth}
+        color={inkOnPaper(preferences.penColor, scheme)}
+        onCommit={(penWidth) => setPreferences({ penWidth })}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { Dialog, ProgressBar, SettingGroup, SettingRow } from '@/components/ui';
+import { useBackup, useNotebookQuery } from '@/hooks/data';
+import type { Notebook } from '@/types';
+import { formatBytes } from '@/utils/format';
+
+const JOB_TITLES = { backup: 'Backing up', restore: 'Restoring' };
+
+const readBytesUsed = (notebook: Notebook) => notebook.bytesUsed();
+
+export function StorageSettings() {
+  const { data: bytes, failed } = useNotebookQuery(['notes', 'boards', 'saving'], readBytesUsed);
+  const { job, result, backUp, restore, cancel, dismiss } = useBackup();
+  const whileUnknown = failed ? 'Unknown' : '';
+
+  return (
+    <>
+      <SettingGroup title="Storage">
+        <SettingRow
+          icon="storage"
+          label="Storage used"
+          value={bytes === undefined ? whileUnknown : formatBytes(bytes)}
+        />
+        <SettingRow icon="download" label="Back up to a file" onPress={backUp} />
+        <SettingRow icon="upload" label="Restore from a file" onPress={restore} />
+      </SettingGroup>
+      {job && !result && (
+        <Dialog open title={JOB_TITLES[job.kind]} actions={[]} onClose={cancel}>
+          <ProgressBar label={JOB_TITLES[job.kind]} fraction={job.fraction} />
+        </Dialog>
+      )}
+      {result && (
+        <Dialog
+          open
+          title={result.title}
+          message={result.message}
+          actions={result.action ? [result.action] : []}
+          closeLabel={result.action ? 'Cancel' : 'OK'}
+          onClose={dismiss}
+        />
+      )}
+    </>
+  );
+}
