@@ -1,6 +1,7 @@
 export { createBoardRenderer } from './boardRenderer';
 export type { BoardRenderer, Delivery } from './boardRenderer';
 export { clearStage, createStage, feedStage, receiveDelivery, recordFrame, sightOf } from './live/stage';
+export { showStage } from './live/showStage';
 export type { Stage } from './live/stage';
 export { splitIntoBatches } from './paint/batches';
 export { brushFor } from './paint/brush';

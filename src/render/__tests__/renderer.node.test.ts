@@ -23,21 +23,26 @@ function settledFrame(items, options) {
 
 test('after any edits, tiles repainted piece by piece equal a fresh paint', () => {
   fc.assert(
-    fc.property(randomEdits, fc.constantFrom(0.4, 1, 2.3), fc.infiniteStream(fc.nat(2)), (edits, zoom, pauses) => {
-      const camera = { x: -100 / zoom, y: -100 / zoom, zoom };
-      const studio = createStudio([], { camera });
-      studio.settle();
-      for (const edit of edits) {
-        studio.hand.router.camera = camera;
-        play(studio.hand, edit);
-        // Some edits land on tiles that have not caught up with the last one.
-        [() => {}, studio.renderer.catchUp, jest.runAllTimers][pauses.next().value]();
-      }
-      studio.hand.editor.deselect();
-      expect(studio.settle().differences(settledFrame(studio.hand.items(), { camera }))).toBe(0);
-      studio.renderer.dispose();
-      clearStage(studio.stage);
-    }),
+    fc.property(
+      randomEdits,
+      fc.constantFrom(0.4, 1, 2.3),
+      fc.array(fc.nat(2), { minLength: 25 }),
+      (edits, zoom, pauses) => {
+        const camera = { x: -100 / zoom, y: -100 / zoom, zoom };
+        const studio = createStudio([], { camera });
+        studio.settle();
+        for (const edit of edits) {
+          studio.hand.router.camera = camera;
+          play(studio.hand, edit);
+          // Some edits land on tiles that have not caught up with the last one.
+          [() => {}, studio.renderer.catchUp, jest.runAllTimers][pauses[edits.indexOf(edit)]]();
+        }
+        studio.hand.editor.deselect();
+        expect(studio.settle().differences(settledFrame(studio.hand.items(), { camera }))).toBe(0);
+        studio.renderer.dispose();
+        clearStage(studio.stage);
+      },
+    ),
     { numRuns: 40 },
   );
 });

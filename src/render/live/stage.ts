@@ -8,6 +8,8 @@ import { drawSheet, enterView, recordPicture, viewThrough, type Screen, type She
 import type { Sight } from '../tiles/tilePlan';
 import { drawWetInk, dropBaked, type WetInk } from './wetInk';
 
+const SLIDE_AWAY_MS = 1000;
+
 /** All that the UI thread needs to answer a touch with a frame, however busy the JS thread is. */
 export type Stage = {
   readonly router: Router;
@@ -17,12 +19,23 @@ export type Stage = {
   tiles: Sheet | null;
   overlay: Sheet | null;
   wet: WetInk[];
+  /** The picture on screen. */
+  frame: SkPicture | null;
   isStale: boolean;
 };
 
 export function createStage(camera: Camera, screen: Screen): Stage {
   'worklet';
-  return { router: createRouter(camera), screen, brush: null, tiles: null, overlay: null, wet: [], isStale: true };
+  return {
+    router: createRouter(camera),
+    screen,
+    brush: null,
+    tiles: null,
+    overlay: null,
+    wet: [],
+    frame: null,
+    isStale: true,
+  };
 }
 
 function dropWetInk(stage: Stage, isDropped: (wet: WetInk) => boolean): void {
@@ -93,4 +106,6 @@ export function clearStage(stage: Stage): void {
   stage.overlay?.picture.dispose();
   stage.tiles = stage.overlay = null;
   dropWetInk(stage, () => true);
+  // The view may draw its last frame again as it slides away.
+  setTimeout(() => stage.frame?.dispose(), SLIDE_AWAY_MS);
 }

@@ -17,7 +17,7 @@ export function createTileCache() {
   // In order of last use, oldest first.
   const tiles = new Map<string, Tile>();
 
-  function use(scale: number, column: number, row: number): Tile {
+  function tileAt(scale: number, column: number, row: number): Tile {
     const key = `${scale} ${column} ${row}`;
     const span = TILE_PIXELS / scale;
     const area = { minX: column * span, minY: row * span, maxX: (column + 1) * span, maxY: (row + 1) * span };
@@ -36,7 +36,7 @@ export function createTileCache() {
       const covering: Tile[] = [];
       for (let row = Math.floor(area.minY / span); row * span < area.maxY; row++) {
         for (let column = Math.floor(area.minX / span); column * span < area.maxX; column++) {
-          covering.push(use(scale, column, row));
+          covering.push(tileAt(scale, column, row));
         }
       }
       return covering;

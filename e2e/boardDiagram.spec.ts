@@ -1,0 +1,124 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import {
+  control,
+  expectItems,
+  inkBounds,
+  near,
+  OPEN_CANVAS,
+  openBoardWith,
+  openNewBoard,
+  reopenBoard,
+} from './support/board';
+import { line, ring } from './support/paths';
+import { like, readScreen } from './support/pixels';
+import { expect, test } from './support/test';
+
+const BOX = { kind: 'rect', x: 60, y: 200, w: 120, h: 80 };
+const field = (page) => page.getByRole('textbox', { name: 'Board text' });
+const blackInk = async (page) => (await readScreen(page)).boundsOf(like('#26201A', 40), OPEN_CANVAS);
+
+test('a shape shows while it is dragged, and a near-circle snaps', async ({ page, touch }) => {
+  await openNewBoard(page);
+  await control(page, 'Shape').tap();
+  await control(page, 'Ellipse').tap();
+  await touch.down({ x: 300, y: 400 });
+  await touch.move({ x: 100, y: 212 });
+  const circle = near({ x: 99, y: 199, width: 202, height: 202 });
+  await expect.poll(() => inkBounds(page)).toEqual(circle);
+  await expectItems(page, 0);
+  await touch.up();
+  await reopenBoard(page, 1);
+  await expect.poll(() => inkBounds(page)).toEqual(circle);
+});
+
+test('text does not jump when editing ends, and a second tap edits it in place', async ({ page, touch }) => {
+  await openBoardWith(page, [], { zoom: 1.5 });
+  await control(page, 'Text').tap();
+  await touch.tap({ x: 60, y: 300 });
+  await expect(field(page)).toBeFocused();
+  await page.keyboard.type('Light reaction\nCalvin');
+  await field(page).blur();
+  const typed = await inkBounds(page);
+  await control(page, 'Done').tap();
+  await expect(field(page)).toBeHidden();
+  await expect.poll(() => inkBounds(page)).toEqual(near(typed, 1.1));
+
+  await touch.tap({ x: 100, y: 300 });
+  await expect(field(page)).toBeFocused();
+  await page.keyboard.type(' cycle');
+  await expect(field(page)).toHaveValue('Light reaction\nCalvin cycle');
+  await field(page).fill('');
+  await touch.tap({ x: 200, y: 550 });
+  await expectItems(page, 0);
+});
+
+test('text is saved while it is still being typed', async ({ page, touch }) => {
+  await openNewBoard(page);
+  await control(page, 'Text').tap();
+  await touch.tap({ x: 60, y: 300 });
+  await field(page).pressSequentially('ω ≈ 世界 🌱');
+  await reopenBoard(page, 1);
+  await control(page, 'Text').tap();
+  await touch.tap({ x: 70, y: 300 });
+  await expect(field(page)).toHaveValue('ω ≈ 世界 🌱');
+});
+
+test('D14: the caret stays above the keyboard and the text keeps its place on the board', async ({ page, touch }) => {
+  await openBoardWith(page, [{ color: '#CC3430FF', width: 8, points: [30, 690, 30, 690] }]);
+  await control(page, 'Text').tap();
+  await touch.tap({ x: 36, y: 760 });
+  await expect(field(page)).toBeFocused();
+  await page.setViewportSize({ width: 390, height: 520 });
+  await page.keyboard.type('one\ntwo\nthree\nfour');
+  const lineHeight = 28;
+  const doneTop = async () => (await control(page, 'Done').boundingBox()).y;
+  await expect
+    .poll(async () => (await field(page).boundingBox()).y + 4 * lineHeight - (await doneTop()))
+    .toBeLessThan(0);
+  const markerGap = async () => {
+    const marker = (await readScreen(page)).boundsOf(like('#CC3430'));
+    return marker && (await field(page).boundingBox()).y + lineHeight / 2 - (marker.y + marker.height / 2);
+  };
+  await expect.poll(markerGap).toBeCloseTo(70, -0.3);
+});
+
+test('a selection is moved, resized, duplicated and deleted, one undo each', async ({ page, touch }) => {
+  await openBoardWith(page, [BOX]);
+  await control(page, 'Select').tap();
+  await touch.tap({ x: 120, y: 200 });
+  await expect(page.getByText('1 selected')).toBeVisible();
+  await touch.stroke(line({ x: 120, y: 240 }, { x: 160, y: 340 }));
+  await expect.poll(() => blackInk(page)).toEqual(near({ x: 99, y: 299, width: 122, height: 82 }));
+  await touch.stroke(line({ x: 227, y: 387 }, { x: 307, y: 407 }));
+  await expect.poll(() => blackInk(page)).toEqual(near({ x: 99, y: 299, width: 202, height: 102 }));
+  await page.keyboard.press('Control+d');
+  await expectItems(page, 2);
+  await page.keyboard.press('Delete');
+  await expectItems(page, 1);
+  for (let step = 0; step < 4; step++) await control(page, 'Undo').tap();
+  await expect(control(page, 'Undo')).toBeDisabled();
+  await expect.poll(() => blackInk(page)).toEqual(near({ x: 59, y: 199, width: 122, height: 82 }));
+});
+
+test('a lasso selects what it encloses, which follows the finger and can be recoloured', async ({ page, touch }) => {
+  await openBoardWith(page, [BOX, { width: 6, points: [80, 240, 160, 240] }, { points: [300, 560, 340, 560] }]);
+  await control(page, 'Select').tap();
+  const loop = ring({ x: 120, y: 240 }, 100);
+  await touch.down(loop[0]);
+  await sleep(800);
+  for (const spot of loop) await touch.move(spot);
+  await touch.up();
+  await expect(page.getByText('2 selected')).toBeVisible();
+
+  await control(page, 'Colour').tap();
+  await page.getByLabel('Cobalt', { exact: true }).tap();
+  await expect(page.getByLabel('Cobalt', { exact: true })).toBeHidden();
+  await touch.down({ x: 120, y: 260 });
+  await touch.move({ x: 170, y: 410 });
+  const blueInk = async () => (await readScreen(page)).boundsOf(like('#3965D5', 40), OPEN_CANVAS);
+  await expect.poll(blueInk).toEqual(near({ x: 109, y: 349, width: 122, height: 82 }));
+  await touch.up();
+  await page.keyboard.press('Escape');
+  await expect(page.getByText('2 selected')).toBeHidden();
+  await expect.poll(blueInk).toEqual(near({ x: 109, y: 349, width: 122, height: 82 }));
+});

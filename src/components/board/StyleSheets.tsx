@@ -1,0 +1,45 @@
+import { ColorSheet, SizeSheet } from '@/components/ui';
+import type { Restyle, ShownStyle } from '@/engine';
+import { useRecentColors } from '@/hooks/board';
+import { usePalette } from '@/theme';
+import { inkOnPaper } from '@/utils/color';
+import type { StyleSheetName } from './StyleButtons';
+
+type StyleSheetsProps = {
+  open: StyleSheetName | null;
+  shown: ShownStyle;
+  isHighlighting: boolean;
+  onRestyle: (style: Restyle) => void;
+  onClose: () => void;
+};
+
+export function StyleSheets({ open, shown, isHighlighting, onRestyle, onClose }: StyleSheetsProps) {
+  const { scheme } = usePalette();
+  const { recents, notePick } = useRecentColors(open === 'color', isHighlighting);
+
+  function handlePick(color: string) {
+    notePick(color);
+    onRestyle({ color });
+  }
+
+  return (
+    <>
+      <ColorSheet
+        open={open === 'color'}
+        color={shown.color}
+        recents={recents}
+        shownAs={(color) => inkOnPaper(color, scheme)}
+        onPick={handlePick}
+        onClose={onClose}
+      />
+      <SizeSheet
+        open={open === 'size'}
+        kind={shown.isText ? 'text' : 'width'}
+        value={Math.round(shown.size)}
+        color={inkOnPaper(shown.color, scheme)}
+        onCommit={(size) => onRestyle(shown.isText ? { fontSize: size } : { width: size })}
+        onClose={onClose}
+      />
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+export type { BoardSession, SessionState } from './boardSession';
+export { feedLoop } from './frameLoop';
+export type { FrameLoopRef } from './frameLoop';
+export { useBoardEditor } from './useBoardEditor';
+export { useBoardKeys } from './useBoardKeys';
+export type { SurfaceLayout } from './useBoardSession';
+export { useOpenBoard } from './useOpenBoard';
+export { useRecentColors } from './useRecentColors';

@@ -1,0 +1,1 @@
+export { scheduleOnUI as onUiThread } from 'react-native-worklets';

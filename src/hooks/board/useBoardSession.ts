@@ -1,0 +1,55 @@
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
+import { createToolbox, type BoardDocument, type Gesture } from '@/engine';
+import { useDevice } from '@/providers/DeviceProvider';
+import { useNotebook } from '@/providers/NotebookProvider';
+import { usePreferences } from '@/providers/PreferencesProvider';
+import type { Board, Bounds, Camera, Paper, Size } from '@/types';
+import { openBoardSession, type BoardSession, type SessionState } from './boardSession';
+import type { FrameLoop } from './frameLoop';
+
+export type SurfaceLayout = { readonly viewId: number; readonly size: Size };
+
+type Inputs = {
+  readonly board: Board;
+  readonly document: BoardDocument | null;
+  readonly surface: SurfaceLayout | null;
+  readonly clear: Bounds | null;
+  readonly paper: Paper;
+  readonly fingersDraw: boolean;
+  onGesture(gesture: Gesture): void;
+};
+
+/** Opens a session once the items are read and the surface is laid out, and saves the view whenever it rests. */
+export function useBoardSession({ board, document, surface, clear, paper, fingersDraw, onGesture }: Inputs) {
+  const notebook = useNotebook();
+  const { preferences } = usePreferences();
+  const { newId } = useDevice();
+  const isMotionReduced = useReducedMotion();
+  const { scale: pixelRatio } = useWindowDimensions();
+  const loop = useSharedValue<FrameLoop | null>(null);
+  const [live, setLive] = useState<{ session: BoardSession; state: SessionState } | null>(null);
+
+  const onViewRest = ({ x, y, zoom }: Camera) => notebook.updateBoard(board.id, { viewX: x, viewY: y, zoom });
+  const screen = useMemo(() => surface && { size: surface.size, pixelRatio, paper }, [surface, pixelRatio, paper]);
+  const around = screen && clear && { screen, clear, fingersDraw, isMotionReduced, newId, onGesture, onViewRest };
+  const isLaidOut = around !== null;
+
+  const open = useEffectEvent((opened: BoardDocument) => {
+    if (!around || !surface) return null;
+    const camera = { x: board.viewX, y: board.viewY, zoom: board.zoom };
+    const toolbox = createToolbox({ color: preferences.penColor, width: preferences.penWidth });
+    const opening = { document: opened, loop, viewId: surface.viewId, camera, toolbox };
+    const session: BoardSession = openBoardSession(opening, around, (state) => setLive({ session, state }));
+    session.start();
+    return session;
+  });
+  useEffect(() => (document && isLaidOut ? open(document)?.close : undefined), [document, isLaidOut]);
+
+  useEffect(() => {
+    if (around) live?.session.adapt(around);
+  });
+
+  return { loop, session: live?.session ?? null, state: live?.state ?? null };
+}
