@@ -1,0 +1,7 @@
+export { createSpanEditor, type EditKind, type SpanEditor } from './editor';
+export { blocksOf, type Field } from './fields';
+export { windowFields } from './fieldWindow';
+export { activeMarks, isInChecklist } from './formatting';
+export { lengthOf, textOf, type Mark, type Marks } from './spans';
+export type { FieldSelection, TextRange } from './state';
+export { findChange, sizeOfChange, type TextChange } from './textChange';
