@@ -10,6 +10,7 @@ import {
   focusField,
   focusNeighbour,
   openBody,
+  placeSelection,
   select,
   type EditorState,
   type TextRange,
@@ -56,7 +57,7 @@ export function createSpanEditor(body: readonly RichBlock[], onEdit: (body: Rich
     const next = from.pop();
     if (!next) return;
     to.push(state);
-    move({ ...next, placement: state.placement + 1, nextKey: state.nextKey });
+    move(placeSelection({ ...next, nextKey: state.nextKey }));
   }
 
   return {

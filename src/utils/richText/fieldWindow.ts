@@ -1,8 +1,7 @@
 import type { Field } from './fields';
 
 /** A field to mount, or the height of a run of fields that are too far away to need it. */
-export type WindowRow =
-  { readonly field: Field; readonly index: number } | { readonly gap: number; readonly index: number };
+export type WindowRow = { readonly field: Field } | { readonly gap: number };
 
 type FieldWindow = {
   readonly top: number;
@@ -16,15 +15,15 @@ export function windowFields(fields: readonly Field[], { top, bottom, keptKey, h
   const rows: WindowRow[] = [];
   let y = 0;
   let gap = 0;
-  fields.forEach((field, index) => {
+  for (const field of fields) {
     const height = heightOf(field);
     if (field.key === keptKey || (y + height >= top && y <= bottom)) {
-      if (gap > 0) rows.push({ gap, index });
-      rows.push({ field, index });
+      if (gap > 0) rows.push({ gap });
+      rows.push({ field });
       gap = 0;
     } else gap += height;
     y += height;
-  });
-  if (gap > 0) rows.push({ gap, index: fields.length });
+  }
+  if (gap > 0) rows.push({ gap });
   return rows;
 }

@@ -4,4 +4,4 @@ export { windowFields } from './fieldWindow';
 export { activeMarks, isInChecklist } from './formatting';
 export { lengthOf, textOf, type Mark, type Marks } from './spans';
 export type { FieldSelection, TextRange } from './state';
-export { findChange, sizeOfChange, type TextChange } from './textChange';
+export { cleanText, findChange, sizeOfChange, type TextChange } from './textChange';

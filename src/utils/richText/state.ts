@@ -12,15 +12,15 @@ export type EditorState = {
   readonly selection: FieldSelection | null;
   /** Marks chosen for the next characters; moving the caret drops them. */
   readonly nextMarks: Marks | null;
-  /** Rises when the editor, not the input, has set the selection, so that the input must follow. */
-  readonly placement: number;
+  /** Is a new object whenever the editor, not an input, has set the selection: that field's input must follow. */
+  readonly placement: FieldSelection | null;
   readonly nextKey: number;
 };
 
 export function openBody(body: readonly RichBlock[]): EditorState {
   const lines = body.length > 0 ? body.flatMap(blocksOf) : [paragraphOf([])];
   const fields = groupBlocks(lines).map((field, key) => ({ ...field, key }));
-  return { fields, selection: null, nextMarks: null, placement: 0, nextKey: fields.length };
+  return { fields, selection: null, nextMarks: null, placement: null, nextKey: fields.length };
 }
 
 export const indexOfField = (state: EditorState, key: number) => state.fields.findIndex((field) => field.key === key);
@@ -39,13 +39,17 @@ export function select(state: EditorState, key: number, range: TextRange): Edito
   const start = Math.min(range.start, range.end, end);
   const { selection } = state;
   if (selection?.key === key && selection.start === start && selection.end === end) return state;
-  return { ...state, selection: { key, start, end }, nextMarks: null };
+  const placement = selection?.key === key ? state.placement : null;
+  return { ...state, selection: { key, start, end }, nextMarks: null, placement };
 }
 
 export const deselect = (state: EditorState): EditorState =>
-  state.selection ? { ...state, selection: null, nextMarks: null } : state;
+  state.selection ? { ...state, selection: null, nextMarks: null, placement: null } : state;
 
-export const placeSelection = (state: EditorState): EditorState => ({ ...state, placement: state.placement + 1 });
+export const placeSelection = (state: EditorState): EditorState => ({
+  ...state,
+  placement: state.selection && { ...state.selection },
+});
 
 export function focusField(state: EditorState, index: number, edge: 'start' | 'end'): EditorState {
   const field = state.fields[index];

@@ -1,0 +1,48 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { HitList, SearchField } from '@/components/notes';
+import { BlankState, MessageScreen, Screen, TabHeader } from '@/components/ui';
+import { useSearch } from '@/hooks/search';
+
+export default function SearchTab() {
+  const router = useRouter();
+  const [typed, setTyped] = useState('');
+  const { data, failed, reload } = useSearch(typed);
+
+  const hasHits = data && data.notes.length + data.boards.length > 0;
+
+  function openNote(id: string) {
+    Keyboard.dismiss();
+    router.push({ pathname: '/note/[id]', params: { id } });
+  }
+
+  function openBoard(id: string, item: string | null) {
+    Keyboard.dismiss();
+    router.push({ pathname: '/board/[id]', params: { id, ...(item && { item }) } });
+  }
+
+  return (
+    <Screen>
+      <TabHeader overline="Notes and boards" title="Search" />
+      <SearchField value={typed} onChange={setTyped} />
+      {failed && (
+        <MessageScreen
+          title="Couldn't search"
+          message="Nothing has been changed."
+          action={{ label: 'Retry', onPress: reload }}
+        />
+      )}
+      {hasHits && (
+        <HitList key={data.query} results={data} query={data.query} onOpenNote={openNote} onOpenBoard={openBoard} />
+      )}
+      {data && !hasHits && data.query !== '' && (
+        <BlankState title="Nothing found" hint="Try a shorter or different word." />
+      )}
+      {data && !hasHits && data.query === '' && (
+        <BlankState title="Nothing here yet" hint="Your recent notes and boards will show here." />
+      )}
+    </Screen>
+  );
+}

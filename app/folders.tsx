@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { FlatList } from 'react-native';
+
+import { DeleteFolderDialog, FolderNameDialog, FolderRow } from '@/components/notes';
+import {
+  BlankState,
+  CREATE_BUTTON_CLEARANCE,
+  CreateButton,
+  DetailHeader,
+  MessageScreen,
+  Screen,
+} from '@/components/ui';
+import { useFolderActions, useFolders } from '@/hooks/notes';
+import { useGoBack } from '@/hooks/shell';
+import type { FolderSummary } from '@/types';
+
+type Task = { dialog: 'name' | 'delete' | null; folder?: FolderSummary };
+
+export default function FoldersRoute() {
+  const leave = useGoBack('/');
+  const { folders, loading, failed, reload } = useFolders();
+  const actions = useFolderActions(folders);
+  const [{ dialog, folder }, setTask] = useState<Task>({ dialog: null });
+
+  const isEmpty = !loading && folders.length === 0;
+
+  if (failed) {
+    return (
+      <MessageScreen
+        title="Couldn't load your folders"
+        message="Nothing has been changed."
+        action={{ label: 'Retry', onPress: reload }}
+      />
+    );
+  }
+
+  const close = () => setTask({ dialog: null, folder });
+
+  return (
+    <Screen>
+      <DetailHeader title="Folders" onBack={leave} />
+      {isEmpty ? (
+        <BlankState title="No folders yet" hint="Group your notes by subject or project." />
+      ) : (
+        <FlatList
+          data={folders}
+          contentContainerStyle={{ paddingBottom: CREATE_BUTTON_CLEARANCE }}
+          renderItem={({ item }) => (
+            <FolderRow
+              folder={item}
+              onRename={() => setTask({ dialog: 'name', folder: item })}
+              onDelete={() => setTask({ dialog: 'delete', folder: item })}
+            />
+          )}
+        />
+      )}
+      <CreateButton label="New folder" extended={isEmpty} onPress={() => setTask({ dialog: 'name' })} />
+      <FolderNameDialog
+        open={dialog === 'name'}
+        folders={folders}
+        renamed={folder}
+        onSubmit={(name) => (folder ? actions.rename(folder, name) : actions.create(name))}
+        onClose={close}
+      />
+      {folder && (
+        <DeleteFolderDialog
+          open={dialog === 'delete'}
+          folder={folder}
+          onDelete={(mode) => actions.remove(folder.id, mode)}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
+}

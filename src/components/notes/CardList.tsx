@@ -1,0 +1,39 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { CREATE_BUTTON_CLEARANCE, SectionHeading } from '@/components/ui';
+
+type Props<Card> = {
+  /** A string is a heading. */
+  rows: readonly (Card | string)[];
+  renderCard: (card: Card) => ReactElement;
+  footer?: ReactElement | null;
+  onEndReached?: () => void;
+};
+
+export function CardList<Card extends { id: string }>({ rows, renderCard, footer, onEndReached }: Props<Card>) {
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={(row) => (typeof row === 'string' ? `heading-${row}` : row.id)}
+      getItemType={(row) => typeof row}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <View className="px-6">
+            <SectionHeading title={item} />
+          </View>
+        ) : (
+          <View className="px-4 py-1.5">{renderCard(item)}</View>
+        )
+      }
+      // A note that was just written or pinned belongs in view at the top, not above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListFooterComponent={footer}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingTop: 2, paddingBottom: CREATE_BUTTON_CLEARANCE }}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { Icon, Touchable } from '@/components/ui';
+import { textOf } from '@/utils/richText';
+
+import { SpanInput } from './SpanInput';
+import type { SpanInputProps } from './spanInputProps';
+
+type Props = Omit<SpanInputProps, 'label'> & { onHeight: (key: number, height: number) => void };
+
+/** The input keeps its place in the tree with or without a box, so gaining one does not remount it. */
+export const FieldRow = memo(function FieldRow({ onHeight, ...input }: Props) {
+  const { editor, field } = input;
+  const isItem = field.type === 'check';
+
+  return (
+    <View className="flex-row items-start" onLayout={(event) => onHeight(field.key, event.nativeEvent.layout.height)}>
+      {isItem && (
+        <Touchable
+          role="checkbox"
+          aria-checked={field.checked}
+          aria-label={textOf(field.spans).trim() || 'Empty item'}
+          onPress={() => editor.toggleTick(field.key)}
+          className="-ml-3.5 h-12 w-12 items-center justify-center overflow-hidden rounded-full"
+        >
+          <Icon
+            name={field.checked ? 'checkboxChecked' : 'checkbox'}
+            color={field.checked ? 'primary' : 'onSurfaceVariant'}
+          />
+        </Touchable>
+      )}
+      <SpanInput {...input} label={isItem ? 'Checklist item' : 'Note text'} />
+    </View>
+  );
+});

@@ -1,0 +1,56 @@
+import { useRef } from 'react';
+import { Platform, Text, TextInput, type TextInputInstance } from 'react-native';
+
+import { useBackspaceAtStart, useNativeText, useRestyleCount } from '@/hooks/notes';
+import { TYPEFACES, usePalette } from '@/theme';
+
+import type { SpanInputProps } from './spanInputProps';
+import { BODY_FONT_SIZE, BODY_LINE_HEIGHT, inkRoleOf, paddingOf, spanStyle } from './spanStyle';
+
+export function SpanInput({ editor, field, placement, label, placeholder }: SpanInputProps) {
+  const { colors } = usePalette();
+  const input = useRef<TextInputInstance>(null);
+  const restyles = useRestyleCount(field);
+  const native = useNativeText({ editor, field, placement, input });
+  const backspace = useBackspaceAtStart(editor, field.key);
+
+  return (
+    <TextInput
+      key={Platform.OS === 'ios' ? restyles : 0}
+      ref={input}
+      aria-label={label}
+      multiline
+      scrollEnabled={false}
+      disableFullscreenUI
+      placeholder={placeholder}
+      placeholderTextColor={colors.onSurfaceVariant}
+      cursorColor={colors.primary}
+      selectionHandleColor={colors.primary}
+      selectionColor={Platform.OS === 'ios' ? colors.primary : colors.secondaryContainer}
+      onChange={(event) => {
+        backspace.noteTextChange();
+        native.onChange(event);
+      }}
+      onKeyPress={backspace.onKeyPress}
+      onFocus={native.onFocus}
+      onSelectionChange={native.onSelectionChange}
+      style={{
+        flex: 1,
+        padding: 0,
+        paddingVertical: paddingOf(field),
+        textAlignVertical: 'top',
+        fontFamily: TYPEFACES.sans,
+        fontSize: BODY_FONT_SIZE,
+        lineHeight: BODY_LINE_HEIGHT,
+        color: colors[inkRoleOf(field)],
+      }}
+    >
+      {native.echo ??
+        field.spans.map((span, index) => (
+          <Text key={index} style={spanStyle(span)}>
+            {span.text}
+          </Text>
+        ))}
+    </TextInput>
+  );
+}

@@ -1,0 +1,32 @@
+import { Dialog } from '@/components/ui';
+import type { FolderDeleteMode, FolderSummary } from '@/types';
+import { countOf } from '@/utils/format';
+
+type Props = { open: boolean; folder: FolderSummary; onDelete: (mode: FolderDeleteMode) => void; onClose: () => void };
+
+export function DeleteFolderDialog({ open, folder, onDelete, onClose }: Props) {
+  const notes = countOf(folder.noteCount, 'note');
+  const isEmpty = folder.noteCount === 0;
+  const unfile = () => onDelete('unfile');
+
+  return (
+    <Dialog
+      open={open}
+      title="Delete this folder?"
+      message={
+        isEmpty
+          ? `“${folder.name}” is empty.`
+          : `“${folder.name}” holds ${notes}, which you can keep or delete for good.`
+      }
+      actions={
+        isEmpty
+          ? [{ label: 'Delete', kind: 'danger', onPress: unfile }]
+          : [
+              { label: 'Move to Unfiled', onPress: unfile },
+              { label: `Delete ${notes}`, kind: 'danger', onPress: () => onDelete('delete') },
+            ]
+      }
+      onClose={onClose}
+    />
+  );
+}

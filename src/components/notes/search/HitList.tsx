@@ -1,0 +1,46 @@
+import { AppText } from '@/components/ui';
+import type { SearchResults } from '@/types';
+import { shownTitle } from '@/utils/notes';
+
+import { CardList } from '../CardList';
+import { HitCard } from './HitCard';
+
+type Props = {
+  results: SearchResults;
+  query: string;
+  onOpenNote: (id: string) => void;
+  onOpenBoard: (id: string, itemId: string | null) => void;
+};
+
+export function HitList({ results, query, onOpenNote, onOpenBoard }: Props) {
+  const notes = results.notes.map((hit) => ({
+    id: `note-${hit.id}`,
+    hit: { ...hit, title: shownTitle(hit.title, hit.preview) },
+    icon: 'notes' as const,
+    open: () => onOpenNote(hit.id),
+  }));
+  const boards = results.boards.map((hit) => ({
+    id: `board-${hit.id}`,
+    hit,
+    icon: 'boards' as const,
+    open: () => onOpenBoard(hit.id, hit.itemId),
+  }));
+  const isRecent = query === '';
+
+  return (
+    <CardList<(typeof notes | typeof boards)[number]>
+      rows={[
+        ...(notes.length > 0 ? [isRecent ? 'Recent notes' : 'Notes', ...notes] : []),
+        ...(boards.length > 0 ? [isRecent ? 'Recent boards' : 'Boards', ...boards] : []),
+      ]}
+      footer={
+        results.truncated && !isRecent ? (
+          <AppText variant="detail" tone="onSurfaceVariant" className="px-6 py-4 text-center">
+            Showing the most recent matches. Type more to narrow them.
+          </AppText>
+        ) : null
+      }
+      renderCard={({ hit, icon, open }) => <HitCard hit={hit} icon={icon} query={query} onPress={open} />}
+    />
+  );
+}

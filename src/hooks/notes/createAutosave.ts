@@ -1,0 +1,24 @@
+import type { Notebook, NoteDraft } from '@/types';
+import type { EditKind } from '@/utils/richText';
+
+/** Hands each change of an open note to the notebook, which stores no empty note, and removes an emptied one. */
+export function createAutosave(notebook: Notebook, opened: NoteDraft) {
+  let draft = opened;
+  let isDeleted = false;
+
+  return {
+    current: () => draft,
+
+    change(changes: Partial<NoteDraft>, when: EditKind) {
+      // An input can still report the end of a composition while the screen closes.
+      if (isDeleted) return;
+      draft = { ...draft, ...changes };
+      notebook.saveNote(draft, when);
+    },
+
+    remove() {
+      isDeleted = true;
+      void notebook.deleteNote(draft.id);
+    },
+  };
+}

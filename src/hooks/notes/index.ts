@@ -1,0 +1,9 @@
+export { useBackspaceAtStart } from './useBackspaceAtStart';
+export { useFolderActions } from './useFolderActions';
+export { useFolders } from './useFolders';
+export { useNativeText } from './useNativeText';
+export { useNoteActions } from './useNoteActions';
+export { useNoteRows } from './useNoteRows';
+export { useOpenNote } from './useOpenNote';
+export { useRestyleCount } from './useRestyleCount';
+export { useStoredNote } from './useStoredNote';
