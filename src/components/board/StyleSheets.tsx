@@ -15,12 +15,7 @@ type StyleSheetsProps = {
 
 export function StyleSheets({ open, shown, isHighlighting, onRestyle, onClose }: StyleSheetsProps) {
   const { scheme } = usePalette();
-  const { recents, notePick } = useRecentColors(open === 'color', isHighlighting);
-
-  function handlePick(color: string) {
-    notePick(color);
-    onRestyle({ color });
-  }
+  const { recents, rememberColor } = useRecentColors(isHighlighting);
 
   return (
     <>
@@ -29,7 +24,8 @@ export function StyleSheets({ open, shown, isHighlighting, onRestyle, onClose }:
         color={shown.color}
         recents={recents}
         shownAs={(color) => inkOnPaper(color, scheme)}
-        onPick={handlePick}
+        onPick={(color) => onRestyle({ color })}
+        onSettle={rememberColor}
         onClose={onClose}
       />
       <SizeSheet

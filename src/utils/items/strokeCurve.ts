@@ -56,6 +56,9 @@ export function traceCurve(
         if (end) endLean = Math.max(-1, Math.min(1, lean));
         else startLean = Math.max(-1, Math.min(1, lean));
       }
+      // The first and last segments carry on the bend of their one neighbour.
+      if (i === 0) startLean = -endLean;
+      else if (i + 1 === last) endLean = -startLean;
       const swing = Math.max(Math.abs(startLean), Math.abs(endLean)) * length * SWING_SHARE;
       const pieces = Math.min(MOST_PIECES, Math.ceil(Math.sqrt(swing / tolerance)));
       for (let piece = 1; piece < pieces; piece++) {
