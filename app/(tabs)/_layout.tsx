@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { BottomTabs } from '@/components/ui';
+import { usePalette } from '@/theme';
 
 const TABS = [
   { route: 'index', label: 'Notes', icon: 'notes' },
@@ -9,9 +10,10 @@ const TABS = [
 ] as const;
 
 export default function TabRoutes() {
+  const { surface } = usePalette().colors;
   return (
     <Tabs
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: surface } }}
       tabBar={({ state, navigateToTab }) => (
         <BottomTabs
           tabs={TABS}
@@ -19,6 +21,10 @@ export default function TabRoutes() {
           onSelect={(name) => navigateToTab(state.routes.find((route) => route.name === name)?.key ?? name)}
         />
       )}
-    />
+    >
+      {TABS.map(({ route }) => (
+        <Tabs.Screen key={route} name={route} />
+      ))}
+    </Tabs>
   );
 }

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { device } from '@/platform/device';
+import { device, setSystemScheme } from '@/platform/device';
 import { PALETTES, PaletteScope } from '@/theme';
 import { usePreferences } from './PreferencesProvider';
 
@@ -14,6 +14,7 @@ export function AppearanceProvider({ children }: AppearanceProviderProps) {
   const scheme = theme === 'system' ? system : theme;
 
   useEffect(() => device.setRootColor(PALETTES[scheme].surface), [scheme]);
+  useEffect(() => setSystemScheme(theme, scheme), [theme, scheme]);
 
   return (
     <PaletteScope scheme={scheme}>

@@ -7,6 +7,7 @@ export { Pill } from './primitives/Pill';
 export { ProgressBar } from './primitives/ProgressBar';
 export { TextField } from './primitives/TextField';
 export { Touchable } from './primitives/Touchable';
+export { BannerFrame } from './layout/BannerFrame';
 export { BlankState } from './layout/BlankState';
 export { BottomTabs } from './layout/BottomTabs';
 export { DetailHeader } from './layout/DetailHeader';

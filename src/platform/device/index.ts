@@ -1,2 +1,3 @@
 export { device } from './device';
 export { readPreferences, writePreferences } from './preferences';
+export { setSystemScheme } from './setSystemScheme';
