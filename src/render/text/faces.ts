@@ -4,10 +4,10 @@ import { loadData, Skia, type SkTypeface } from '@shopify/react-native-skia';
 const FACE_FILES = {
   hand: () => require('@expo-google-fonts/kalam/400Regular/Kalam_400Regular.ttf'),
   handBold: () => require('@expo-google-fonts/kalam/700Bold/Kalam_700Bold.ttf'),
-  sans: () => require('@expo-google-fonts/geist/400Regular/Geist_400Regular.ttf'),
-  sansBold: () => require('@expo-google-fonts/geist/700Bold/Geist_700Bold.ttf'),
-  sansItalic: () => require('@expo-google-fonts/geist/400Regular_Italic/Geist_400Regular_Italic.ttf'),
-  sansBoldItalic: () => require('@expo-google-fonts/geist/700Bold_Italic/Geist_700Bold_Italic.ttf'),
+  sans: () => require('@/assets/fonts/Geist-Regular.ttf'),
+  sansBold: () => require('@/assets/fonts/Geist-Bold.ttf'),
+  sansItalic: () => require('@/assets/fonts/Geist-Italic.ttf'),
+  sansBoldItalic: () => require('@/assets/fonts/Geist-BoldItalic.ttf'),
 } satisfies Record<string, () => number>;
 
 /** A typeface that ships with the app on every platform. */

@@ -16,7 +16,7 @@ export function loadedFontCount() {
   return loaded.size;
 }
 
-// Our faces hold a few stray Greek letters (Geist draws ω as Ω) and plain forms of signs that were typed as emoji.
+// Our faces hold a few Greek letters, which would not match the rest of a word, and plain forms of some emoji.
 const LEFT_TO_FALLBACKS = /([\u0370-\u03FF\u1F00-\u1FFF][\u0300-\u03FF\u1F00-\u1FFF]*|(?<!\u200D)[©®™←-⇿▶◀☹☺]\uFE0F)/;
 
 /** Cuts text where the fonts to try change. Geist follows every face because it has Cyrillic and Vietnamese. */

@@ -8,18 +8,18 @@ import { loadFontsFor } from '../fonts';
 
 const root = path.join(__dirname, '../../../..');
 const FILES = {
-  hand: 'kalam/400Regular/Kalam_400Regular.ttf',
-  handBold: 'kalam/700Bold/Kalam_700Bold.ttf',
-  sans: 'geist/400Regular/Geist_400Regular.ttf',
-  sansBold: 'geist/700Bold/Geist_700Bold.ttf',
-  sansItalic: 'geist/400Regular_Italic/Geist_400Regular_Italic.ttf',
-  sansBoldItalic: 'geist/700Bold_Italic/Geist_700Bold_Italic.ttf',
+  hand: 'node_modules/@expo-google-fonts/kalam/400Regular/Kalam_400Regular.ttf',
+  handBold: 'node_modules/@expo-google-fonts/kalam/700Bold/Kalam_700Bold.ttf',
+  sans: 'assets/fonts/Geist-Regular.ttf',
+  sansBold: 'assets/fonts/Geist-Bold.ttf',
+  sansItalic: 'assets/fonts/Geist-Italic.ttf',
+  sansBoldItalic: 'assets/fonts/Geist-BoldItalic.ttf',
 };
 
 /** Points the font loader at the disk, with the web's fallbacks, and loads what `texts` need. */
 export function loadTestFonts(texts = []) {
   jest.spyOn(faces, 'readFace').mockImplementation(async (face) => {
-    const bytes = readFileSync(path.join(root, 'node_modules/@expo-google-fonts', FILES[face]));
+    const bytes = readFileSync(path.join(root, FILES[face]));
     return Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(new Uint8Array(bytes)));
   });
   globalThis.fetch = async (url) => {
