@@ -7,9 +7,9 @@ const UI_THREAD_PACKAGES = /^(react-native-(reanimated|worklets|gesture-handler)
 const HANDS_TO_JS_THREAD = ['scheduleOnRN', 'runOnJS'];
 const MAY_HOLD_WORKLETS = /worklet|reanimated|gesture-handler|keyboard-controller/;
 
-// What a value that cannot be traced may be asked to do: be a shared value, or a built-in.
+// What a value that cannot be traced may be asked to do: be a shared value, Skia's native view API or a built-in.
 const SAFE_METHODS = new Set([
-  ...['get', 'set', 'modify'],
+  ...['get', 'set', 'modify', 'setJsiProperty'],
   ...[Array, String, Number, Map, Set].flatMap(({ prototype }) => Object.getOwnPropertyNames(prototype)),
 ]);
 
