@@ -45,6 +45,7 @@ test('text does not jump when editing ends, and a second tap edits it in place',
 
   await touch.tap({ x: 100, y: 300 });
   await expect(field(page)).toBeFocused();
+  await page.keyboard.press('Control+End');
   await page.keyboard.type(' cycle');
   await expect(field(page)).toHaveValue('Light reaction\nCalvin cycle');
   await field(page).fill('');

@@ -231,8 +231,11 @@ test.describe('nothing is lost by', () => {
       .getByRole('button', { name: /^Board/ })
       .first()
       .click();
-    await page.goBack();
-    await page.goForward();
+    await control(page, 'Back').click();
+    await page
+      .getByRole('button', { name: /^Board/ })
+      .first()
+      .click();
     await expectItems(page, 3000);
   });
 

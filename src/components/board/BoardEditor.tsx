@@ -76,7 +76,11 @@ export function BoardEditor({ board, document, focusItemId, onUpdate, onBack }: 
         onToggleUndoByTouch={editor.toggleUndoByTouch}
         onBack={onBack}
       />
-      <ClearArea notice={editor.notice} onLayout={editor.setClear}>
+      <ClearArea
+        notice={editor.notice}
+        onLayout={editor.setClear}
+        onBackToContent={state?.isContentOutOfView && !state.draft ? session?.fit : undefined}
+      >
         {fingers.hasStylus && (
           <Panel>
             <IconButton

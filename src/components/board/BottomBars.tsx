@@ -30,7 +30,6 @@ export function BottomBars({ session, state, shown, onChoose, onOpen }: BottomBa
 
   return (
     <View pointerEvents="box-none" className="items-center gap-2 pb-3">
-      {state.isContentOutOfView && <Button label="Back to content" icon="locate" kind="tonal" onPress={session.fit} />}
       {toolbox.tool === 'shape' && <ShapeBar chosen={toolbox.shape} onChoose={(shape) => onChoose({ shape })} />}
       {selected.length > 0 && (
         <SelectionBar
@@ -39,7 +38,7 @@ export function BottomBars({ session, state, shown, onChoose, onOpen }: BottomBa
           onDelete={session.removeSelection}
         />
       )}
-      {toolbox.tool === 'select' && selected.length === 0 && state.itemCount > 0 && !state.isContentOutOfView && (
+      {toolbox.tool === 'select' && selected.length === 0 && state.itemCount > 0 && (
         <View pointerEvents="none" className="rounded-full bg-surface-container px-3 py-1">
           <AppText variant="caption" tone="onSurfaceVariant">
             Tap to select. Hold, then drag, to lasso.
