@@ -3,6 +3,7 @@ import { Platform, Text, TextInput, type TextInputInstance } from 'react-native'
 
 import { useBackspaceAtStart, useNativeText, useRestyleCount } from '@/hooks/notes';
 import { TYPEFACES, usePalette } from '@/theme';
+import { NO_MARKS } from '@/utils/richText';
 
 import type { SpanInputProps } from './spanInputProps';
 import { BODY_FONT_SIZE, BODY_LINE_HEIGHT, inkRoleOf, paddingOf, spanStyle } from './spanStyle';
@@ -13,6 +14,7 @@ export function SpanInput({ editor, field, placement, label, placeholder }: Span
   const restyles = useRestyleCount(field);
   const native = useNativeText({ editor, field, placement, input });
   const backspace = useBackspaceAtStart(editor, field.key);
+  const spans = native.echo === null ? field.spans : [{ ...NO_MARKS, text: native.echo }];
 
   return (
     <TextInput
@@ -45,8 +47,7 @@ export function SpanInput({ editor, field, placement, label, placeholder }: Span
         color: colors[inkRoleOf(field)],
       }}
     >
-      {native.echo ??
-        field.spans.map((span, index) => (
+      {spans.map((span, index) => (
           <Text key={index} style={spanStyle(span)}>
             {span.text}
           </Text>

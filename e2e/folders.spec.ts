@@ -1,0 +1,82 @@
+import type { Page } from '@playwright/test';
+import { button, card, chooseFromCardMenu, writeNote } from './support/notes';
+import { seed } from './support/seed';
+import { expect, test } from './support/test';
+
+const WORK = {
+  folders: [{ name: 'Work' }],
+  notes: [{ title: 'Agenda', folderId: 'folder-0' }, { title: 'Minutes', folderId: 'folder-0' }, { title: 'Diary' }],
+};
+
+async function submitName(page: Page, name: string) {
+  await page.getByRole('textbox', { name: 'Folder name' }).fill(name);
+  await page.keyboard.press('Enter');
+}
+
+async function deleteWork(page: Page, choice: string) {
+  await button(page, 'Work').tap();
+  await expect(card(page, '.*')).toHaveCount(2);
+  await button(page, 'Manage folders').tap();
+  await expect(page.getByText('2 notes')).toBeVisible();
+  await button(page, 'Delete Work').tap();
+  await button(page, choice).tap();
+  await expect(page.getByText('No folders yet')).toBeVisible();
+  await button(page, 'Back').tap();
+}
+
+test('Acceptance 5: Folder delete', async ({ page }) => {
+  await seed(page, WORK);
+  await expect(card(page, 'Agenda')).toContainText('Work');
+  await deleteWork(page, 'Move to Unfiled');
+  await expect(card(page, '.*')).toHaveCount(3);
+  await expect(page.getByText('Work', { exact: true })).toHaveCount(0);
+
+  await card(page, 'Agenda').tap();
+  await button(page, 'Folder').tap();
+  await expect(page.getByRole('radio', { name: 'Unfiled' })).toBeChecked();
+});
+
+test('a folder can be deleted together with its notes', async ({ page }) => {
+  await seed(page, WORK);
+  await deleteWork(page, 'Delete 2 notes');
+  await expect(card(page, 'Diary')).toBeVisible();
+  await expect(card(page, '.*')).toHaveCount(1);
+});
+
+test('N2: a blank name, or one that differs only in case and spaces, is refused inline', async ({ page }) => {
+  await page.goto('/folders');
+  await button(page, 'New folder').tap();
+  await submitName(page, 'Ärzte');
+  await expect(button(page, 'Rename Ärzte')).toBeVisible();
+
+  await button(page, 'New folder').tap();
+  await submitName(page, ' ärzte ');
+  await expect(page.getByText('A folder with this name already exists')).toBeVisible();
+  await submitName(page, '  ');
+  await expect(page.getByText('Enter a name')).toBeVisible();
+  await button(page, 'Cancel').tap();
+
+  await button(page, 'Rename Ärzte').tap();
+  await submitName(page, ' ÄRZTE ');
+  await expect(page.getByRole('button', { name: /^Rename/ })).toHaveAccessibleName('Rename ÄRZTE');
+});
+
+test('a note lands in the chosen folder, and can be moved from the list and the editor', async ({ page, touch }) => {
+  await seed(page, WORK);
+  await button(page, 'Work').tap();
+  await writeNote(page, 'Plan');
+  await expect(card(page, 'Plan')).toContainText('Work');
+
+  await chooseFromCardMenu(page, touch, 'Agenda', 'Move to folder');
+  await page.getByRole('radio', { name: 'Unfiled' }).tap();
+  await expect(card(page, 'Agenda')).toBeHidden();
+
+  await card(page, 'Plan').tap();
+  await button(page, 'Folder').tap();
+  await button(page, 'New folder').tap();
+  await submitName(page, 'Home');
+  await button(page, 'Back').tap();
+  await button(page, 'Home').tap();
+  await expect(card(page, 'Plan')).toContainText('Home');
+  await expect(card(page, '.*')).toHaveCount(1);
+});

@@ -1,0 +1,134 @@
+import {
+  button,
+  card,
+  chooseFromCardMenu,
+  expectLines,
+  noteText,
+  startNote,
+  titleField,
+  topOf,
+  writeNote,
+} from './support/notes';
+import { checkItem, paragraph } from './support/richText';
+import { seed } from './support/seed';
+import { expect, test } from './support/test';
+
+test('Acceptance 1: Clean install', async ({ page }) => {
+  await page.goto('/');
+  await expect(page.getByText('No notes yet')).toBeVisible();
+  await expect(button(page, 'New note')).toBeVisible();
+  await expect(page.getByText(/sign.?in|log.?in|account/i)).toHaveCount(0);
+  await expect(page.getByRole('textbox')).toHaveCount(0);
+});
+
+test('Acceptance 2: Autosave', async ({ device }) => {
+  let page = await device.launch();
+  await startNote(page);
+  await page.keyboard.type('Lab\nheat the flask');
+  await page.keyboard.press('Control+Shift+ArrowLeft');
+  await button(page, 'Bold').tap();
+  await page.waitForTimeout(1000);
+  await device.kill();
+
+  page = await device.launch();
+  await card(page, 'Lab').tap();
+  await expect(titleField(page)).toHaveValue('Lab');
+  await expectLines(page, ['heat the *flask*']);
+});
+
+test('Acceptance 3: Empty note discarded', async ({ page }) => {
+  await page.goto('/');
+  await writeNote(page, 'Kept');
+  await startNote(page);
+  await button(page, 'Pin').tap();
+  await button(page, 'Back').tap();
+  await expect(card(page, 'Kept')).toBeVisible();
+  await page.reload();
+  await expect(card(page, '.*')).toHaveCount(1);
+});
+
+test('Acceptance 4: Pinning', async ({ page, touch }) => {
+  await page.goto('/');
+  await writeNote(page, 'A');
+  await writeNote(page, 'B');
+  const isAAbove = async () => (await topOf(card(page, 'A'))) < (await topOf(card(page, 'B')));
+  expect(await isAAbove()).toBe(false);
+
+  await chooseFromCardMenu(page, touch, 'A', 'Pin');
+  await expect.poll(isAAbove).toBe(true);
+  await expect(card(page, 'A, pinned').locator('svg')).toHaveCount(1);
+  await expect(card(page, 'B').locator('svg')).toHaveCount(0);
+
+  await chooseFromCardMenu(page, touch, 'A', 'Unpin');
+  await expect.poll(isAAbove).toBe(false);
+});
+
+test('Acceptance 6: Checklist progress', async ({ page }) => {
+  await page.goto('/');
+  await startNote(page);
+  await page.keyboard.type('Shopping\n');
+  await button(page, 'Checklist').tap();
+  await page.keyboard.type('milk\neggs\njam');
+  await page.getByRole('checkbox', { name: 'milk' }).tap();
+  await page.getByRole('checkbox', { name: 'jam' }).tap();
+  await expectLines(page, ['[x] milk', '[ ] eggs', '[x] jam']);
+  await button(page, 'Back').tap();
+  await expect(card(page, 'Shopping')).toContainText('2/3');
+});
+
+test('a stored note that is emptied is discarded, unless something is typed again', async ({ page }) => {
+  await seed(page, { notes: [{ body: [paragraph('first')] }, { body: [paragraph('second')] }] });
+  for (const [title, replacement] of [
+    ['first', 'again'],
+    ['second', ''],
+  ]) {
+    await card(page, title).tap();
+    await noteText(page).tap();
+    await page.keyboard.press('Control+a');
+    await page.keyboard.press('Backspace');
+    await page.keyboard.type(replacement);
+    await button(page, 'Back').tap();
+    await expect(card(page, 'again')).toBeVisible();
+  }
+  await expect(card(page, '.*')).toHaveCount(1);
+  await page.reload();
+  await expect(card(page, 'again')).toBeVisible();
+  await expect(card(page, '.*')).toHaveCount(1);
+});
+
+test('an untitled note is listed by its first 40 characters', async ({ page }) => {
+  await seed(page, { notes: [{ body: [checkItem('0123456789'.repeat(6))] }] });
+  await expect(card(page, '0123456789'.repeat(4))).toBeVisible();
+});
+
+test('deleting names the note and asks first, and a link to it then offers the way back', async ({ page, touch }) => {
+  await seed(page, { notes: [{ title: 'Old' }, { title: 'Older' }] });
+  await chooseFromCardMenu(page, touch, 'Old', 'Delete');
+  await expect(page.getByText('“Old” will be deleted')).toBeVisible();
+  await button(page, 'Cancel').tap();
+  await chooseFromCardMenu(page, touch, 'Older', 'Delete');
+  await button(page, 'Delete').tap();
+  await expect(card(page, 'Older')).toBeHidden();
+
+  await card(page, 'Old').tap();
+  await button(page, 'More options').tap();
+  await page.getByRole('menuitem', { name: 'Delete' }).tap();
+  await button(page, 'Delete').tap();
+  await expect(page.getByText('No notes yet')).toBeVisible();
+
+  await page.goto('/note/note-0');
+  await expect(page.getByText('This note is gone')).toBeVisible();
+  await button(page, 'Back').tap();
+  await expect(page.getByText('No notes yet')).toBeVisible();
+});
+
+test('the list pages to its last note and mounts only a few', async ({ page }) => {
+  const notes = Array.from({ length: 130 }, (_, index) => ({ title: `Note ${index}`, updatedAt: 1e12 - index }));
+  await seed(page, { notes });
+  await card(page, 'Note 0').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    await expect(card(page, 'Note 129')).toBeInViewport({ timeout: 300 });
+  }).toPass();
+  expect(await card(page, '.*').count()).toBeLessThan(50);
+});

@@ -1,0 +1,63 @@
+import type { Page } from '@playwright/test';
+import { button, card, expectLines, topOf } from './support/notes';
+import { paragraph } from './support/richText';
+import { seed } from './support/seed';
+import { expect, test } from './support/test';
+
+const search = (page: Page, query: string) =>
+  page.getByRole('textbox', { name: 'Search notes and boards' }).fill(query);
+const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
+
+const highlights = (page: Page) =>
+  card(page, '.*')
+    .locator('span')
+    .evaluateAll((spans) =>
+      spans
+        .filter((span) => getComputedStyle(span).backgroundColor !== 'rgba(0, 0, 0, 0)')
+        .map((span) => span.textContent),
+    );
+
+test('Acceptance 7: Search', async ({ page }) => {
+  const text = { kind: 'text', text: 'Roadmap', x: 40, y: 200, w: 120, h: 34, fontSize: 24 };
+  const notes = [{ title: 'Biology', body: [paragraph('Leaves run photosynthesis all day')] }];
+  await seed(page, { notes, boards: [{ title: 'Planning', items: [text] }] }, '/search');
+  await expect(heading(page, 'Recent notes')).toBeVisible();
+  await expect(card(page, '.*')).toHaveCount(2);
+
+  await search(page, 'photo');
+  await expect.poll(() => highlights(page)).toEqual(['photo']);
+  expect(await topOf(heading(page, 'Notes'))).toBeLessThan(await topOf(card(page, 'Biology')));
+  await expect(heading(page, 'Boards')).toBeHidden();
+  await card(page, 'Biology').tap();
+  await expectLines(page, ['Leaves run photosynthesis all day']);
+  await button(page, 'Back').tap();
+
+  await search(page, 'road');
+  await expect.poll(() => highlights(page)).toEqual(['Road']);
+  expect(await topOf(heading(page, 'Boards'))).toBeLessThan(await topOf(card(page, 'Planning')));
+  await expect(heading(page, 'Notes')).toBeHidden();
+  await card(page, 'Planning').tap();
+  await expect(page.getByLabel(/^Board canvas, 1 item/)).toBeVisible();
+  await expect(page).toHaveURL(/board-0\?item=item-0/);
+});
+
+test('N1: search ignores case and accents in any script, and takes wildcards literally', async ({ page }) => {
+  const titles = ['Всеобщая перепись', 'Déclaration universelle', 'snake_case', '100% cotton', '1000 cranes'];
+  await seed(page, { notes: titles.map((title) => ({ title })) }, '/search');
+
+  for (const [query, found] of [
+    ['всеобщая', 'Всеобщая'],
+    ['declaration universelle', 'Déclaration universelle'],
+    ['_', '_'],
+    ['100%', '100%'],
+  ]) {
+    await search(page, query);
+    await expect.poll(() => highlights(page)).toEqual([found]);
+    await expect(card(page, '.*')).toHaveCount(1);
+  }
+
+  await search(page, 'zebra');
+  await expect(page.getByText('Nothing found')).toBeVisible();
+  await button(page, 'Clear search').tap();
+  await expect(card(page, '.*')).toHaveCount(titles.length);
+});

@@ -1,0 +1,52 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { Touch } from './touch';
+
+export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+export const titleField = (page: Page) => page.getByRole('textbox', { name: 'Title' });
+export const noteText = (page: Page) => page.getByRole('textbox', { name: 'Note text' });
+
+/** A card is named by its title, then a comma and its details. */
+export const card = (page: Page, title: string) => page.getByRole('button', { name: new RegExp(`^${title}, `) });
+
+export const topOf = async (locator: Locator) => (await locator.boundingBox())!.y;
+
+export async function startNote(page: Page) {
+  await button(page, 'New note').tap();
+  await expect(titleField(page)).toBeFocused();
+}
+
+export async function writeNote(page: Page, title: string, text = '') {
+  await startNote(page);
+  await page.keyboard.type(`${title}\n${text}`);
+  await button(page, 'Back').tap();
+  await expect(card(page, title)).toBeVisible();
+}
+
+export async function chooseFromCardMenu(page: Page, touch: Touch, title: string, label: string) {
+  await card(page, title).hover();
+  const box = (await card(page, title).boundingBox())!;
+  await touch.longPress({ x: box.x + box.width / 2, y: box.y + box.height / 2 });
+  await page.getByRole('menuitem', { name: label, exact: true }).tap();
+}
+
+/** The body as it is drawn, a line each: `[x] ` for a box, and `*bold*`, `/italic/`, `_underline_`. */
+export function shownLines(page: Page) {
+  return page.locator('[contenteditable]').evaluateAll((inputs) =>
+    inputs.flatMap((input) => {
+      const box = input.parentElement!.parentElement!.querySelector('[role=checkbox]');
+      const prefix = box ? (box.getAttribute('aria-checked') === 'true' ? '[x] ' : '[ ] ') : '';
+      const marked = (element: Element) => {
+        const { fontFamily, textDecorationLine } = getComputedStyle(element);
+        const marks = [
+          /bold/i.test(fontFamily) && '*',
+          /italic/i.test(fontFamily) && '/',
+          textDecorationLine === 'underline' && '_',
+        ];
+        return marks.reduce<string>((text, mark) => (mark ? `${mark}${text}${mark}` : text), element.textContent);
+      };
+      return Array.from(input.children, (line) => prefix + Array.from(line.children, marked).join(''));
+    }),
+  );
+}
+
+export const expectLines = (page: Page, lines: string[]) => expect.poll(() => shownLines(page)).toEqual(lines);
