@@ -1,8 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CREATE_BUTTON_CLEARANCE, SectionHeading } from '@/components/ui';
+
+const MIN_COLUMN_WIDTH = 400;
 
 type Props<Card> = {
   /** A string is a heading. */
@@ -13,18 +15,23 @@ type Props<Card> = {
 };
 
 export function CardList<Card extends { id: string }>({ rows, renderCard, footer, onEndReached }: Props<Card>) {
+  const columns = Math.max(1, Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH));
+
   return (
     <FlashList
+      key={columns}
+      numColumns={columns}
+      overrideItemLayout={(layout, row) => (layout.span = typeof row === 'string' ? columns : 1)}
       data={rows}
       keyExtractor={(row) => (typeof row === 'string' ? `heading-${row}` : row.id)}
       getItemType={(row) => typeof row}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
-          <View className="px-6">
+          <View className="px-3.5">
             <SectionHeading title={item} />
           </View>
         ) : (
-          <View className="px-4 py-1.5">{renderCard(item)}</View>
+          <View className="p-1.5">{renderCard(item)}</View>
         )
       }
       // A note that was just written or pinned belongs in view at the top, not above it.
@@ -33,7 +40,7 @@ export function CardList<Card extends { id: string }>({ rows, renderCard, footer
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingTop: 2, paddingBottom: CREATE_BUTTON_CLEARANCE }}
+      contentContainerStyle={{ paddingTop: 2, paddingHorizontal: 10, paddingBottom: CREATE_BUTTON_CLEARANCE }}
     />
   );
 }

@@ -48,10 +48,10 @@ export function SpanInput({ editor, field, placement, label, placeholder }: Span
       }}
     >
       {spans.map((span, index) => (
-          <Text key={index} style={spanStyle(span)}>
-            {span.text}
-          </Text>
-        ))}
+        <Text key={index} style={spanStyle(span)}>
+          {span.text}
+        </Text>
+      ))}
     </TextInput>
   );
 }

@@ -22,8 +22,8 @@ export function DeleteFolderDialog({ open, folder, onDelete, onClose }: Props) {
         isEmpty
           ? [{ label: 'Delete', kind: 'danger', onPress: unfile }]
           : [
-              { label: 'Move to Unfiled', onPress: unfile },
               { label: `Delete ${notes}`, kind: 'danger', onPress: () => onDelete('delete') },
+              { label: 'Move to Unfiled', onPress: unfile },
             ]
       }
       onClose={onClose}

@@ -14,7 +14,7 @@ export function Highlighted({ text, query }: Props) {
       {matches.map(({ start, end }, index) => (
         <Fragment key={start}>
           {text.slice(matches[index - 1]?.end ?? 0, start)}
-          <Text className="bg-secondary-container text-on-secondary-container">{text.slice(start, end)}</Text>
+          <Text className="bg-primary-container text-on-primary-container">{text.slice(start, end)}</Text>
         </Fragment>
       ))}
       {text.slice(matches.at(-1)?.end ?? 0)}

@@ -19,7 +19,7 @@ export function SearchField({ value, onChange }: Props) {
   }
 
   return (
-    <View className="mx-4 mb-1 flex-row items-center rounded-full border border-outline-variant bg-surface-container-low pl-4 pr-1 web:focus-within:border-primary">
+    <View className="mx-4 my-1 flex-row items-center rounded-full border border-outline-variant bg-surface-container-low pl-4 pr-1 web:focus-within:border-primary">
       <Icon name="search" size={20} color="onSurfaceVariant" />
       <TextInput
         ref={input}
