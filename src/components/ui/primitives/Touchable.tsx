@@ -1,7 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { Pressable, View, type GestureResponderEvent, type PressableProps, type ViewProps } from 'react-native';
 import { usePalette, type ColorRole } from '@/theme';
 import type { Point } from '@/types';
+
+const MENU_ACTIONS = [{ name: 'longpress', label: 'More options' }];
 
 type TouchableProps = Omit<PressableProps, 'children' | 'style'> & {
   children: ReactNode;
@@ -15,19 +17,27 @@ type TouchableProps = Omit<PressableProps, 'children' | 'style'> & {
 export function Touchable({ children, className = '', layer = 'onSurface', onMenu, ...rest }: TouchableProps) {
   const { colors } = usePalette();
   const [isPressed, setIsPressed] = useState(false);
+  const self = useRef<ComponentRef<typeof View>>(null);
 
-  function openMenu(event: GestureResponderEvent) {
-    event.preventDefault();
-    onMenu?.({ x: event.nativeEvent.pageX, y: event.nativeEvent.pageY });
-  }
+  const openMenu = ({ nativeEvent }: GestureResponderEvent) => onMenu?.({ x: nativeEvent.pageX, y: nativeEvent.pageY });
+  const menuProps = onMenu && {
+    onLongPress: openMenu,
+    onContextMenu(event: GestureResponderEvent) {
+      event.preventDefault();
+      openMenu(event);
+    },
+    accessibilityActions: MENU_ACTIONS,
+    onAccessibilityAction: () => self.current?.measureInWindow((x, y) => onMenu({ x, y })),
+  };
 
   return (
     <Pressable
+      ref={self}
       role="button"
       className={`overflow-hidden web:select-none ${className}`}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
-      {...(onMenu && { onLongPress: openMenu, onContextMenu: openMenu })}
+      {...menuProps}
       {...rest}
     >
       {children}
