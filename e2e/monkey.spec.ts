@@ -105,8 +105,8 @@ test(`${STEPS} random taps, gestures and keys over all screens end with no error
   problems,
 }) => {
   test.setTimeout(60_000 + STEPS * 600);
-  page.on('filechooser', (chooser) => chooser.setFiles([]).catch(() => {}));
   await seed(page, RECORDS);
+  page.on('filechooser', (chooser) => chooser.setFiles([]).catch(() => {}));
   const act = createActions(page, touch, createRandom(SEED));
   const seen = new Set<string>();
   const trail: string[] = [];
