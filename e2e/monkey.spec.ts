@@ -111,18 +111,18 @@ test(`${STEPS} random taps, gestures and keys over all screens end with no error
   const seen = new Set<string>();
   const trail: string[] = [];
 
-  for (let step = 0; step < STEPS; step++) {
-    // A sideways drag can take the browser back to the blank page before the app.
-    if (step % STEPS_PER_VISIT === 0 || !page.url().startsWith('http')) {
-      await visit(page, SCREENS[Math.floor(step / STEPS_PER_VISIT) % SCREENS.length]);
-    }
-    const screen = `/${new URL(page.url()).pathname.split('/')[1]}`;
-    seen.add(screen);
-    trail.push(`${step} ${screen} ${await act()}`);
+  try {
+    for (let step = 0; step < STEPS; step++) {
+      if (step % STEPS_PER_VISIT === 0) await visit(page, SCREENS[(step / STEPS_PER_VISIT) % SCREENS.length]);
+      const screen = `/${new URL(page.url()).pathname.split('/')[1]}`;
+      seen.add(screen);
+      trail.push(`${step} ${screen} ${await act()}`);
 
-    const failure = FAILURE_TEXT.exec(await page.evaluate(() => document.body.innerText)) ?? [];
-    const faults = [...problems.unexpected(), ...failure];
-    if (faults.length > 0) expect(faults, `seed ${SEED}, after\n${trail.slice(-12).join('\n')}`).toEqual([]);
+      const failure = FAILURE_TEXT.exec(await page.evaluate(() => document.body.innerText)) ?? [];
+      expect([...problems.unexpected(), ...failure]).toEqual([]);
+    }
+  } catch (cause) {
+    throw new Error(`Seed ${SEED} failed after:\n${trail.slice(-12).join('\n')}`, { cause });
   }
 
   expect([...seen]).toEqual(expect.arrayContaining(SCREENS));

@@ -91,7 +91,13 @@ test('composition and emoji are neither lost nor doubled', async ({ page }) => {
 
   await press(page, 'Control+a');
   await compose(['n', 'に'], '日');
-  await expectSaved(page, ['日']);
+  await expectLines(page, ['日']);
+
+  await press(page, 'Enter');
+  await compose(['mil', 'milk', 'Milk'], '');
+  await button(page, 'Checklist').tap();
+  await compose(['s'], 's');
+  await expectSaved(page, ['日', '[ ] Milks']);
 });
 
 test('a paste keeps its lines and loses its markup, and cut and paste give the same text back', async ({ page }) => {

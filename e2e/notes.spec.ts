@@ -96,6 +96,14 @@ test('a stored note that is emptied is discarded, unless something is typed agai
   await expect(card(page, '.*')).toHaveCount(1);
 });
 
+test('a double tap opens one editor', async ({ page }) => {
+  await seed(page, { notes: [{ title: 'Once' }] });
+  await card(page, 'Once').evaluate((element: HTMLElement) => [element.click(), element.click()]);
+  await expect(titleField(page)).toHaveValue('Once');
+  await button(page, 'Back').tap();
+  await expect(card(page, 'Once')).toBeVisible();
+});
+
 test('an untitled note is listed by its first 40 characters', async ({ page }) => {
   await seed(page, { notes: [{ body: [checkItem('0123456789'.repeat(6))] }] });
   await expect(card(page, '0123456789'.repeat(4))).toBeVisible();

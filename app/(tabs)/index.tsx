@@ -28,7 +28,8 @@ export default function NotesTab() {
     );
   }
 
-  const open = (id: string) => router.push({ pathname: '/note/[id]', params: { id } });
+  // With `push`, a double tap would stack two editors of one note, and the lower would overwrite the upper.
+  const open = (id: string) => router.navigate({ pathname: '/note/[id]', params: { id } });
   const create = () =>
     router.push({ pathname: '/note/[id]', params: { id: newId(), fresh: '1', ...(folderId && { folder: folderId }) } });
 
@@ -39,7 +40,7 @@ export default function NotesTab() {
         folders={folders}
         chosenId={folderId}
         onChoose={setChosenId}
-        onManage={() => router.push('/folders')}
+        onManage={() => router.navigate('/folders')}
       />
       {isEmpty ? (
         <BlankState

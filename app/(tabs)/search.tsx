@@ -15,12 +15,12 @@ export default function SearchTab() {
 
   function openNote(id: string) {
     Keyboard.dismiss();
-    router.push({ pathname: '/note/[id]', params: { id } });
+    router.navigate({ pathname: '/note/[id]', params: { id } });
   }
 
   function openBoard(id: string, item: string | null) {
     Keyboard.dismiss();
-    router.push({ pathname: '/board/[id]', params: { id, ...(item && { item }) } });
+    router.navigate({ pathname: '/board/[id]', params: { id, ...(item && { item }) } });
   }
 
   return (

@@ -39,6 +39,7 @@ export function CardList<Card extends { id: string }>({ rows, renderCard, footer
       ListFooterComponent={footer}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingTop: 2, paddingHorizontal: 10, paddingBottom: CREATE_BUTTON_CLEARANCE }}
     />

@@ -80,6 +80,8 @@ export function useNativeText({ editor, field, placement, input }: Options) {
     editor.replaceText(key, changeFrom(nativeEvent.text, caret));
     reported.current = { text: nativeEvent.text, caret };
     if (currentText() !== nativeEvent.text) setEcho(nativeEvent.text);
+    // A correction behind the caret leaves the caret where it was, and no selection is reported.
+    else if (nativeEvent.selection) editor.select(key, nativeEvent.selection);
   }
 
   function onSelectionChange({ nativeEvent: { selection } }: TextInputSelectionChangeEvent) {

@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { SpanEditor } from '@/utils/richText';
 
@@ -14,9 +14,17 @@ type Props = { editor: SpanEditor; heading: ReactNode };
 
 export function NotePage({ editor, heading }: Props) {
   const [scrollTop, setScrollTop] = useState(0);
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const placement = useSyncExternalStore(editor.subscribe, () => editor.getState().placement);
+
+  // Enter in a checklist moves the focused input down without resizing it, which the scroll view does not notice.
+  useEffect(() => {
+    if (placement) scroller.current?.assureFocusedInputVisible();
+  }, [placement]);
 
   return (
     <KeyboardAwareScrollView
+      ref={scroller}
       bottomOffset={FORMAT_BAR_HEIGHT + BODY_LINE_HEIGHT}
       keyboardShouldPersistTaps="always"
       keyboardDismissMode="interactive"

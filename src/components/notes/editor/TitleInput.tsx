@@ -1,4 +1,5 @@
-import { TextInput } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { Platform, TextInput, type TextInputInstance } from 'react-native';
 
 import { TITLE_LIMIT } from '@/constants';
 import { usePalette } from '@/theme';
@@ -15,6 +16,12 @@ type Props = {
 /** Multiline so that a long title wraps, though it holds no line break. */
 export function TitleInput({ title, autoFocus, onChange, onFocus, onEnter }: Props) {
   const { colors } = usePalette();
+  const input = useRef<TextInputInstance>(null);
+
+  // On the web the input's own mount effect puts the caret back at 0, behind any key typed before it has run.
+  useEffect(() => {
+    if (autoFocus && Platform.OS === 'web') input.current?.focus();
+  }, [autoFocus]);
 
   function changeText(text: string) {
     if (findChange(title, text).text === '\n') onEnter();
@@ -23,9 +30,10 @@ export function TitleInput({ title, autoFocus, onChange, onFocus, onEnter }: Pro
 
   return (
     <TextInput
+      ref={input}
       aria-label="Title"
       value={title}
-      autoFocus={autoFocus}
+      autoFocus={autoFocus && Platform.OS !== 'web'}
       multiline
       scrollEnabled={false}
       disableFullscreenUI

@@ -80,6 +80,15 @@ test('autocorrect replaces a word once and keeps its marks', async () => {
   expect(note.saved()).toEqual([paragraph(span('see '), span('the', BOLD), span(' cat '))]);
 });
 
+test('a correction behind the caret does not move the caret', async () => {
+  const note = await openNote([paragraph(span('i am'))]);
+  await note.tap(0, 4);
+  const nativeEvent = { text: 'I am', selection: { start: 4, end: 4 }, eventCount: 1 };
+  await fireEvent(note.focused(), 'change', { nativeEvent });
+  await note.press(() => note.editor.toggleMark('bold'));
+  expect(TextInput.prototype.setSelection).toHaveBeenLastCalledWith(4, 4);
+});
+
 test.each([
   ['Japanese', ['k', 'か', 'かn', 'かん', 'かんj', 'かんじ', '漢字']],
   ['Korean', ['ㅎ', '하', '한', '한ㄱ', '한그', '한글']],

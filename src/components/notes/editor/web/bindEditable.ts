@@ -56,7 +56,11 @@ export function bindEditable(root: HTMLElement, editor: SpanEditor, key: number)
   function onInput() {
     const field = currentField();
     if (!field) return;
-    editor.replaceText(key, findChange(textOf(field.spans), readLines(root), readSelection(root)?.end));
+    const shown = readLines(root);
+    const selection = readSelection(root);
+    editor.replaceText(key, findChange(textOf(field.spans), shown, selection?.end));
+    // A correction can end well before the caret.
+    if (selection && textOf(currentField()?.spans ?? []) === shown) editor.select(key, selection);
     paint();
   }
 
@@ -82,7 +86,12 @@ export function bindEditable(root: HTMLElement, editor: SpanEditor, key: number)
   /** Pressing a format button or a box must not take the focus, or the on-screen keyboard would close. */
   function onMouseDown(event: MouseEvent) {
     if (document.activeElement !== root || !(event.target instanceof Element)) return;
-    if (event.target.closest('[role=toolbar], [role=checkbox]')) event.preventDefault();
+    if (!event.target.closest('[role=toolbar], [role=checkbox]')) return;
+    event.preventDefault();
+    if (!isComposing) return;
+    // The button may change this field's text, so the composition is committed first.
+    root.blur();
+    takeSelection();
   }
 
   root.addEventListener('keydown', onKeyDown, options);
