@@ -9,7 +9,8 @@ module.exports = {
   theme: {
     extend: {
       colors: Object.fromEntries(Object.keys(palette.light).map((role) => [kebab(role), `var(--${role})`])),
-      fontFamily: { hand: 'Kalam_700Bold', sans: 'Geist_400Regular' },
+      // Phones take the first of each and fall back by themselves; browsers would fall back to a serif.
+      fontFamily: { hand: ['Kalam_700Bold', 'Geist_700Bold', 'sans-serif'], sans: ['Geist_400Regular', 'sans-serif'] },
       borderRadius: { card: '16px' },
     },
   },

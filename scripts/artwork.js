@@ -54,7 +54,7 @@ function grain(size) {
   let seed = 1;
   for (let offset = 0; offset < png.data.length; offset += 4) {
     seed = (seed * 48271) % 2147483647;
-    png.data.set([150, 130, 100, seed % 14], offset);
+    png.data.set([150, 130, 100, seed % 10], offset);
   }
   return PNG.sync.write(png);
 }

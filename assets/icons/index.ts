@@ -19,6 +19,7 @@ import ItalicSvg from 'lucide-static/icons/italic.svg';
 import LineSquiggleSvg from 'lucide-static/icons/line-squiggle.svg';
 import ListChecksSvg from 'lucide-static/icons/list-checks.svg';
 import LocateFixedSvg from 'lucide-static/icons/locate-fixed.svg';
+import MinusSvg from 'lucide-static/icons/minus.svg';
 import MousePointer2Svg from 'lucide-static/icons/mouse-pointer-2.svg';
 import MoveUpRightSvg from 'lucide-static/icons/move-up-right.svg';
 import NotebookTextSvg from 'lucide-static/icons/notebook-text.svg';
@@ -90,6 +91,7 @@ export const ICONS = {
   unpin: PinOffSvg,
   search: SearchSvg,
   close: XSvg,
+  minus: MinusSvg,
   plus: PlusSvg,
   chevron: ChevronRightSvg,
   notes: NotebookTextSvg,

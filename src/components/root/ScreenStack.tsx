@@ -1,7 +1,6 @@
-import { PortalProvider } from '@gorhom/portal';
 import { Stack } from 'expo-router';
 import { useReducedMotion } from 'react-native-reanimated';
-import { BannerFrame } from '@/components/ui';
+import { BannerFrame, OverlayHost } from '@/components/ui';
 import { useSaveFailed } from '@/hooks/data';
 import { usePalette } from '@/theme';
 
@@ -11,13 +10,13 @@ export function ScreenStack() {
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <BannerFrame warning={hasSaveFailed ? "Couldn't save — free some space" : null}>
-      <PortalProvider>
+      <OverlayHost>
         <Stack screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: surface } }}>
           <Stack.Screen name="(tabs)" />
           {/* A swipe on the canvas is ink, never "back". */}
           <Stack.Screen name="board/[id]" options={{ gestureEnabled: false }} />
         </Stack>
-      </PortalProvider>
+      </OverlayHost>
     </BannerFrame>
   );
 }

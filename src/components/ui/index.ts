@@ -26,6 +26,7 @@ export { PillRow } from './pickers/PillRow';
 export { ColorSheet } from './sheets/ColorSheet';
 export { Dialog } from './sheets/Dialog';
 export { Menu } from './sheets/Menu';
+export { OverlayHost } from './sheets/OverlayHost';
 export { RenameDialog } from './sheets/RenameDialog';
 export { Sheet } from './sheets/Sheet';
 export { SizeSheet } from './sheets/SizeSheet';

@@ -59,8 +59,8 @@ export function ColorPicker({ color, recents, shownAs = (same) => same, onPick, 
   return (
     <>
       <SwatchGrid swatches={SWATCHES} {...grid} />
-      <ColorMixer mix={mix} onChange={showMix} onCommit={commitMix} />
-      <View className="flex-row items-start gap-3">
+      {/* Above the mixer, so that it stays in sight over a small phone's keyboard. */}
+      <View className="mb-2 mt-1 flex-row items-start gap-3">
         <View className="mt-6">
           <InkDot color={shownAs(parsed ?? color)} size={40} />
         </View>
@@ -72,6 +72,7 @@ export function ColorPicker({ color, recents, shownAs = (same) => same, onPick, 
             value={typed}
             autoCapitalize="characters"
             autoCorrect={false}
+            selectTextOnFocus
             submitBehavior="submit"
             onChangeText={handleTyping}
             onSubmitEditing={finish}
@@ -79,8 +80,9 @@ export function ColorPicker({ color, recents, shownAs = (same) => same, onPick, 
         </View>
         <Button label="Use" kind="tonal" className="mt-5" onPress={finish} />
       </View>
+      <ColorMixer mix={mix} onChange={showMix} onCommit={commitMix} />
       {recents.length > 0 && (
-        <AppText variant="caption" tone="onSurfaceVariant" className="mt-3">
+        <AppText variant="caption" tone="onSurfaceVariant" className="mb-1">
           Recent
         </AppText>
       )}

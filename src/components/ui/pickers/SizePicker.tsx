@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { FONT_SIZE_RANGE, WIDTH_RANGE } from '@/constants';
 import { TYPEFACES } from '@/theme';
 import { AppText } from '../primitives/AppText';
+import { IconButton } from '../primitives/IconButton';
 import { Slider } from './Slider';
 
 export type SizePickerProps = {
@@ -17,6 +18,7 @@ export function SizePicker({ kind, value, color, onCommit }: SizePickerProps) {
   const [dragged, setDragged] = useState<number | null>(null);
   const size = dragged ?? value;
   const isText = kind === 'text';
+  const range = isText ? FONT_SIZE_RANGE : WIDTH_RANGE;
 
   function commit(next: number) {
     setDragged(null);
@@ -48,13 +50,29 @@ export function SizePicker({ kind, value, color, onCommit }: SizePickerProps) {
           {size}
         </AppText>
       </View>
-      <Slider
-        label={isText ? 'Text size' : 'Width'}
-        value={size}
-        range={isText ? FONT_SIZE_RANGE : WIDTH_RANGE}
-        onChange={setDragged}
-        onCommit={commit}
-      />
+      <View className="-mx-3 flex-row items-center">
+        <IconButton
+          label="Smaller"
+          icon="minus"
+          disabled={size <= range.min}
+          onPress={() => commit(Math.max(range.min, size - 1))}
+        />
+        <View className="flex-1">
+          <Slider
+            label={isText ? 'Text size' : 'Width'}
+            value={size}
+            range={range}
+            onChange={setDragged}
+            onCommit={commit}
+          />
+        </View>
+        <IconButton
+          label="Larger"
+          icon="plus"
+          disabled={size >= range.max}
+          onPress={() => commit(Math.min(range.max, size + 1))}
+        />
+      </View>
     </>
   );
 }

@@ -1,7 +1,10 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { InkDot } from '../primitives/InkDot';
 import { toggleState } from '../primitives/toggleState';
 import { Touchable } from '../primitives/Touchable';
+
+/** The narrowest window in which eight swatches each get a 48 dp target. */
+const EIGHT_ACROSS_FROM = 404;
 
 type SwatchGridProps = {
   swatches: readonly { name: string; color: string }[];
@@ -11,14 +14,16 @@ type SwatchGridProps = {
 };
 
 export function SwatchGrid({ swatches, chosen, shownAs, onPick }: SwatchGridProps) {
+  const { width } = useWindowDimensions();
+  const columns = width >= EIGHT_ACROSS_FROM ? 'w-[12.5%]' : 'w-[16.66%]';
   return (
-    <View className="-mx-1.5 flex-row flex-wrap">
+    <View className="-mx-2.5 flex-row flex-wrap">
       {swatches.map(({ name, color }) => (
         <Touchable
           key={name}
           aria-label={name}
           onPress={() => onPick(color)}
-          className="h-12 w-[12.5%] min-w-12 grow-0 items-center justify-center rounded-full"
+          className={`h-12 items-center justify-center rounded-full ${columns}`}
           {...toggleState(color === chosen)}
         >
           {color === chosen && <View className="absolute h-11 w-11 rounded-full border-2 border-primary" />}

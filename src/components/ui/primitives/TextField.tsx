@@ -1,7 +1,9 @@
 import type { ComponentType } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { TYPEFACES, usePalette } from '@/theme';
 import { AppText } from './AppText';
+
+const FONT_FAMILY = Platform.OS === 'web' ? `${TYPEFACES.sans}, sans-serif` : TYPEFACES.sans;
 
 type TextFieldProps = TextInputProps & { label: string; error?: string | null; input?: ComponentType<TextInputProps> };
 
@@ -25,7 +27,7 @@ export function TextField({ label, error, input: Field = TextInput, ...rest }: T
         style={{
           ...box,
           color: colors.onSurface,
-          fontFamily: TYPEFACES.sans,
+          fontFamily: FONT_FAMILY,
           fontSize: 16,
           outlineColor: colors.primary,
         }}

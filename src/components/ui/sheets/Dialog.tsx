@@ -17,14 +17,14 @@ type DialogProps = {
 export function Dialog({ open, title, message, actions, closeLabel = 'Cancel', onClose, children }: DialogProps) {
   if (!open) return null;
   return (
-    <DialogFrame title={title} onClose={onClose}>
+    <DialogFrame title={title} holdsWork={Boolean(children)} onClose={onClose}>
       {message && (
         <AppText variant="detail" tone="onSurfaceVariant">
           {message}
         </AppText>
       )}
       {children}
-      <View className={actions.length > 1 ? 'flex-col-reverse items-end' : 'flex-row justify-end'}>
+      <View className={actions.length > 1 ? 'flex-col-reverse items-end' : 'flex-row flex-wrap justify-end'}>
         <Button label={closeLabel} kind="text" onPress={onClose} />
         {actions.map(({ label, kind = 'text', onPress }) => (
           <Button

@@ -1,4 +1,4 @@
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions, type Role } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Point } from '@/types';
 import { clamp } from '@/utils/geometry';
@@ -7,7 +7,8 @@ import { AppText } from '../primitives/AppText';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Touchable } from '../primitives/Touchable';
 import { Appear } from './Appear';
-import { Overlay } from './Overlay';
+import { Backdrop } from './Backdrop';
+import { ModalLayer } from './ModalLayer';
 
 export type MenuItem = {
   label: string;
@@ -17,7 +18,9 @@ export type MenuItem = {
   destructive?: boolean;
 };
 
-const MENU_WIDTH = 228;
+// Phones have no role for a menu row that is ticked.
+const CHECK_ROLE = (Platform.OS === 'web' ? 'menuitemcheckbox' : 'checkbox') as Role;
+const MENU_WIDTH = 220;
 const ROW_HEIGHT = 48;
 const MARGIN = 8;
 
@@ -42,14 +45,15 @@ export function Menu({ anchor, items, onClose }: MenuProps) {
   }
 
   return (
-    <Overlay onClose={onClose}>
+    <ModalLayer onClose={onClose}>
+      <Backdrop isDimmed={false} onPress={onClose} />
       <Appear style={{ position: 'absolute', left, top, width: MENU_WIDTH, transformOrigin }}>
         <Panel style={{ maxHeight }}>
           <ScrollView role="menu">
             {items.map((item) => (
               <Touchable
                 key={item.label}
-                role={item.checked === undefined ? 'menuitem' : 'checkbox'}
+                role={item.checked === undefined ? 'menuitem' : CHECK_ROLE}
                 aria-checked={item.checked}
                 onPress={() => choose(item)}
                 className="min-h-12 flex-row items-center gap-3 px-4"
@@ -64,6 +68,6 @@ export function Menu({ anchor, items, onClose }: MenuProps) {
           </ScrollView>
         </Panel>
       </Appear>
-    </Overlay>
+    </ModalLayer>
   );
 }

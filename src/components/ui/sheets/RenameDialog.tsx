@@ -6,7 +6,7 @@ type RenameDialogProps = RenameFormProps & { open: boolean; title: string };
 export function RenameDialog({ open, title, ...form }: RenameDialogProps) {
   if (!open) return null;
   return (
-    <DialogFrame title={title} onClose={form.onClose}>
+    <DialogFrame title={title} holdsWork onClose={form.onClose}>
       <RenameForm {...form} />
     </DialogFrame>
   );

@@ -1,0 +1,36 @@
+import { Portal } from '@gorhom/portal';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { holdFocus } from './holdFocus';
+import { useCover } from './OverlayHost';
+import { useBackClose } from './useBackClose';
+
+/** One that is not `isActive` is on its way out and lets touches through. */
+type ModalLayerProps = { isActive?: boolean; onClose: () => void; children: ReactNode };
+
+/** Above every screen, with the attention of touch, keys, back and screen readers. */
+export function ModalLayer({ isActive = true, onClose, children }: ModalLayerProps) {
+  const cover = useCover();
+  useBackClose(isActive, onClose);
+
+  useEffect(() => {
+    if (!isActive) return;
+    // The screen's keyboard would hide a sheet or the end of a menu.
+    Keyboard.dismiss();
+    return cover();
+  }, [isActive, cover]);
+
+  return (
+    <Portal>
+      <View
+        ref={isActive ? holdFocus : undefined}
+        accessibilityViewIsModal={isActive}
+        onAccessibilityEscape={onClose}
+        pointerEvents={isActive ? 'auto' : 'none'}
+        className="absolute inset-0 web:outline-none"
+      >
+        {children}
+      </View>
+    </Portal>
+  );
+}

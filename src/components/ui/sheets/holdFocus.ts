@@ -1,0 +1,2 @@
+/** On phones the system keeps a screen reader inside a modal view. */
+export const holdFocus = undefined;
