@@ -1,4 +1,4 @@
-import { colord, type Colord } from 'colord';
+import type { Colord } from 'colord';
 import { SWATCHES } from '@/constants';
 
 /** Upper-case #RRGGBBAA. */
@@ -15,7 +15,7 @@ export function parseColor(text: string): string | null {
 
 /** As shown to people: without the alpha when it is opaque. */
 export function shortColor(color: string): string {
-  return colord(color).alpha() === 1 ? color.slice(0, 7) : color;
+  return color.endsWith('FF') ? color.slice(0, 7) : color;
 }
 
 /** A swatch's name, or the hex of any other colour. */

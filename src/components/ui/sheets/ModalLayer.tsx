@@ -1,9 +1,9 @@
 import { Portal } from '@gorhom/portal';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
-import { holdFocus } from './holdFocus';
 import { useCover } from './OverlayHost';
 import { useBackClose } from './useBackClose';
+import { useFocusHold } from './useFocusHold';
 
 /** One that is not `isActive` is on its way out and lets touches through. */
 type ModalLayerProps = { isActive?: boolean; onClose: () => void; children: ReactNode };
@@ -11,6 +11,7 @@ type ModalLayerProps = { isActive?: boolean; onClose: () => void; children: Reac
 /** Above every screen, with the attention of touch, keys, back and screen readers. */
 export function ModalLayer({ isActive = true, onClose, children }: ModalLayerProps) {
   const cover = useCover();
+  const layer = useFocusHold(isActive);
   useBackClose(isActive, onClose);
 
   useEffect(() => {
@@ -23,7 +24,7 @@ export function ModalLayer({ isActive = true, onClose, children }: ModalLayerPro
   return (
     <Portal>
       <View
-        ref={isActive ? holdFocus : undefined}
+        ref={layer}
         accessibilityViewIsModal={isActive}
         onAccessibilityEscape={onClose}
         pointerEvents={isActive ? 'auto' : 'none'}

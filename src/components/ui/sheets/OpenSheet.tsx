@@ -18,6 +18,13 @@ export function OpenSheet({ open, title, onClose, onGone, children }: OpenSheetP
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
 
+  // The slide reports its end to the callback it began with, perhaps after this sheet has closed or gone.
+  const onSwipedAway = useRef<(() => void) | null>(null);
+  useEffect(() => {
+    onSwipedAway.current = open ? onClose : null;
+    return () => void (onSwipedAway.current = null);
+  }, [open, onClose]);
+
   // On a timer, since a sheet that is closed before it has opened never reports closing.
   const leave = useEffectEvent(onGone);
   useEffect(() => {
@@ -48,7 +55,7 @@ export function OpenSheet({ open, title, onClose, onGone, children }: OpenSheetP
         style={{ marginHorizontal: Math.max(0, (width - WIDEST) / 2) }}
         backgroundComponent={SheetPaper}
         handleComponent={SheetHandle}
-        onClose={() => open && onClose()}
+        onClose={() => onSwipedAway.current?.()}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View role="dialog" aria-label={title} className="-mt-1 px-5" style={{ paddingBottom: insets.bottom + 20 }}>

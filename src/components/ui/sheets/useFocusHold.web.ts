@@ -1,7 +1,8 @@
+import { useEffect, useState } from 'react';
+
 const FOCUSABLE = 'input, [tabindex="0"]';
 
-/** A ref that keeps the Tab key inside a layer, and gives focus back when the layer goes. */
-export function holdFocus(layer: HTMLElement) {
+function holdFocus(layer: HTMLElement) {
   const opener = document.activeElement;
   layer.tabIndex = -1;
   if (!layer.contains(opener)) layer.focus({ preventScroll: true });
@@ -17,6 +18,14 @@ export function holdFocus(layer: HTMLElement) {
   layer.addEventListener('keydown', wrapTab, true);
   return () => {
     layer.removeEventListener('keydown', wrapTab, true);
-    if (opener instanceof HTMLElement && layer.contains(document.activeElement)) opener.focus({ preventScroll: true });
+    const isUnclaimed = document.activeElement === document.body || layer.contains(document.activeElement);
+    if (isUnclaimed && opener instanceof HTMLElement) opener.focus({ preventScroll: true });
   };
+}
+
+/** A ref that keeps the Tab key inside a layer, and gives focus back when the layer goes. */
+export function useFocusHold(isActive: boolean) {
+  const [layer, setLayer] = useState<HTMLElement | null>(null);
+  useEffect(() => (layer && isActive ? holdFocus(layer) : undefined), [layer, isActive]);
+  return setLayer;
 }

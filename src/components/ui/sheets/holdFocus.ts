@@ -1,2 +1,0 @@
-/** On phones the system keeps a screen reader inside a modal view. */
-export const holdFocus = undefined;
