@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { readPreferences, writePreferences } from '../preferences';
+
+const DEFAULTS = { theme: 'system', penColor: '#26201AFF', penWidth: 2, recentColors: [], undoByTouch: true };
+
+test.each(['{"theme":', 'null', '[]'])('%s falls back to the defaults', async (stored) => {
+  await AsyncStorage.setItem('preferences', stored);
+  expect(await readPreferences()).toEqual(DEFAULTS);
+});
+
+test('one bad value spares the others', async () => {
+  await AsyncStorage.setItem('preferences', '{"theme":"dark","penWidth":400}');
+  expect(await readPreferences()).toEqual({ ...DEFAULTS, theme: 'dark' });
+});
+
+test('a failed read gives the defaults, and a failed write is made good by the next', async () => {
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('Unreadable'));
+  const defaults = await readPreferences();
+  expect(defaults).toEqual(DEFAULTS);
+
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Full'));
+  writePreferences({ ...defaults, theme: 'light' });
+  writePreferences({ ...defaults, theme: 'light', penWidth: 9 });
+  expect(await readPreferences()).toMatchObject({ theme: 'light', penWidth: 9 });
+});
