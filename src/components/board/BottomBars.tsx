@@ -1,8 +1,7 @@
 import { View } from 'react-native';
-import { AppText, Button, Panel } from '@/components/ui';
+import { AppText, Button, IconButton, Panel } from '@/components/ui';
 import type { ShownStyle, Toolbox } from '@/engine';
 import type { BoardSession, SessionState } from '@/hooks/board';
-import { SelectionBar } from './SelectionBar';
 import { ShapeBar } from './ShapeBar';
 import { StyleButtons, type StyleSheetName } from './StyleButtons';
 import { ToolTray } from './ToolTray';
@@ -31,17 +30,12 @@ export function BottomBars({ session, state, shown, onChoose, onOpen }: BottomBa
   return (
     <View pointerEvents="box-none" className="items-center gap-2 pb-3">
       {toolbox.tool === 'shape' && <ShapeBar chosen={toolbox.shape} onChoose={(shape) => onChoose({ shape })} />}
-      {selected.length > 0 && (
-        <SelectionBar
-          count={selected.length}
-          onDuplicate={session.duplicateSelection}
-          onDelete={session.removeSelection}
-        />
-      )}
-      {toolbox.tool === 'select' && selected.length === 0 && state.itemCount > 0 && (
+      {toolbox.tool === 'select' && state.itemCount > 0 && (
         <View pointerEvents="none" className="rounded-full bg-surface-container px-3 py-1">
-          <AppText variant="caption" tone="onSurfaceVariant">
-            Tap to select. Hold, then drag, to lasso.
+          <AppText variant="caption" tone="onSurfaceVariant" aria-live="polite">
+            {selected.length > 0
+              ? `${selected.length.toLocaleString()} selected`
+              : 'Tap to select. Hold, then drag, to lasso.'}
           </AppText>
         </View>
       )}
@@ -54,6 +48,12 @@ export function BottomBars({ session, state, shown, onChoose, onOpen }: BottomBa
         onRedo={session.redo}
       >
         {styleButtons}
+        {selected.length > 0 && (
+          <>
+            <IconButton label="Duplicate" icon="copy" onPress={session.duplicateSelection} />
+            <IconButton label="Delete" icon="trash" color="error" onPress={session.removeSelection} />
+          </>
+        )}
       </ToolTray>
     </View>
   );

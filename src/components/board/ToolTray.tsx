@@ -12,7 +12,7 @@ const TOOLS = [
   { tool: 'select', label: 'Select' },
 ] as const;
 
-const ONE_ROW_FROM = 560;
+const ONE_ROW_FROM = 630;
 
 type ToolTrayProps = {
   toolbox: Toolbox;
@@ -21,7 +21,7 @@ type ToolTrayProps = {
   onChoose: (tool: ToolName) => void;
   onUndo: () => void;
   onRedo: () => void;
-  /** The colour and width buttons. */
+  /** Up to four buttons for the tool or the selection. */
   children: ReactNode;
 };
 
