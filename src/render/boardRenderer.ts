@@ -16,6 +16,8 @@ export type Delivery = {
 };
 
 const SLICE_MS = { gesture: 4, rest: 12 };
+// While the screen sharpens, showing every few tiles would spend the time on frames.
+const PROGRESS_EVERY_MS = 200;
 
 export type BoardRenderer = ReturnType<typeof createBoardRenderer>;
 
@@ -37,6 +39,7 @@ export function createBoardRenderer(
   let ink = { committed: 0, delivered: 0 };
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isDisposed = false;
+  let deliveredAt = performance.now();
 
   function conceal(items: readonly BoardItem[]) {
     const fresh = shown(items);
@@ -49,6 +52,10 @@ export function createBoardRenderer(
     isHandingOver &&= !tiles.isSharp();
     const isSeen = tiles.news() === 'onScreen' || overlay.hasNews() || ink.delivered !== ink.committed;
     if (isHandingOver || (!isSeen && tiles.news() === 'none')) return;
+    const isOnlyProgress =
+      !tiles.isSharp() && !overlay.hasNews() && !sight.isTouching && (!sight.isMoving || sight.heading);
+    if (isOnlyProgress && performance.now() - deliveredAt < PROGRESS_EVERY_MS) return;
+    deliveredAt = performance.now();
     ink.delivered = ink.committed;
     deliver({
       tiles: tiles.news() === 'none' ? null : tiles.record(),

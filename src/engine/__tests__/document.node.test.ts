@@ -17,7 +17,7 @@ describe('history', () => {
   });
 
   test('after any edits, undoing all gives the starting scene and redoing all the last', () => {
-    fc.assert(
+    return fc.assert(
       fc.property(randomEdits, (edits) => {
         const start = [box(0, 20, 20, 80, 60), box(1, 90, 100)];
         const hand = createHand({ document: createDocument(start) });
@@ -50,7 +50,7 @@ test('a query finds just what a scan would, bottom first', () => {
   const position = fc.oneof(fc.integer({ min: -600, max: 600 }), fc.integer({ min: -1e7, max: 1e7 }));
   const extent = fc.oneof(fc.nat(300), fc.nat(2e7));
   const frame = fc.tuple(position, position, extent, extent);
-  fc.assert(
+  return fc.assert(
     fc.property(fc.array(frame, { size: 'medium' }), frame, (frames, wanted) => {
       const items = frames.map((values, z) => box(z, ...values));
       const area = box(0, ...wanted);

@@ -77,7 +77,7 @@ describe('any stroke or shape', () => {
     );
 
   test('stays inside its bounds', () => {
-    fc.assert(
+    return fc.assert(
       fc.property(
         fc.oneof(
           strokes.map(({ item }) => item),
@@ -100,7 +100,7 @@ describe('any stroke or shape', () => {
   });
 
   test('has no hole where it doubles back', () => {
-    fc.assert(
+    return fc.assert(
       fc.property(strokes, ({ samples, item }) => {
         const pixels = paintDirectly([item], { side: 400, scale: 2 });
         for (const [x, y] of samples) expect(gap(pixels.at(2 * x, 2 * y), INK)).toBeLessThan(8);

@@ -22,7 +22,7 @@ function settledFrame(items, options) {
 }
 
 test('after any edits, tiles repainted piece by piece equal a fresh paint', () => {
-  fc.assert(
+  return fc.assert(
     fc.property(
       randomEdits,
       fc.constantFrom(0.4, 1, 2.3),

@@ -10,6 +10,7 @@ import {
 import { MARK_COLORS, PAPER_COLORS } from '@/constants';
 import { cornersOf, endsOf, placeBounds, selectionBox, type Preview } from '@/engine';
 import type { BoardItem, Bounds, Point } from '@/types';
+import { drawPath } from '../paint/drawPath';
 import { addCenterLine } from '../paint/linePaths';
 import { paintItems } from '../paint/paintItems';
 import { pixelRect, type PaintView } from '../paint/view';
@@ -56,13 +57,10 @@ function paintPreview(canvas: SkCanvas, { preview, sprite }: Overlay, pens: Pens
   }
   if (preview?.kind === 'lasso') {
     const [x, y] = preview.points;
-    const builder = Skia.PathBuilder.Make();
-    addCenterLine(builder, { points: preview.points, pressures: null }, MARK_WIDTH, view);
-    const path = builder.detach();
-    canvas.drawPath(path, pens.line);
+    drawPath(canvas, pens.line, (pen) =>
+      addCenterLine(pen, { points: preview.points, pressures: null }, MARK_WIDTH, view),
+    );
     paintRing(canvas, { x, y }, HANDLE_RADIUS * pens.pixelRatio, [pens.fill, pens.line], view);
-    path.dispose();
-    builder.dispose();
   }
 }
 

@@ -11,6 +11,7 @@ import { HIGHLIGHTER_ALPHA } from '@/constants';
 import type { InkTool, Paper } from '@/types';
 import { inkOnPaper } from '@/utils/color';
 import { radiusAt, type Polyline } from '@/utils/items';
+import { drawPath } from './drawPath';
 import { addCenterLine, addOutline } from './linePaths';
 import type { PaintView } from './view';
 
@@ -54,12 +55,9 @@ export function paintLines(
   const { pressures } = lines[0];
   const meanWidth = pressures ? 2 * radiusAt(width, pressures.reduce((a, b) => a + b) / pressures.length) : width;
   const isStroked = isHairline(meanWidth, view.scale);
-  const builder = Skia.PathBuilder.Make();
-  for (const line of lines) (isStroked ? addCenterLine : addOutline)(builder, line, width, view);
   paint.setStyle(isStroked ? PaintStyle.Stroke : PaintStyle.Fill);
   if (isStroked) paint.setStrokeWidth(meanWidth * view.scale);
-  const path = builder.detach();
-  canvas.drawPath(path, paint);
-  path.dispose();
-  builder.dispose();
+  drawPath(canvas, paint, (pen) => {
+    for (const line of lines) (isStroked ? addCenterLine : addOutline)(pen, line, width, view);
+  });
 }

@@ -1,6 +1,11 @@
-import type { SkPathBuilder } from '@shopify/react-native-skia';
 import { radiusAt, type Polyline } from '@/utils/items';
 import { EDGE_BLEED, type PaintView } from './view';
+
+export type PathPen = {
+  moveTo(x: number, y: number): unknown;
+  lineTo(x: number, y: number): unknown;
+  conicTo(controlX: number, controlY: number, x: number, y: number, weight: number): unknown;
+};
 
 // Paths are built in pixels, in doubles, because Skia's float32 is too coarse far from the origin.
 
@@ -34,7 +39,7 @@ function forEachVisibleRun(line: Polyline, reach: number, view: PaintView, add: 
 }
 
 /** Adds the line itself, to be stroked `width` wide. */
-export function addCenterLine(path: SkPathBuilder, line: Polyline, width: number, view: PaintView): void {
+export function addCenterLine(path: PathPen, line: Polyline, width: number, view: PaintView): void {
   'worklet';
   const { points } = line;
   const { scale } = view;
@@ -53,7 +58,7 @@ const RIB = 4;
 // In pixels: a bend gets a round join once a sharp one would stick out by more.
 const JOIN_TOLERANCE = 0.15;
 
-function addRibbon(path: SkPathBuilder, ribs: readonly number[]): void {
+function addRibbon(path: PathPen, ribs: readonly number[]): void {
   'worklet';
   const last = ribs.length - RIB;
   path.moveTo(ribs[0] + ribs[2], ribs[1] + ribs[3]);
@@ -76,7 +81,7 @@ function addRibbon(path: SkPathBuilder, ribs: readonly number[]): void {
  * Adds the line's outline, to be filled. A tight bend starts a new round-ended ribbon, since one ribbon would fold
  * over itself there and leave a hole.
  */
-export function addOutline(path: SkPathBuilder, line: Polyline, width: number, view: PaintView): void {
+export function addOutline(path: PathPen, line: Polyline, width: number, view: PaintView): void {
   'worklet';
   const { points, pressures } = line;
   const { scale } = view;

@@ -1,5 +1,5 @@
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
-import type { BoardItem, ShapeItem, StrokeItem, TextItem } from '@/types';
+import type { BoardItem, InkTool, Paper, ShapeItem, StrokeItem, TextItem } from '@/types';
 import { inkOnPaper } from '@/utils/color';
 import { centerLinesOf } from '@/utils/items';
 import { paintText } from '../text';
@@ -19,6 +19,23 @@ function sharesPath(item: LineItem, next: BoardItem | undefined, scale: number):
   return (isHairline(item.width, scale) && !hasPressure(item) && !hasPressure(next)) || continuesStroke(item, next);
 }
 
+// Making a paint costs more than drawing a small stroke with it.
+const paints = new Map<string, SkPaint>();
+const MOST_PAINTS = 256;
+
+function paintFor(tool: InkTool, color: string, paper: Paper): SkPaint {
+  const key = tool + color + paper;
+  const known = paints.get(key);
+  if (known) return known;
+  if (paints.size >= MOST_PAINTS) {
+    paints.forEach((paint) => paint.dispose());
+    paints.clear();
+  }
+  const paint = createPaint(brushFor(tool, color, paper));
+  paints.set(key, paint);
+  return paint;
+}
+
 function paintTextItem(canvas: SkCanvas, item: TextItem, { area, scale, paper }: PaintView) {
   canvas.save();
   canvas.translate((item.x - area.minX) * scale, (item.y - area.minY) * scale);
@@ -30,7 +47,6 @@ function paintTextItem(canvas: SkCanvas, item: TextItem, { area, scale, paper }:
 /** The one painter behind the screen, thumbnails and exports. Items come bottom first. */
 export function paintItems(canvas: SkCanvas, items: readonly BoardItem[], view: PaintView): void {
   const tolerance = CURVE_TOLERANCE / view.scale;
-  const paints = new Map<string, SkPaint>();
   for (let i = 0; i < items.length; i++) {
     const first = items[i];
     if (first.kind === 'text') {
@@ -41,10 +57,6 @@ export function paintItems(canvas: SkCanvas, items: readonly BoardItem[], view: 
     for (let item = first, next = items[i + 1]; sharesPath(item, next, view.scale); next = items[++i + 1]) {
       lines.push(...centerLinesOf((item = next), tolerance));
     }
-    const key = toolOf(first) + first.color;
-    let paint = paints.get(key);
-    if (!paint) paints.set(key, (paint = createPaint(brushFor(toolOf(first), first.color, view.paper))));
-    paintLines(canvas, lines, first.width, paint, view);
+    paintLines(canvas, lines, first.width, paintFor(toolOf(first), first.color, view.paper), view);
   }
-  paints.forEach((paint) => paint.dispose());
 }

@@ -19,6 +19,8 @@ export type Sight = {
 /** Tiles in the order they are painted: on screen, just off it, then the coarse ones that gestures fall back on. */
 export type TilePlan = {
   readonly scale: number;
+  /** Names the tiles on screen; while it is the same, so is the plan. */
+  readonly key: string;
   readonly visible: readonly Tile[];
   readonly nearby: readonly Tile[];
   readonly backdrop: readonly Tile[];
@@ -47,6 +49,12 @@ export function planTiles(cache: TileCache, sight: Sight, screen: Screen, previo
   const camera = sight.heading ?? sight.camera;
   const { area, scale: exact } = viewThrough(camera, screen);
   const scale = workingScale(exact, sight.isZooming, previous?.scale);
+  const key = [
+    scale,
+    ...[area.minX, area.minY, area.maxX, area.maxY].map((edge) => Math.floor((edge * scale) / TILE_PIXELS)),
+  ].join();
+  if (key === previous?.key) return previous;
+
   const center = centerOf(area);
   const centerFirst = (tiles: Tile[]) =>
     tiles
@@ -65,5 +73,5 @@ export function planTiles(cache: TileCache, sight: Sight, screen: Screen, previo
       ? cache.cover(areaAtZoom(camera, camera.zoom / MIDDLE_COARSENESS, screen), middleScale)
       : [];
   const nearby = cache.cover(inflate(area, TILE_PIXELS / scale), scale);
-  return { scale, visible: centerFirst(cache.cover(area, scale)), nearby, backdrop: [...middle, ...overview] };
+  return { scale, key, visible: centerFirst(cache.cover(area, scale)), nearby, backdrop: [...middle, ...overview] };
 }

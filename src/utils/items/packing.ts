@@ -28,27 +28,29 @@ function pack(values: readonly number[], stride: number): string {
   return String.fromCharCode(...codes);
 }
 
+// Every paint runs this for every stroke, on phones without a JIT, so it reads nothing twice.
 function unpack(text: string, stride: number): number[] {
   const values: number[] = [];
-  let first = 0;
-  let second = 0;
-  let zigzag = 0;
-  let place = 1;
-  for (let i = 0; i < text.length; i++) {
-    const code = text.charCodeAt(i);
-    if (code < FINAL_DIGIT || code > LAST_DIGIT || place > LARGEST_PLACE) throw new Error('Damaged stroke data');
-    if (code >= CONTINUED_DIGIT) {
+  const { length } = text;
+  let due = 0;
+  let other = 0;
+  for (let i = 0; i < length;) {
+    let code = text.charCodeAt(i++);
+    let zigzag = 0;
+    let place = 1;
+    for (; code >= CONTINUED_DIGIT && code <= LAST_DIGIT && place < LARGEST_PLACE; place *= BASE) {
       zigzag += (code - CONTINUED_DIGIT) * place;
-      place *= BASE;
-      continue;
+      code = text.charCodeAt(i++);
     }
+    if (!(code >= FINAL_DIGIT && code < CONTINUED_DIGIT)) throw new Error('Damaged stroke data');
     zigzag += (code - FINAL_DIGIT) * place;
-    const delta = zigzag & 1 ? -(zigzag + 1) / 2 : zigzag / 2;
-    values.push((values.length % stride ? (second += delta) : (first += delta)) / STEPS_PER_UNIT);
-    zigzag = 0;
-    place = 1;
+    const steps = due + (zigzag & 1 ? (zigzag + 1) / -2 : zigzag / 2);
+    values.push(steps / STEPS_PER_UNIT);
+    // With a stride of two, x and y take turns.
+    due = stride === 2 ? other : steps;
+    other = steps;
   }
-  if (place !== 1 || values.length === 0 || values.length % stride) throw new Error('Damaged stroke data');
+  if (values.length === 0 || values.length % stride) throw new Error('Damaged stroke data');
   return values;
 }
 

@@ -23,7 +23,8 @@ export function traceCurve(
   const points = [source[2 * from], source[2 * from + 1]];
   const sourcePressures = samples.pressures;
   const pressures = sourcePressures && [sourcePressures[from]];
-  const straightLength = 8 * tolerance;
+  // Over so short a run, a straight line is as good as the curve.
+  const straightSquared = (7 * tolerance) ** 2;
   let keptX = points[0];
   let keptY = points[1];
 
@@ -34,9 +35,10 @@ export function traceCurve(
     const by = source[2 * i + 3];
     const dx = bx - ax;
     const dy = by - ay;
-    const length = Math.sqrt(dx * dx + dy * dy);
+    const squaredLength = dx * dx + dy * dy;
 
-    if (length > straightLength) {
+    if (squaredLength > straightSquared) {
+      const length = Math.sqrt(squaredLength);
       if (ax !== keptX || ay !== keptY) {
         points.push(ax, ay);
         pressures?.push(sourcePressures![i]);
@@ -67,7 +69,7 @@ export function traceCurve(
         points.push(ax + dx * t - dy * aside, ay + dy * t + dx * aside);
         pressures?.push(sourcePressures![i] * (1 - t) + sourcePressures![i + 1] * t);
       }
-    } else if (i + 1 < to && Math.abs(bx - keptX) + Math.abs(by - keptY) < straightLength) {
+    } else if (i + 1 < to && (bx - keptX) * (bx - keptX) + (by - keptY) * (by - keptY) < straightSquared) {
       continue;
     }
     points.push(bx, by);

@@ -20,12 +20,12 @@ describe('packed points', () => {
   });
 
   test('come back on the grid, however far from the origin', () => {
-    fc.assert(fc.property(points, (values) => expect(unpackPoints(packPoints(values))).toEqual(onGrid(values))));
+    return fc.assert(fc.property(points, (values) => expect(unpackPoints(packPoints(values))).toEqual(onGrid(values))));
   });
 
   test('shifting the text equals shifting the points', () => {
     const step = fc.integer({ min: -1e8, max: 1e8 }).map((steps) => steps / 100);
-    fc.assert(
+    return fc.assert(
       fc.property(points, step, step, (values, dx, dy) => {
         const moved = onGrid(values).map((value, i) => value + (i % 2 ? dy : dx));
         expect(shiftPackedPoints(packPoints(values), dx, dy)).toBe(packPoints(moved));
@@ -35,7 +35,7 @@ describe('packed points', () => {
 
   test('any text decodes to finite points or is refused, as the quick check foretells', () => {
     const nearlyValid = fc.stringMatching(/^[=-~]{0,30}$/);
-    fc.assert(
+    return fc.assert(
       fc.property(fc.oneof(nearlyValid, fc.string({ unit: 'binary' })), (text) => {
         if (isPackedPoints(text)) expect(unpackPoints(text).every(Number.isFinite)).toBe(true);
         else expect(() => unpackPoints(text)).toThrow('Damaged stroke data');
@@ -66,14 +66,14 @@ describe('the curve through the samples', () => {
 
   test('starts and ends on the first and last samples and passes by all the others', () => {
     const near = fc.integer({ min: -60, max: 60 });
-    fc.assert(
+    return fc.assert(
       fc.property(
         fc.array(fc.tuple(near, near), { minLength: 2 }),
         fc.constantFrom(0.01, 0.2, 1),
         (pairs, tolerance) => {
           const line = trace(pairs.flat(), tolerance);
           expect([line.slice(0, 2), line.slice(-2)]).toEqual([pairs[0], pairs.at(-1)]);
-          for (const [x, y] of pairs) expect(gapTo(line, x, y)).toBeLessThanOrEqual(8 * tolerance);
+          for (const [x, y] of pairs) expect(gapTo(line, x, y)).toBeLessThanOrEqual(7 * tolerance);
         },
       ),
     );
