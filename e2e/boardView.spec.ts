@@ -18,8 +18,8 @@ import { expect, test } from './support/test';
 const BOX = { kind: 'rect', x: 100, y: 300, w: 100, h: 60 };
 const middleOf = (area) =>
   area && { x: Math.round((area.x + area.width / 2) / 30), y: Math.round((area.y + area.height / 2) / 30) };
-// In steps of 30 px: between the header and the tray.
-const MIDDLE = { x: expect.closeTo(6.5, -0.1), y: 13 };
+// In steps of 30 px: between the zoom pill and the tray.
+const MIDDLE = { x: expect.closeTo(6.5, -0.1), y: 14 };
 
 test('Acceptance 10: Zoom and pan', async ({ page, touch }) => {
   await openBoardWith(page, [BOX]);

@@ -9,13 +9,14 @@ type ClearAreaProps = {
   onLayout: (clear: Bounds) => void;
   /** Given while no content is in view. */
   onBackToContent?: () => void;
-  /** Small controls for its top right corner. */
+  /** Small controls to show above it, at the right. */
   children: ReactNode;
 };
 
-/** The part of the screen between the bars. Touches fall through it to the canvas. */
+/** The part of the screen between the controls. Touches fall through it to the canvas. */
 export function ClearArea({ notice, onLayout, onBackToContent, children }: ClearAreaProps) {
   const { left, right } = useSafeAreaInsets();
+  const sides = { marginLeft: left, marginRight: right };
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     const { x, y, width, height } = layout;
@@ -23,31 +24,25 @@ export function ClearArea({ notice, onLayout, onBackToContent, children }: Clear
   }
 
   return (
-    <View
-      pointerEvents="box-none"
-      className="flex-1"
-      style={{ marginLeft: left, marginRight: right }}
-      onLayout={handleLayout}
-    >
-      <View pointerEvents="box-none" className="absolute right-2 top-2 flex-row gap-2">
+    <>
+      <View pointerEvents="box-none" className="flex-row items-center justify-end gap-2 px-2 pt-2" style={sides}>
+        {notice && (
+          <View pointerEvents="none" className="mr-auto rounded-full bg-inverse-surface px-4 py-1">
+            <AppText variant="action" tone="inverseOnSurface" role="status">
+              {notice}
+            </AppText>
+          </View>
+        )}
         {children}
       </View>
-      {onBackToContent && (
-        <Button
-          label="Back to content"
-          icon="locate"
-          kind="tonal"
-          className="absolute bottom-2 self-center"
-          onPress={onBackToContent}
-        />
-      )}
-      {notice && (
-        <View pointerEvents="none" className="absolute left-3 top-4 rounded-full bg-inverse-surface px-4 py-1">
-          <AppText variant="action" tone="inverseOnSurface" role="status">
-            {notice}
-          </AppText>
-        </View>
-      )}
-    </View>
+      <View
+        pointerEvents="box-none"
+        className="flex-1 items-center justify-end pb-2"
+        style={sides}
+        onLayout={handleLayout}
+      >
+        {onBackToContent && <Button label="Back to content" icon="locate" kind="tonal" onPress={onBackToContent} />}
+      </View>
+    </>
   );
 }

@@ -6,7 +6,7 @@ import type { Delivery } from '../boardRenderer';
 import type { Brush } from '../paint/brush';
 import { drawSheet, enterView, recordPicture, viewThrough, type Screen, type Sheet } from '../paint/sheet';
 import type { Sight } from '../tiles/tilePlan';
-import { drawWetInk, dropBaked, type WetInk } from './wetInk';
+import { disposeWetInk, drawWetInk, startWetInk, type WetInk } from './wetInk';
 
 const SLIDE_AWAY_MS = 1000;
 
@@ -40,7 +40,7 @@ export function createStage(camera: Camera, screen: Screen): Stage {
 
 function dropWetInk(stage: Stage, isDropped: (wet: WetInk) => boolean): void {
   'worklet';
-  stage.wet.filter(isDropped).forEach((wet) => dropBaked(wet));
+  stage.wet.filter(isDropped).forEach((wet) => disposeWetInk(wet));
   stage.wet = stage.wet.filter((wet) => !isDropped(wet));
 }
 
@@ -53,7 +53,7 @@ export function feedStage(stage: Stage, input: TouchInput, time: number): void {
     dropWetInk(stage, (wet) => wet.ink === ink);
   }
   if (router.ink && router.ink !== ink && brush) {
-    stage.wet.push({ ink: router.ink, brush, view: viewThrough(router.camera, stage.screen), baked: null });
+    stage.wet.push(startWetInk(router.ink, brush, viewThrough(router.camera, stage.screen)));
   }
   const hasInkChanged = !!(ink ?? router.ink) && (input.type !== 'tick' || router.gestures.length > 0);
   stage.isStale ||= hasInkChanged || router.camera !== camera;

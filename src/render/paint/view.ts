@@ -10,7 +10,6 @@ export const CURVE_TOLERANCE = 0.2;
 export const EDGE_BLEED = 2;
 
 export function pixelRect(bounds: Bounds, { area, scale }: Pick<PaintView, 'area' | 'scale'>) {
-  'worklet';
   return {
     x: (bounds.minX - area.minX) * scale,
     y: (bounds.minY - area.minY) * scale,
@@ -21,7 +20,6 @@ export function pixelRect(bounds: Bounds, { area, scale }: Pick<PaintView, 'area
 
 /** The whole pixels that `bounds` can touch. */
 export function touchedPixels(bounds: Bounds, view: PaintView) {
-  'worklet';
   const rect = pixelRect(bounds, view);
   const x = Math.floor(rect.x - EDGE_BLEED);
   const y = Math.floor(rect.y - EDGE_BLEED);

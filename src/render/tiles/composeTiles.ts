@@ -21,8 +21,11 @@ function addRemainder(rest: Bounds[], hole: Bounds, filled: Bounds) {
   if (filled.maxX < hole.maxX) rest.push({ ...filled, minX: filled.maxX, maxX: hole.maxX });
 }
 
-/** Records `region` from the best tile at hand for each part of it, drawing no pixel twice. */
-export function composeTiles(tiles: readonly Tile[], region: Bounds, view: PaintView): Sheet {
+/**
+ * Records `region` from the best tile at hand for each part of it, drawing no pixel twice. With `isZoomSteady`,
+ * tiles of the view's own scale are copied rather than filtered.
+ */
+export function composeTiles(tiles: readonly Tile[], region: Bounds, view: PaintView, isZoomSteady: boolean): Sheet {
   const bestFirst = tiles
     .filter((tile) => tile.image && overlaps(tile.area, region))
     .map((tile) => ({ tile, rank: mismatch(tile, view.scale) }))
@@ -45,7 +48,7 @@ export function composeTiles(tiles: readonly Tile[], region: Bounds, view: Paint
           tile.image,
           pixelRect(part, tile),
           pixelRect(part, view),
-          FilterMode.Linear,
+          isZoomSteady && tile.scale === view.scale ? FilterMode.Nearest : FilterMode.Linear,
           MipmapMode.None,
           paint,
         );

@@ -6,7 +6,7 @@ import { isCurrent, repaintTile, TILE_PIXELS, type ItemSource, type Tile } from 
 import { createTileCache } from './tileCache';
 import { areaAtZoom, planTiles, type Sight, type TilePlan } from './tilePlan';
 
-export type TileLayer = ReturnType<typeof createTileLayer>;
+const isZoomSteady = ({ isZooming, heading }: Sight) => !isZooming && !heading;
 
 /** The settled ink: decides which tile to paint next, and records what there is to show. */
 export function createTileLayer(itemsIn: ItemSource, initialSight: Sight, initialScreen: Screen) {
@@ -37,7 +37,9 @@ export function createTileLayer(itemsIn: ItemSource, initialSight: Sight, initia
     look(nextSight: Sight, nextScreen: Screen): void {
       if (nextScreen.paper !== screen.paper || nextScreen.pixelRatio !== screen.pixelRatio) cache.markAll();
       const before = plan;
-      const hasZoomed = nextSight.camera.zoom !== sight.camera.zoom && !nextSight.isZooming;
+      const hasZoomed =
+        isZoomSteady(nextSight) !== isZoomSteady(sight) ||
+        (isZoomSteady(sight) && nextSight.camera.zoom !== sight.camera.zoom);
       sight = nextSight;
       screen = nextScreen;
       plan = planTiles(cache, sight, screen, plan);
@@ -62,7 +64,7 @@ export function createTileLayer(itemsIn: ItemSource, initialSight: Sight, initia
       // Reaches as far as the camera could get before the next recording.
       const margin = (2 * TILE_PIXELS) / (ZOOM_RANGE.min * screen.pixelRatio);
       const region = inflate(areaAtZoom(sight.camera, ZOOM_RANGE.min, screen), margin);
-      return composeTiles(cache.all(), region, viewThrough(sight.camera, screen));
+      return composeTiles(cache.all(), region, viewThrough(sight.camera, screen), isZoomSteady(sight));
     },
   };
 }

@@ -1,7 +1,6 @@
 import type { Bounds, Frame, Point } from '@/types';
 
 export function overlaps(a: Bounds, b: Bounds): boolean {
-  'worklet';
   return a.minX < b.maxX && a.maxX > b.minX && a.minY < b.maxY && a.maxY > b.minY;
 }
 
@@ -15,12 +14,10 @@ export function containsBounds(outer: Bounds, inner: Bounds): boolean {
 }
 
 export function inflate({ minX, minY, maxX, maxY }: Bounds, margin: number): Bounds {
-  'worklet';
   return { minX: minX - margin, minY: minY - margin, maxX: maxX + margin, maxY: maxY + margin };
 }
 
 export function intersectionOf(a: Bounds, b: Bounds): Bounds {
-  'worklet';
   return {
     minX: Math.max(a.minX, b.minX),
     minY: Math.max(a.minY, b.minY),
@@ -46,7 +43,6 @@ export function unionOf(all: Iterable<Bounds>): Bounds | null {
 
 /** Of a flat list of x, y pairs. */
 export function boundsOfPoints(points: readonly number[]): Bounds {
-  'worklet';
   let minX = Infinity;
   let minY = Infinity;
   let maxX = -Infinity;
