@@ -1,4 +1,4 @@
-import { copyFileSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { DamagedNoteError, NewerDatabaseError } from '../errors';
@@ -128,6 +128,13 @@ describe('a full disk', () => {
     expect([await notebook.flush(), notebook.hasSaveFailed()]).toEqual([true, false]);
     expect(await contentsOf(relaunch())).toEqual(unsaved);
     expect(sqlite.prepare('PRAGMA integrity_check').get().integrity_check).toBe('ok');
+  });
+
+  test('a new notebook is small, but keeps a megabyte of journal for deleting with', async () => {
+    (await openTestNotebook('sql', file)).sqlite.close();
+    const { notebook } = await withBoard(strokes(1));
+    expect(await notebook.bytesUsed()).toBeLessThan(2 ** 18);
+    expect(statSync(`${file}-journal`).size).toBeGreaterThan(2 ** 20);
   });
 
   test('deleting a board makes room for the queued edits', async () => {

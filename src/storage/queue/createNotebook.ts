@@ -21,6 +21,8 @@ export function createNotebook(queue: WriteQueue): Notebook {
   async function deleteNow(...topics: NotebookTopic[]): Promise<void> {
     await saveNow(...topics);
     void inTurn(store.shrink);
+    // Space handed back to the system may be what a failed write needed.
+    if (hasSaveFailed()) await flush();
   }
 
   /** Null for a deleted board, whose late edits are dropped. */

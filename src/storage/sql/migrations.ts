@@ -51,13 +51,21 @@ const SETTINGS = `
   PRAGMA journal_mode = PERSIST;
   PRAGMA journal_size_limit = 2097152;`;
 
+// Overwriting a scratch value grows that journal to a megabyte while there is room.
+const FIRST_LAUNCH = `
+  PRAGMA auto_vacuum = INCREMENTAL;
+  CREATE TABLE IF NOT EXISTS scratch AS SELECT zeroblob(1048576) AS bytes;
+  UPDATE scratch SET bytes = randomblob(1048576);
+  DROP TABLE scratch;
+  PRAGMA incremental_vacuum;`;
+
 /** Writes nothing to a file that is damaged, newer or already up to date. */
 export async function migrate(db: SqlDatabase): Promise<void> {
   const [{ user_version: version }] = await db.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   if (version > MIGRATIONS.length) throw new NewerDatabaseError(version);
   await db.execAsync(SETTINGS);
   if (version === MIGRATIONS.length) return;
-  if (version === 0) await db.execAsync('PRAGMA auto_vacuum = INCREMENTAL');
+  if (version === 0) await db.execAsync(FIRST_LAUNCH);
   await createTransactor(db).write(() =>
     db.execAsync(`${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`),
   );

@@ -34,8 +34,8 @@ test('every match is found', () => {
   expect(matched('Été, ete, ÉTÉ', 'ete')).toEqual(['Été', 'ete', 'ÉTÉ']);
 });
 
-test('a match is mapped back exactly, however much folding changes the text before it', () => {
-  fc.assert(
+test('a match is mapped back exactly, however much folding changes the text before it', async () => {
+  await fc.assert(
     fc.property(anyText(400), anyText(20), (before, after) => {
       const text = `${before}Žižka${after}`;
       expect(findMatch(text, 'zizka')).toEqual({ start: before.length, end: before.length + 5 });
@@ -52,8 +52,8 @@ test('an excerpt starts at a word and shows where it was cut', () => {
   expect(excerptAround('Short\nnote', 'absent')).toBe('Short note');
 });
 
-test('cutText keeps as many whole characters as fit', () => {
-  fc.assert(
+test('cutText keeps as many whole characters as fit', async () => {
+  await fc.assert(
     fc.property(anyText(12), fc.nat(30), (text, limit) => {
       const ends = [...new Intl.Segmenter().segment(text)].map(({ index, segment }) => index + segment.length);
       expect(cutText(text, limit)).toBe(text.slice(0, ends.findLast((end) => end <= limit) ?? 0));

@@ -1,0 +1,54 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { DatabaseSync } from 'node:sqlite';
+import type { Device } from './device';
+
+// expo-sqlite keeps each of its files in the browser's private file system behind a header that starts with its name.
+const HEADER_BYTES = 4096;
+const DATABASE = 'notebook.db';
+
+function storedFiles({ profile }: Device) {
+  return readdirSync(path.join(profile, 'Default', 'File System'), { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile() && /^\d{8}$/.test(entry.name))
+    .map((entry) => {
+      const file = path.join(entry.parentPath, entry.name);
+      const bytes = readFileSync(file);
+      const name = path.basename(bytes.toString('utf8', 0, Math.max(0, bytes.indexOf(0))));
+      return { file, name, header: bytes.subarray(0, HEADER_BYTES), contents: bytes.subarray(HEADER_BYTES) };
+    })
+    .filter(({ name }) => name.startsWith(DATABASE));
+}
+
+const databaseFile = (device: Device) => storedFiles(device).find(({ name }) => name === DATABASE)!;
+
+export const readDatabaseBytes = (device: Device) => databaseFile(device).contents;
+
+export function writeDatabaseBytes(device: Device, bytes: Buffer) {
+  const { file, header } = databaseFile(device);
+  writeFileSync(file, Buffer.concat([header, bytes]));
+}
+
+/** Opens a copy of a stopped device's database and journal, so an interrupted write is rolled back in the copy only. */
+export function inspectDatabase<Result>(device: Device, read: (db: DatabaseSync, file: string) => Result) {
+  const folder = mkdtempSync(path.join(tmpdir(), 'notebook-database-'));
+  for (const { name, contents } of storedFiles(device)) writeFileSync(path.join(folder, name), contents);
+  const file = path.join(folder, DATABASE);
+  const db = new DatabaseSync(file);
+  try {
+    return read(db, file);
+  } finally {
+    db.close();
+    rmSync(folder, { recursive: true });
+  }
+}
+
+/** Runs SQL on a stopped device's database. */
+export function alterDatabase(device: Device, sql: string) {
+  inspectDatabase(device, (db, file) => {
+    db.exec(sql);
+    writeDatabaseBytes(device, readFileSync(file));
+  });
+}
+
+export const valueOf = (db: DatabaseSync, sql: string) => Object.values(db.prepare(sql).get() ?? {})[0];
