@@ -47,5 +47,10 @@ export function lowerScale(scale: number) {
 export function shrinkTo({ origin, scale, size }: Framing, room: Size): Framing {
   const factor = Math.min(1, room.width / size.width, room.height / size.height);
   const pixels = (side: number) => Math.max(1, Math.round(side * factor));
-  return { origin, scale: scale * factor, size: { width: pixels(size.width), height: pixels(size.height) } };
+  return {
+    origin,
+    scale: scale * factor,
+    size: { width: pixels(size.width), height: pixels(size.height) },
+    isOverview: true,
+  };
 }

@@ -32,5 +32,5 @@ export function frameThumbnail(items: readonly BoardItem[]): Framing {
 }
 
 export function thumbnailDrawing(items: readonly BoardItem[], paper: Paper) {
-  return boardDrawing(items, frameThumbnail(items), paper);
+  return boardDrawing(items, { ...frameThumbnail(items), isOverview: true }, paper);
 }

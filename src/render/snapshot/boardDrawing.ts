@@ -6,11 +6,22 @@ import { paintItems } from '../paint/paintItems';
 import { EDGE_BLEED } from '../paint/view';
 import type { Drawing } from './types';
 
-/** An image of `size` pixels whose top left is the point `origin`, at `scale` pixels to a unit. */
-export type Framing = { readonly origin: Point; readonly scale: number; readonly size: Size };
+/**
+ * An image of `size` pixels whose top left is the point `origin`, at `scale` pixels to a unit. An overview is to be
+ * looked at small, rather than kept.
+ */
+export type Framing = {
+  readonly origin: Point;
+  readonly scale: number;
+  readonly size: Size;
+  readonly isOverview?: boolean;
+};
 
 /** Ink on a very large board is kept this many pixels wide, rather than fading to nothing. */
 const THINNEST_INK = 0.6;
+
+/** In an overview a few lines need weight to be seen, whereas thousands would run together. */
+const overviewInk = (itemCount: number) => Math.max(THINNEST_INK, 2.5 - Math.log10(itemCount + 1) / 2);
 
 /** What the image shows, or what `height` of its rows from row `top` do. */
 export function areaOf({ origin, scale, size }: Framing, top = 0, height = size.height): Bounds {
@@ -21,7 +32,7 @@ export function areaOf({ origin, scale, size }: Framing, top = 0, height = size.
 /** `items` may be in any order. */
 export function boardDrawing(items: readonly BoardItem[], framing: Framing, paper: Paper): Drawing {
   const { scale, size } = framing;
-  const thinnest = THINNEST_INK / scale;
+  const thinnest = (framing.isOverview ? overviewInk(items.length) : THINNEST_INK) / scale;
   return {
     size,
     background: PAPER_COLORS[paper],
