@@ -3,7 +3,8 @@ import type { Size } from '@/types';
 import { OutOfMemoryError } from './surfaces';
 import type { PngCanvas } from './types';
 
-const PIXEL_FORMAT = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+// Every pixel is opaque, so the surface's premultiplied bytes are right as they are and are simply copied.
+const PIXEL_FORMAT = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
 
 function readDataUri(blob: Blob) {
   return new Promise<string>((resolve, reject) => {
