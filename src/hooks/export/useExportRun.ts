@@ -13,7 +13,9 @@ export type ExportFailure =
 
 /** The sheet only has to answer Cancel, so the slices can be long. */
 const SLICE_MS = 60;
-const PROGRESS_STEPS = 20;
+
+/** Each report draws a frame, which takes time from the export. */
+const REPORT_EVERY_MS = 250;
 
 function failureOf(error: unknown, plan: ExportPlan): ExportFailure {
   // JavaScript engines throw a RangeError for a buffer or string that they cannot allocate.
@@ -51,7 +53,6 @@ export function useExportRun(request: ExportRequest | null, onDone: () => void) 
   }
 
   async function deliver(file: StagedFile, destination: Destination): Promise<ExportFailure | null> {
-    setProgress(1);
     try {
       const delivery = await file.deliver(destination);
       if (delivery === 'saved') toast('Saved to files');
@@ -65,8 +66,11 @@ export function useExportRun(request: ExportRequest | null, onDone: () => void) 
 
   function start(order: ExportOrder, destination: Destination) {
     void runAlone(async (signal) => {
+      let reportedAt = Date.now();
       const onProgress = (fraction: number) => {
-        if (!signal.aborted) setProgress(Math.floor(fraction * PROGRESS_STEPS) / PROGRESS_STEPS);
+        if (signal.aborted || Date.now() - reportedAt < REPORT_EVERY_MS) return;
+        reportedAt = Date.now();
+        setProgress(fraction);
       };
       try {
         const file = await stageExport(output, order, { signal, sliceMs: SLICE_MS, onProgress });
