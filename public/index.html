@@ -12,6 +12,7 @@
       }
       html {
         background: #f8f1e4;
+        overscroll-behavior: none;
       }
       html[data-scheme='dark'] {
         background: #181411;
@@ -19,7 +20,6 @@
       }
       body {
         overflow: hidden;
-        overscroll-behavior: none;
       }
       #root {
         display: flex;
