@@ -14,13 +14,13 @@ import { useFolderActions, useFolders } from '@/hooks/notes';
 import { useGoBack } from '@/hooks/shell';
 import type { FolderSummary } from '@/types';
 
-type Task = { dialog: 'name' | 'delete' | null; folder?: FolderSummary };
+type Prompt = { dialog: 'name' | 'delete' | null; folder?: FolderSummary };
 
 export default function FoldersRoute() {
   const leave = useGoBack('/');
   const { folders, loading, failed, reload } = useFolders();
   const actions = useFolderActions(folders);
-  const [{ dialog, folder }, setTask] = useState<Task>({ dialog: null });
+  const [{ dialog, folder }, setPrompt] = useState<Prompt>({ dialog: null });
 
   const isEmpty = !loading && folders.length === 0;
 
@@ -34,7 +34,7 @@ export default function FoldersRoute() {
     );
   }
 
-  const close = () => setTask({ dialog: null, folder });
+  const close = () => setPrompt({ dialog: null, folder });
 
   return (
     <Screen>
@@ -48,13 +48,13 @@ export default function FoldersRoute() {
           renderItem={({ item }) => (
             <FolderRow
               folder={item}
-              onRename={() => setTask({ dialog: 'name', folder: item })}
-              onDelete={() => setTask({ dialog: 'delete', folder: item })}
+              onRename={() => setPrompt({ dialog: 'name', folder: item })}
+              onDelete={() => setPrompt({ dialog: 'delete', folder: item })}
             />
           )}
         />
       )}
-      <CreateButton label="New folder" extended={isEmpty} onPress={() => setTask({ dialog: 'name' })} />
+      <CreateButton label="New folder" extended={isEmpty} onPress={() => setPrompt({ dialog: 'name' })} />
       <FolderNameDialog
         open={dialog === 'name'}
         folders={folders}

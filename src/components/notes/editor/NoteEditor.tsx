@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { AppText, DetailHeader, IconButton, Menu, Screen } from '@/components/ui';
 import { useFolders, useOpenNote } from '@/hooks/notes';
@@ -23,10 +22,7 @@ export function NoteEditor({ opened, onLeave }: Props) {
   const folderName = folders.find((folder) => folder.id === details.folderId)?.name;
 
   const close = () => setOverlay(null);
-  const opener = (next: NoteOverlay) => () => {
-    Keyboard.dismiss();
-    setOverlay(next);
-  };
+  const opener = (next: NoteOverlay) => () => setOverlay(next);
 
   function remove() {
     note.remove();
