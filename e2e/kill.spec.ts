@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { DatabaseSync } from 'node:sqlite';
 import type { Page } from '@playwright/test';
-import { inspectDatabase, valueOf } from './support/database';
+import { inspectDatabase, isHalfWritten, valueOf } from './support/database';
 import { line } from './support/paths';
 import { backupText, chooseBackup, seed, type Seed } from './support/seed';
 import { expect, test } from './support/test';
@@ -205,4 +205,22 @@ moments.forEach((moment, run) => {
     await device.quit();
     expect(inspectDatabase(device, soundEdits)).toBe(edits);
   });
+});
+
+// A random moment seldom falls inside a commit. A restore larger than SQLite's cache writes to the file as it goes.
+test('a kill while the database file is half written is rolled back at the next launch', async ({ device }) => {
+  const page = await device.launch();
+  await seed(page, { notes: [{ id: 'mine', title: 'Mine' }] });
+  await chooseBackup(page, backupText({ notes: times(30_000, () => ({ body: [paragraph(SENTENCE.repeat(6))] })) }));
+  await expect.poll(() => isHalfWritten(device), { intervals: [50], timeout: 60_000 }).toBe(true);
+  await device.kill();
+  expect(isHalfWritten(device)).toBe(true);
+
+  await expect(button(await device.launch(), /^Mine/)).toBeVisible();
+  await device.quit();
+  expect(isHalfWritten(device)).toBe(false);
+  expect(inspectDatabase(device, (db) => [valueOf(db, 'PRAGMA integrity_check'), count(db, 'notes')])).toEqual([
+    'ok',
+    1,
+  ]);
 });

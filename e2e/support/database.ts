@@ -24,6 +24,10 @@ const databaseFile = (device: Device) => storedFiles(device).find(({ name }) => 
 
 export const readDatabaseBytes = (device: Device) => databaseFile(device).contents;
 
+/** SQLite marks its journal from the moment it starts changing the database file until the write commits. */
+export const isHalfWritten = (device: Device) =>
+  storedFiles(device).some(({ name, contents }) => name !== DATABASE && contents.toString('hex', 0, 4) === 'd9d505f9');
+
 export function writeDatabaseBytes(device: Device, bytes: Buffer) {
   const { file, header } = databaseFile(device);
   writeFileSync(file, Buffer.concat([header, bytes]));
