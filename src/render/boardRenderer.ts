@@ -1,5 +1,6 @@
 import type { BoardDocument, Display } from '@/engine';
 import type { BoardItem, Bounds, Camera } from '@/types';
+import { nextTask } from './nextTask';
 import { createOverlayLayer } from './overlay/overlayLayer';
 import { viewThrough, type Screen, type Sheet } from './paint/sheet';
 import { createTileLayer } from './tiles/tileLayer';
@@ -37,7 +38,7 @@ export function createBoardRenderer(
   // While ink passes between a preview and the tiles, the old sheets stay up, so it is never missing or doubled.
   let isHandingOver = false;
   let ink = { committed: 0, delivered: 0 };
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let isScheduled = false;
   let isDisposed = false;
   let deliveredAt = performance.now();
 
@@ -66,8 +67,6 @@ export function createBoardRenderer(
   }
 
   function workSlice() {
-    clearTimeout(timer);
-    timer = undefined;
     if (isDisposed) return;
     const deadline = performance.now() + (sight.isTouching && !isHandingOver ? SLICE_MS.gesture : SLICE_MS.rest);
     const wasSharp = tiles.isSharp();
@@ -78,7 +77,12 @@ export function createBoardRenderer(
   }
 
   function schedule() {
-    timer ??= setTimeout(workSlice);
+    if (isScheduled) return;
+    isScheduled = true;
+    nextTask(() => {
+      isScheduled = false;
+      workSlice();
+    });
   }
 
   const unsubscribe = document.subscribe(({ before, after }, isOnTop) => {
@@ -119,7 +123,6 @@ export function createBoardRenderer(
 
     dispose(): void {
       isDisposed = true;
-      clearTimeout(timer);
       unsubscribe();
       tiles.dispose();
       overlay.dispose();

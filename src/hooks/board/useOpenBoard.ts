@@ -24,10 +24,9 @@ export function useOpenBoard(id: string) {
     const show = (changes: Partial<Opened>) => isOpen && setOpened((current) => ({ ...current, ...changes }));
 
     async function open() {
-      const board = await notebook.getBoard(id);
-      show({ board, problem: board ? null : 'missing' });
-      if (!board) return;
-      const { items, unreadable } = await readBoardItems(notebook, id);
+      // The editor and its canvas mount while the items are still being read.
+      const shown = notebook.getBoard(id).then((board) => show({ board, problem: board ? null : 'missing' }));
+      const [{ items, unreadable }] = await Promise.all([readBoardItems(notebook, id), shown]);
       if (!isOpen) return;
       const document = createDocument(items);
       // Never unsubscribed: the last stroke can arrive after the screen has gone.
