@@ -28,29 +28,31 @@ function pack(values: readonly number[], stride: number): string {
   return String.fromCharCode(...codes);
 }
 
-// Every paint runs this for every stroke, on phones without a JIT, so it reads nothing twice.
 function unpack(text: string, stride: number): number[] {
   const values: number[] = [];
   const { length } = text;
   let due = 0;
   let other = 0;
-  for (let i = 0; i < length;) {
-    let code = text.charCodeAt(i++);
-    let zigzag = 0;
-    let place = 1;
-    for (; code >= CONTINUED_DIGIT && code <= LAST_DIGIT && place < LARGEST_PLACE; place *= BASE) {
+  let zigzag = 0;
+  let place = 1;
+  for (let i = 0; i < length; i++) {
+    const code = text.charCodeAt(i);
+    if (code >= CONTINUED_DIGIT && code <= LAST_DIGIT && place < LARGEST_PLACE) {
       zigzag += (code - CONTINUED_DIGIT) * place;
-      code = text.charCodeAt(i++);
+      place *= BASE;
+      continue;
     }
-    if (!(code >= FINAL_DIGIT && code < CONTINUED_DIGIT)) throw new Error('Damaged stroke data');
+    if (code < FINAL_DIGIT || code >= CONTINUED_DIGIT) throw new Error('Damaged stroke data');
     zigzag += (code - FINAL_DIGIT) * place;
-    const steps = due + (zigzag & 1 ? (zigzag + 1) / -2 : zigzag / 2);
+    const steps = zigzag & 1 ? due - (zigzag + 1) * 0.5 : due + zigzag * 0.5;
     values.push(steps / STEPS_PER_UNIT);
     // With a stride of two, x and y take turns.
     due = stride === 2 ? other : steps;
     other = steps;
+    zigzag = 0;
+    place = 1;
   }
-  if (values.length === 0 || values.length % stride) throw new Error('Damaged stroke data');
+  if (place !== 1 || values.length === 0 || values.length % stride) throw new Error('Damaged stroke data');
   return values;
 }
 
