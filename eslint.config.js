@@ -37,7 +37,19 @@ module.exports = [
     },
   },
   { files: ['**/*.{js,jsx}'], languageOptions: { ecmaVersion: 'latest', globals: globals.node } },
-  { files: TESTS, languageOptions: { globals: globals.jest } },
+  {
+    files: TESTS,
+    languageOptions: { globals: globals.jest },
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ExpressionStatement > CallExpression[callee.object.name="fc"][callee.property.name="assert"]',
+          message: 'Await fc.assert, or a failing property does not fail its test.',
+        },
+      ],
+    },
+  },
   // A Jest mock factory has to require what it returns.
   { files: ['**/__tests__/**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   // Playwright's fixtures take an object pattern and call a function named `use`.
