@@ -20,8 +20,6 @@ const SLICE_MS = { gesture: 4, rest: 12 };
 // While the screen sharpens, showing every few tiles would spend the time on frames.
 const PROGRESS_EVERY_MS = 200;
 
-export type BoardRenderer = ReturnType<typeof createBoardRenderer>;
-
 /** Keeps tiles and overlay up with the board, in short slices of the JS thread. */
 export function createBoardRenderer(
   document: BoardDocument,

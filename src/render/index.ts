@@ -1,5 +1,5 @@
 export { createBoardRenderer } from './boardRenderer';
-export type { BoardRenderer, Delivery } from './boardRenderer';
+export type { Delivery } from './boardRenderer';
 export { clearStage, createStage, feedStage, receiveDelivery, recordFrame, sightOf } from './live/stage';
 export { showStage } from './live/showStage';
 export type { Stage } from './live/stage';
@@ -9,5 +9,4 @@ export type { Brush } from './paint/brush';
 export { createSurface } from './paint/createSurface';
 export { paintItems } from './paint/paintItems';
 export type { Screen } from './paint/sheet';
-export type { PaintView } from './paint/view';
 export type { Sight } from './tiles/tilePlan';

@@ -26,8 +26,6 @@ export type EditorState = {
   readonly draft: TextItem | null;
 };
 
-export type Editor = ReturnType<typeof createEditor>;
-
 /** Hands gestures and commands to the chosen tool. `onChange` never fires in the middle of a drag. */
 export function createEditor(context: ToolContext, initial: Toolbox, measure: MeasureText, onChange: () => void) {
   const { document, display } = context;
@@ -106,7 +104,6 @@ export function createEditor(context: ToolContext, initial: Toolbox, measure: Me
   return {
     handle,
     setText: typing.setText,
-    remeasure: typing.remeasure,
     finishTyping: typing.finish,
     undo: command<[], Change | null>(document.undo),
     redo: command<[], Change | null>(document.redo),
@@ -119,6 +116,11 @@ export function createEditor(context: ToolContext, initial: Toolbox, measure: Me
       if (toolbox.tool !== 'select') selection.set([]);
       onChange();
     }),
+
+    remeasure(id: string): void {
+      endDrag(false);
+      typing.remeasure(id);
+    },
 
     /** Goes to the selection when there is one; otherwise to the tool, and to any text being typed. */
     restyle(style: Restyle): void {

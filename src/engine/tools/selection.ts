@@ -9,8 +9,6 @@ const COPY_OFFSET = 24;
 
 export type Restyle = { readonly color: string } | { readonly width: number } | { readonly fontSize: number };
 
-export type Selection = ReturnType<typeof createSelection>;
-
 /** The same item when the style changes nothing in it. */
 export function restyleItem(item: BoardItem, style: Restyle): BoardItem {
   if ('color' in style) return item.color === style.color ? item : { ...item, ...style };

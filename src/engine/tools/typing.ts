@@ -8,8 +8,6 @@ import type { ToolContext } from './toolContext';
 
 export type MeasureText = (text: string, fontSize: number) => Size;
 
-export type Typing = ReturnType<typeof createTyping>;
-
 export function withMeasuredBox(item: TextFields, measure: MeasureText): TextItem {
   const { width, height } = measure(item.text, item.fontSize);
   return withBounds({ ...item, w: width, h: height });

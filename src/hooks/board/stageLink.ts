@@ -4,8 +4,6 @@ import type { Camera } from '@/types';
 import { closeLoop, feedLoop, wakeLoop, type FrameLoopRef, type Report } from './frameLoop';
 import { onUiThread } from './onUiThread';
 
-export type StageLink = ReturnType<typeof openStageLink>;
-
 type Opening = { readonly viewId: number; readonly camera: Camera; readonly screen: Screen };
 
 function openLoop(ref: FrameLoopRef, { viewId, camera, screen }: Opening, onReport: (report: Report) => void) {

@@ -28,7 +28,8 @@ export const isCurrent = (tile: Tile) => !tile.damage && !tile.job && tile.addit
 
 /** Brings the image up to what was asked of the tile when the job began. */
 export function* repaintTile(tile: Tile, itemsIn: ItemSource, { paper, pixelRatio }: Screen): Job {
-  const { image, damage, additions, area, scale } = tile;
+  const { image, additions, area, scale } = tile;
+  const damage = image ? tile.damage : area;
   const view = { area, scale, paper };
   tile.damage = null;
   tile.additions = [];

@@ -50,7 +50,7 @@ export function createTileCache() {
         const touching = all && overlaps(all, reach) ? items.filter((item) => overlaps(item, reach)) : [];
         if (touching.length === 0) continue;
         const pending = tile.additions.concat(touching);
-        const isAddition = areOnTop && !tile.damage && (tile.image !== null || tile.job !== null);
+        const isAddition = areOnTop && !tile.damage;
         tile.additions = isAddition ? pending : [];
         if (!isAddition) tile.damage = unionOf(tile.damage ? [tile.damage, ...pending] : pending);
       }

@@ -1,2 +1,2 @@
 export { folderNameKey, folderNameProblem } from './folderName';
-export { completeNote, countChecks, isEmptyNote, plainTextOf, shownTitle, summarizeNote } from './noteText';
+export { completeNote, isEmptyNote, plainTextOf, shownTitle, summarizeNote } from './noteText';

@@ -9,7 +9,7 @@ export function plainTextOf(body: readonly RichBlock[]): string {
   return body.map((block) => block.spans.map((span) => span.text).join('')).join('\n');
 }
 
-export function countChecks(body: readonly RichBlock[]): Pick<Note, 'checkTotal' | 'checkDone'> {
+function countChecks(body: readonly RichBlock[]): Pick<Note, 'checkTotal' | 'checkDone'> {
   const checks = body.filter((block) => block.type === 'check');
   return { checkTotal: checks.length, checkDone: checks.filter((block) => block.checked).length };
 }

@@ -3,7 +3,7 @@ import type { Field, Marks } from '@/utils/richText';
 
 export const BODY_FONT_SIZE = 16;
 export const BODY_LINE_HEIGHT = 24;
-export const CHECK_ROW_HEIGHT = 48;
+const CHECK_ROW_HEIGHT = 48;
 
 export function spanStyle({ bold, italic, underline }: Marks) {
   const upright = bold ? TYPEFACES.sansBold : TYPEFACES.sans;
