@@ -42,6 +42,7 @@ test('Acceptance 12: Theme', async ({ page }) => {
     await expectGround(page, PALETTES.dark.surface);
   }
   await expect(row(page, 'Theme')).toContainText('Dark');
+  await expect(row(page, 'Pen colour')).toContainText('Suits the theme');
 });
 
 test('System follows the device, and the page is dark before the app has loaded', async ({ page }) => {

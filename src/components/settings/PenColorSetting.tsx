@@ -9,14 +9,15 @@ export function PenColorSetting() {
   const { scheme } = usePalette();
   const [isOpen, setIsOpen] = useState(false);
   const shownAs = (color: string) => inkOnPaper(color, scheme);
+  const shown = shownAs(preferences.penColor);
 
   return (
     <>
       <SettingRow
         icon="palette"
         label="Pen colour"
-        value={colorName(preferences.penColor)}
-        sample={<InkDot color={shownAs(preferences.penColor)} size={16} />}
+        value={shown === preferences.penColor ? colorName(shown) : 'Suits the theme'}
+        sample={<InkDot color={shown} size={16} />}
         onPress={() => setIsOpen(true)}
       />
       <ColorSheet
