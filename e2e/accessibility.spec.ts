@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { control } from './support/board';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';

@@ -17,6 +17,7 @@ test('a render error keeps the last edit and offers a way back', async ({ page, 
   await page.getByRole('textbox', { name: 'Title' }).fill('Roadmap');
   // From here on a tile cannot show its date.
   await page.evaluate(() => {
+    // eslint-disable-next-line no-extend-native -- the fault under test
     Date.prototype.toDateString = () => {
       throw new Error('Broken clock');
     };

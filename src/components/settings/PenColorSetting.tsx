@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ColorSheet, InkDot, SettingRow } from '@/components/ui';
+import { ColorSheet, InkDot, PreferenceLine } from '@/components/ui';
 import { usePreferences } from '@/providers/PreferencesProvider';
 import { usePalette } from '@/theme';
 import { colorName, inkOnPaper } from '@/utils/color';
@@ -13,7 +13,7 @@ export function PenColorSetting() {
 
   return (
     <>
-      <SettingRow
+      <PreferenceLine
         icon="palette"
         label="Pen colour"
         value={shown === preferences.penColor ? colorName(shown) : 'Suits the theme'}

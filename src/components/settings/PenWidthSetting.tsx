@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { SettingRow, SizeSheet } from '@/components/ui';
+import { PreferenceLine, SizeSheet } from '@/components/ui';
 import { usePreferences } from '@/providers/PreferencesProvider';
 import { usePalette } from '@/theme';
 import { inkOnPaper } from '@/utils/color';
@@ -11,7 +11,12 @@ export function PenWidthSetting() {
 
   return (
     <>
-      <SettingRow icon="width" label="Pen width" value={`${preferences.penWidth}`} onPress={() => setIsOpen(true)} />
+      <PreferenceLine
+        icon="width"
+        label="Pen width"
+        value={`${preferences.penWidth}`}
+        onPress={() => setIsOpen(true)}
+      />
       <SizeSheet
         open={isOpen}
         kind="width"

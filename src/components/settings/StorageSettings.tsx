@@ -1,4 +1,4 @@
-import { Dialog, ProgressBar, SettingGroup, SettingRow } from '@/components/ui';
+import { Dialog, ProgressBar, SettingGroup, PreferenceLine } from '@/components/ui';
 import { useBackup, useNotebookQuery } from '@/hooks/data';
 import type { Notebook } from '@/types';
 import { formatBytes } from '@/utils/format';
@@ -15,13 +15,13 @@ export function StorageSettings() {
   return (
     <>
       <SettingGroup title="Storage">
-        <SettingRow
+        <PreferenceLine
           icon="storage"
           label="Storage used"
           value={bytes === undefined ? whileUnknown : formatBytes(bytes)}
         />
-        <SettingRow icon="download" label="Back up to a file" onPress={backUp} />
-        <SettingRow icon="upload" label="Restore from a file" onPress={restore} />
+        <PreferenceLine icon="download" label="Back up to a file" onPress={backUp} />
+        <PreferenceLine icon="upload" label="Restore from a file" onPress={restore} />
       </SettingGroup>
       {job && !result && (
         <Dialog open title={JOB_TITLES[job.kind]} actions={[]} onClose={cancel}>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { OptionRow, SettingRow, Sheet } from '@/components/ui';
+import { OptionRow, PreferenceLine, Sheet } from '@/components/ui';
 import { usePreferences } from '@/providers/PreferencesProvider';
 import type { ThemeChoice } from '@/types';
 
@@ -18,7 +18,12 @@ export function ThemeSetting() {
 
   return (
     <>
-      <SettingRow icon="theme" label="Theme" value={THEME_NAMES[preferences.theme]} onPress={() => setIsOpen(true)} />
+      <PreferenceLine
+        icon="theme"
+        label="Theme"
+        value={THEME_NAMES[preferences.theme]}
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet open={isOpen} title="Theme" onClose={() => setIsOpen(false)}>
         <View role="radiogroup" aria-label="Theme">
           {THEME_CHOICES.map((theme) => (

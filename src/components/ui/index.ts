@@ -19,7 +19,7 @@ export { Toast } from './layout/Toast';
 export { Panel } from './cards/Panel';
 export { PaperCard } from './cards/PaperCard';
 export { SettingGroup } from './settings/SettingGroup';
-export { SettingRow } from './settings/SettingRow';
+export { PreferenceLine } from './settings/PreferenceLine';
 export { ChoiceGroup } from './pickers/ChoiceGroup';
 export { OptionRow } from './pickers/OptionRow';
 export { PillRow } from './pickers/PillRow';

@@ -4,9 +4,9 @@ import { usePalette, type ColorRole } from '@/theme';
 
 export type IconName = keyof typeof ICONS;
 
-type IconProps = { name: IconName; size?: number; color?: ColorRole; filled?: boolean };
+type GlyphProps = { name: IconName; size?: number; color?: ColorRole; filled?: boolean };
 
-export function Icon({ name, size = 22, color = 'onSurfaceVariant', filled = false }: IconProps) {
+export function Icon({ name, size = 22, color = 'onSurfaceVariant', filled = false }: GlyphProps) {
   const tint = usePalette().colors[color];
   const Glyph = ICONS[name];
   return (

@@ -6,7 +6,7 @@ import { Touchable } from '../primitives/Touchable';
 
 const ROW = 'min-h-14 flex-row items-center gap-3 px-1 py-2';
 
-type SettingRowProps = {
+type PreferenceLineProps = {
   icon: IconName;
   label: string;
   value?: string;
@@ -15,7 +15,7 @@ type SettingRowProps = {
   onPress?: () => void;
 };
 
-export function SettingRow({ icon, label, value, sample, onPress }: SettingRowProps) {
+export function PreferenceLine({ icon, label, value, sample, onPress }: PreferenceLineProps) {
   const content = (
     <>
       <Icon name={icon} size={20} />
