@@ -1,14 +1,15 @@
 import { readFile } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
+import { control, expectItems, INK, openNewBoard } from './support/board';
 import { alterDatabase, inspectDatabase, readDatabaseBytes, valueOf, writeDatabaseBytes } from './support/database';
 import type { Device } from './support/device';
+import { openExport, savePng } from './support/exports';
 import { line } from './support/paths';
 import { seed, type Seed } from './support/seed';
 import { expect, test } from './support/test';
 import { createTouch } from './support/touch';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 const canvasWith = (page: Page, items: number) => page.getByLabel(new RegExp(`^Board canvas, ${items} items?$`));
 const banner = (page: Page) => page.getByText(/Couldn.t save — free some space/);
@@ -51,8 +52,8 @@ test('R1: a database that will not open gets an error with Retry, and is left al
   writeDatabaseBytes(device, damaged);
 
   const page = await device.launch();
-  await button(page, 'Retry').click();
-  await expect(button(page, 'Retry')).toBeVisible();
+  await control(page, 'Retry').click();
+  await expect(control(page, 'Retry')).toBeVisible();
   await expect(page.getByText('No notes yet')).toHaveCount(0);
   await device.quit();
   expect(readDatabaseBytes(device).equals(damaged)).toBe(true);
@@ -72,7 +73,7 @@ test('a database from a newer version gets an error and is left alone', async ({
 
 test('a second tab is told so, and opens once the first is closed', async ({ page, context }) => {
   await seed(page, { notes: [{ title: 'Thesis' }] });
-  await button(page, /^Thesis/).waitFor();
+  await control(page, /^Thesis/).waitFor();
   const second = await context.newPage();
   await second.goto('/');
   await expect(second.getByText(/another tab/i).first()).toBeVisible();
@@ -93,10 +94,10 @@ test('a damaged item or note is reported, spares the rest and is not overwritten
   await canvasWith(page, 2).waitFor();
   await (await createTouch(page)).stroke(strokeAt(300));
   await canvasWith(page, 3).waitFor();
-  await button(page, 'Back').click();
+  await control(page, 'Back').click();
   await tab(page, 'Notes').click();
-  await expect(button(page, /^Sound/)).toBeVisible();
-  await button(page, /^Torn/).click();
+  await expect(control(page, /^Sound/)).toBeVisible();
+  await control(page, /^Torn/).click();
   await expect(page.getByText(/(could|couldn.t|can.t).*(open|read)/i).first()).toBeVisible();
   await expect(page.getByRole('textbox')).toHaveCount(0);
   await device.quit();
@@ -110,12 +111,12 @@ test.describe('a full disk', () => {
   const ESSAY = 'photosynthesis '.repeat(4000);
 
   async function writeEssay(page: Page) {
-    await button(page, 'New note').click();
+    await control(page, 'New note').click();
     await page.getByRole('textbox', { name: 'Title' }).fill('Essay');
     await page.getByRole('textbox', { name: 'Note text' }).click();
     await page.keyboard.insertText(ESSAY);
     await expect(banner(page)).toBeVisible();
-    await button(page, 'Back').click();
+    await control(page, 'Back').click();
   }
 
   const storedEssay = (device: Device) => stored(device, `SELECT body ->> '$[0].spans[0].text' FROM notes`);
@@ -148,18 +149,39 @@ test.describe('a full disk', () => {
     await tab(page, 'Settings').click();
     await expect(banner(page)).toBeVisible();
     const download = page.waitForEvent('download');
-    await button(page, 'Back up to a file').click();
+    await control(page, 'Back up to a file').click();
     expect(await readFile(await (await download).path(), 'utf8')).toContain(ESSAY);
-    await button(page, 'OK').click();
+    await control(page, 'OK').click();
 
     await tab(page, 'Notes').click();
-    await button(page, /^Essay/).click();
+    await control(page, /^Essay/).click();
     await expect(page.getByRole('textbox', { name: 'Note text' })).toContainText(ESSAY);
     await exec('PRAGMA max_page_count = 100000');
-    await button(page, 'Pin').click();
+    await control(page, 'Pin').click();
     await expect(banner(page)).toBeHidden();
     await device.kill();
     expect(storedEssay(device)).toBe(ESSAY);
+  });
+
+  test('an unsaved board can be reopened and exported as a picture', async ({ page, touch }) => {
+    const exec = await tapConnection(page);
+    await openNewBoard(page);
+    await exec('PRAGMA max_page_count = 1');
+    await control(page, 'Text').click();
+    await touch.tap({ x: 40, y: 200 });
+    await page.getByRole('textbox').fill('росток '.repeat(280));
+    await control(page, 'Done').click();
+    await control(page, 'Select').click();
+    await touch.tap({ x: 195, y: 400 });
+    for (let copy = 0; copy < 12; copy++) await control(page, 'Duplicate').click();
+    await expect(banner(page)).toBeVisible();
+
+    await control(page, 'Back').click();
+    await control(page, /^Board/).click();
+    await expectItems(page, 13);
+    await openExport(page, 'Export PNG');
+    expect((await savePng(page)).count(INK)).toBeGreaterThan(100_000);
+    await expect(banner(page)).toBeVisible();
   });
 
   test('out of browser quota, deleting a board makes room for what is queued', async ({ device, origin }) => {
@@ -171,9 +193,9 @@ test.describe('a full disk', () => {
     await writeEssay(page);
 
     await tab(page, 'Boards').click();
-    await button(page, /^Old term/).click({ button: 'right' });
+    await control(page, /^Old term/).click({ button: 'right' });
     await page.getByRole('menuitem', { name: 'Delete' }).click();
-    await button(page, 'Delete').click();
+    await control(page, 'Delete').click();
     await expect(banner(page)).toBeHidden();
     await device.kill();
     expect([storedEssay(device), stored(device, 'PRAGMA integrity_check')]).toEqual([ESSAY, 'ok']);
