@@ -4,5 +4,6 @@ const { stageWebFiles } = require('./lib/web');
 
 installProject();
 stageWebFiles();
-// Headless only keeps Expo from downloading a debugger app and announcing itself on the network.
-runTool('expo', ['start', '--web', ...process.argv.slice(2)], { EXPO_UNSTABLE_HEADLESS: '1' });
+// Headless mode skips Expo's debugger download, but also hides the QR code, so a terminal does without it.
+const isHeadless = !process.stdout.isTTY;
+runTool('expo', ['start', '--web', ...process.argv.slice(2)], isHeadless ? { EXPO_UNSTABLE_HEADLESS: '1' } : {});
