@@ -16,9 +16,9 @@ test.each([
   expect(safeFileName(title)).toBe(name);
 });
 
-test('any title gives one short, visible path segment that a URI can carry', () => {
+test('any title gives one short, visible path segment that a URI can carry', async () => {
   const unit = fc.oneof(fc.string({ unit: 'binary', maxLength: 3 }), fc.constantFrom(...'/\\. :%#\n\0한é', '\ud83d'));
-  fc.assert(
+  await fc.assert(
     fc.property(fc.string({ unit, maxLength: 200, size: 'max' }), (title) => {
       const name = safeFileName(title);
       expect(name).toMatch(/^[^/\\:*?"<>|%#\0-\x1f]+$/);

@@ -12,8 +12,8 @@ const content = fc
   .map(([x, y, w, h]) => ({ minX: x, minY: y, maxX: x + w, maxY: y + h }));
 const scale = fc.constantFrom(1, 2, 3);
 
-test('a PNG holds its content and padding, and no more than rounding adds', () => {
-  fc.assert(
+test('a PNG holds its content and padding, and no more than rounding adds', async () => {
+  await fc.assert(
     fc.property(content, scale, (bounds, wanted) => {
       const framing = framePng(bounds, wanted);
       const area = areaOf(framing);
@@ -28,8 +28,8 @@ test('a PNG holds its content and padding, and no more than rounding adds', () =
   );
 });
 
-test('the longest side never passes 8,192 px, and the scale is lowered only to reach it', () => {
-  fc.assert(
+test('the longest side never passes 8,192 px, and the scale is lowered only to reach it', async () => {
+  await fc.assert(
     fc.property(content, scale, (bounds, wanted) => {
       const { size, scale: used } = framePng(bounds, wanted);
       const longest = Math.max(size.width, size.height);
@@ -52,8 +52,8 @@ test('a thumbnail shows a page-sized board whole', () => {
   expect(items.filter((item) => containsBounds(area, item))).toEqual(items);
 });
 
-test('a thumbnail of scattered work shows the latest of it, large enough to see', () => {
-  fc.assert(
+test('a thumbnail of scattered work shows the latest of it, large enough to see', async () => {
+  await fc.assert(
     fc.property(fc.array(fc.tuple(place, place), { minLength: 1, maxLength: 20 }), (spots) => {
       const items = spots.map(([x, y]) => mark(x, y));
       const framing = frameThumbnail([...items].reverse());

@@ -36,8 +36,8 @@ function pointsOn(drawn) {
   });
 }
 
-test('all ink is on some page, and every page has ink and is about a tile at most', () => {
-  fc.assert(
+test('all ink is on some page, and every page has ink and is about a tile at most', async () => {
+  await fc.assert(
     fc.property(board, (items) => {
       const tiles = tilePages(items);
       const ink = items.flatMap(pointsOn);
@@ -50,8 +50,8 @@ test('all ink is on some page, and every page has ink and is about a tile at mos
   );
 });
 
-test('every page image holds its tile and fits A4 at 300 dpi', () => {
-  fc.assert(
+test('every page image holds its tile and fits A4 at 300 dpi', async () => {
+  await fc.assert(
     fc.property(board, (items) => {
       const tiles = tilePages(items);
       framePages(tiles).forEach((page, index) => {
@@ -64,12 +64,12 @@ test('every page image holds its tile and fits A4 at 300 dpi', () => {
   );
 });
 
-test('E5: two marks far apart make two pages wherever they lie', () => {
-  fc.assert(fc.property(place, place, (x, y) => tilePages([mark(0, 0), mark(20_000 + x, 20_000 + y)]).length === 2));
+test('E5: two marks far apart make two pages wherever they lie', async () => {
+  await fc.assert(fc.property(place, place, (x, y) => tilePages([mark(0, 0), mark(20_000 + x, 20_000 + y)]).length === 2));
 });
 
-test('E5: a drawing of up to a tile is one page wherever it lies', () => {
-  fc.assert(fc.property(place, place, (x, y) => tilePages([shape('rect', x, y, 1990, 1990)]).length === 1));
+test('E5: a drawing of up to a tile is one page wherever it lies', async () => {
+  await fc.assert(fc.property(place, place, (x, y) => tilePages([shape('rect', x, y, 1990, 1990)]).length === 1));
 });
 
 test('pages come in reading order', () => {

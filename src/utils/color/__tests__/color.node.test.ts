@@ -19,13 +19,13 @@ test.each(['', '#', 'ff', '12345', '1234567', '123456789', 'red', '##f80', 'f8 0
   expect(parseColor(typed)).toBeNull(),
 );
 
-test('a colour as shown reads back as itself', () => {
-  fc.assert(fc.property(storedColor, (color) => parseColor(shortColor(color).toLowerCase()) === color));
+test('a colour as shown reads back as itself', async () => {
+  await fc.assert(fc.property(storedColor, (color) => parseColor(shortColor(color).toLowerCase()) === color));
   expect(shortColor('#112233FE')).toBe('#112233FE');
 });
 
-test('any text gives a stored colour or nothing', () => {
-  fc.assert(fc.property(fc.string(), (text) => /^(null|#[\dA-F]{8})$/.test(`${parseColor(text)}`)));
+test('any text gives a stored colour or nothing', async () => {
+  await fc.assert(fc.property(fc.string(), (text) => /^(null|#[\dA-F]{8})$/.test(`${parseColor(text)}`)));
 });
 
 test('a swatch goes by its name and any other colour by its hex', () => {
@@ -42,8 +42,8 @@ test('black turns light on dark paper, and white turns dark on the others', () =
   expect(inkOnPaper('#FFD23FFF', 'white')).toBe('#FFD23FFF');
 });
 
-test('painting keeps the alpha, never lowers contrast and leaves a readable ink alone', () => {
-  fc.assert(
+test('painting keeps the alpha, never lowers contrast and leaves a readable ink alone', async () => {
+  await fc.assert(
     fc.property(storedColor, fc.constantFrom(...PAPERS), (color, paper) => {
       const shown = inkOnPaper(color, paper);
       expect(shown).toMatch(new RegExp(`^#[\\dA-F]{6}${color.slice(7)}$`));

@@ -81,8 +81,8 @@ function play({ editor, type }, reference, [action, a, b, c]) {
 }
 
 describe('the span model', () => {
-  test('agrees with a per-character reference on text, marks, boxes and selection after every step', () => {
-    fc.assert(
+  test('agrees with a per-character reference on text, marks, boxes and selection after every step', async () => {
+    await fc.assert(
       fc.property(anyBody, anySteps, (body, steps) => {
         const note = open(body);
         const reference = new Reference(body);
@@ -102,8 +102,8 @@ describe('the span model', () => {
     );
   });
 
-  test('saves canonical spans, keeps keys unique, and never moves the keyboard to another input', () => {
-    fc.assert(
+  test('saves canonical spans, keeps keys unique, and never moves the keyboard to another input', async () => {
+    await fc.assert(
       fc.property(anyBody, anySteps, (body, steps) => {
         const note = open(body);
         const reference = new Reference(body);
@@ -123,8 +123,8 @@ describe('the span model', () => {
     );
   });
 
-  test('undoing everything gives the first body, and redoing it the last', () => {
-    fc.assert(
+  test('undoing everything gives the first body, and redoing it the last', async () => {
+    await fc.assert(
       fc.property(anyBody, anySteps, (body, steps) => {
         const note = open(body);
         const reference = new Reference(body);
@@ -204,9 +204,9 @@ describe('a long note', () => {
 });
 
 describe('findChange', () => {
-  test('rebuilds the new text for any caret, and never cuts a surrogate pair', () => {
+  test('rebuilds the new text for any caret, and never cuts a surrogate pair', async () => {
     const text = textFrom('a', 'b', '😀', '😁', '🨀', '\n');
-    fc.assert(
+    await fc.assert(
       fc.property(text, text, fc.nat(14), (before, after, caret) => {
         const { start, end, text: inserted } = findChange(before, after, caret);
         const parts = [before.slice(0, start), inserted, before.slice(end)];
