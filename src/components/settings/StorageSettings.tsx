@@ -1,14 +1,11 @@
 import { Dialog, ProgressBar, SettingGroup, PreferenceLine } from '@/components/ui';
-import { useBackup, useNotebookQuery } from '@/hooks/data';
-import type { Notebook } from '@/types';
+import { useBackup, useStorageUsed } from '@/hooks/data';
 import { formatBytes } from '@/utils/format';
 
 const JOB_TITLES = { backup: 'Backing up', restore: 'Restoring' };
 
-const readBytesUsed = (notebook: Notebook) => notebook.bytesUsed();
-
 export function StorageSettings() {
-  const { data: bytes, failed } = useNotebookQuery(['notes', 'boards', 'saving'], readBytesUsed);
+  const { data: bytes, failed } = useStorageUsed();
   const { job, result, backUp, restore, cancel, dismiss } = useBackup();
   const whileUnknown = failed ? 'Unknown' : '';
 

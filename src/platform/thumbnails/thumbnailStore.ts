@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { ThumbnailStore } from './types';
 
 // The cache stays out of cloud backups, and whatever the system purges is drawn again.
-const folderNamed = (name: string) => new Directory(Paths.cache, 'Thumbnails', name);
+const folderNamed = (...name: string[]) => new Directory(Paths.cache, 'Thumbnails', ...name);
 
 export const thumbnailStore: ThumbnailStore = {
   async locate(folder, name) {
@@ -19,5 +19,10 @@ export const thumbnailStore: ThumbnailStore = {
   async remove(name) {
     const folder = folderNamed(name);
     if (folder.exists) folder.delete();
+  },
+
+  async bytesUsed() {
+    const all = folderNamed();
+    return all.exists ? (all.size ?? 0) : 0;
   },
 };

@@ -28,7 +28,7 @@ export const thumbnailStore: ThumbnailStore = {
   },
 
   async replace(folder, file, png) {
-    const headers = { 'content-type': 'image/png', [NAME_HEADER]: file };
+    const headers = { 'content-type': 'image/png', 'content-length': `${png.length}`, [NAME_HEADER]: file };
     await (await caches.open(CACHE)).put(keyOf(folder), new Response(png as BodyInit, { headers }));
     release(folder);
   },
@@ -36,5 +36,10 @@ export const thumbnailStore: ThumbnailStore = {
   async remove(folder) {
     await (await caches.open(CACHE)).delete(keyOf(folder));
     release(folder);
+  },
+
+  async bytesUsed() {
+    const images = await (await caches.open(CACHE)).matchAll();
+    return images.reduce((sum, { headers }) => sum + Number(headers.get('content-length')), 0);
   },
 };

@@ -4,4 +4,5 @@ export type ThumbnailStore = {
   locate(folder: string, file: string): Promise<string | null>;
   replace(folder: string, file: string, png: Uint8Array): Promise<void>;
   remove(folder: string): Promise<void>;
+  bytesUsed(): Promise<number>;
 };

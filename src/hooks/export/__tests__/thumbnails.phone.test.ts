@@ -50,6 +50,12 @@ test('the editor hands over its items, so the list reads none', async () => {
   expect(notebook.loadItems).not.toHaveBeenCalled();
 });
 
+test('thumbnails count towards the storage used', async () => {
+  expect(await store.bytesUsed()).toBe(0);
+  const uri = await renewThumbnail(notebookWith().light, 'plan', signal);
+  expect(await store.bytesUsed()).toBe(new File(uri).size);
+});
+
 test('a board deleted while its thumbnail is drawn leaves no file', async () => {
   const { light } = notebookWith();
   await Promise.all([renewThumbnail(light, 'plan', signal), removeThumbnail(store, 'plan')]);
