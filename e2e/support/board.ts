@@ -33,6 +33,7 @@ export async function reopenBoard(page: Page, count: number) {
   const address = page.url();
   await control(page, 'Back').click();
   await expect(page.getByRole('button', { name: /^Board/ }).first()).toBeVisible();
+  await page.waitForURL('/boards');
   await page.goto(address);
   await expectItems(page, count);
 }
