@@ -59,7 +59,7 @@ test('R1: a database that will not open gets an error with Retry, and is left al
   expect(readDatabaseBytes(device).equals(damaged)).toBe(true);
 
   writeDatabaseBytes(device, sound);
-  await expect(button(await device.launch(), /^Thesis/)).toBeVisible();
+  await expect(control(await device.launch(), /^Thesis/)).toBeVisible();
 });
 
 test('a database from a newer version gets an error and is left alone', async ({ device }) => {
@@ -78,8 +78,8 @@ test('a second tab is told so, and opens once the first is closed', async ({ pag
   await second.goto('/');
   await expect(second.getByText(/another tab/i).first()).toBeVisible();
   await page.close();
-  await button(second, 'Retry').click();
-  await expect(button(second, /^Thesis/)).toBeVisible();
+  await control(second, 'Retry').click();
+  await expect(control(second, /^Thesis/)).toBeVisible();
 });
 
 test('a damaged item or note is reported, spares the rest and is not overwritten', async ({ device }) => {

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { DatabaseSync } from 'node:sqlite';
 import type { Page } from '@playwright/test';
+import { control } from './support/board';
 import { inspectDatabase, isHalfWritten, valueOf } from './support/database';
 import { line } from './support/paths';
 import { backupText, chooseBackup, seed, type Seed } from './support/seed';
@@ -25,7 +26,9 @@ type Scenario = {
 
 const times = <Value>(length: number, make: (index: number) => Value) => Array.from({ length }, (_, at) => make(at));
 const count = (db: DatabaseSync, rows: string) => Number(valueOf(db, `SELECT count(*) FROM ${rows}`));
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+// Work that is lost only now and then must not pass on a second try.
+test.describe.configure({ retries: 0 });
+
 const paragraph = (text: string) => ({
   type: 'paragraph',
   checked: false,
@@ -77,7 +80,7 @@ const SCENARIOS: Record<string, Scenario> = {
     graceMs: 1000,
     async prepare(page) {
       await page.getByLabel('Board canvas, 50 items').waitFor();
-      await button(page, 'Eraser').click();
+      await control(page, 'Eraser').click();
       const touch = await createTouch(page);
       return async (done) => {
         for (let row = 0; row < 10; row++) {
@@ -127,8 +130,8 @@ const SCENARIOS: Record<string, Scenario> = {
     windowMs: 400,
     graceMs: Infinity,
     async prepare(page) {
-      await button(page, /^Delete Work/).click();
-      const confirm = button(page, /^Delete .*notes/);
+      await control(page, /^Delete Work/).click();
+      const confirm = control(page, /^Delete .*notes/);
       await confirm.hover();
       return () => confirm.click({ force: true });
     },
@@ -142,7 +145,7 @@ const SCENARIOS: Record<string, Scenario> = {
     windowMs: 600,
     graceMs: Infinity,
     async prepare(page) {
-      await button(page, /^Term/).click({ button: 'right' });
+      await control(page, /^Term/).click({ button: 'right' });
       const duplicate = page.getByRole('menuitem', { name: 'Duplicate' });
       await duplicate.hover();
       return () => duplicate.click({ force: true });
@@ -216,7 +219,7 @@ test('a kill while the database file is half written is rolled back at the next 
   await device.kill();
   expect(isHalfWritten(device)).toBe(true);
 
-  await expect(button(await device.launch(), /^Mine/)).toBeVisible();
+  await expect(control(await device.launch(), /^Mine/)).toBeVisible();
   await device.quit();
   expect(isHalfWritten(device)).toBe(false);
   expect(inspectDatabase(device, (db) => [valueOf(db, 'PRAGMA integrity_check'), count(db, 'notes')])).toEqual([
