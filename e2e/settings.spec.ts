@@ -13,7 +13,9 @@ async function expectGround(page, color) {
 }
 
 async function settledBox(locator) {
-  await locator.tap({ trial: true });
+  await expect(locator).toBeInViewport({ ratio: 1 });
+  // Checks that it has stopped moving, and sends no touch.
+  await (await locator.elementHandle()).waitForElementState('stable');
   return locator.boundingBox();
 }
 

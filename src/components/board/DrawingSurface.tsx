@@ -2,6 +2,7 @@ import { Canvas, useCanvasRef } from '@shopify/react-native-skia';
 import { useRef, type ComponentRef } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { useFlingGuard } from '@/components/ui';
 import type { FrameLoopRef, SurfaceLayout } from '@/hooks/board';
 import { useBrowserSurface } from './useBrowserSurface';
 import { useTouchGesture } from './useTouchGesture';
@@ -18,6 +19,7 @@ export function DrawingSurface({ loop, label, onLayout }: DrawingSurfaceProps) {
   const canvas = useCanvasRef();
   const gesture = useTouchGesture(loop);
   useBrowserSurface(view, loop);
+  useFlingGuard(view);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     const { width, height } = layout;

@@ -28,13 +28,11 @@ export function useBrowserSurface(view: RefObject<HTMLElement | null>, loop: Fra
         zoomBy: isZoom ? Math.exp(-clamp(event.deltaY * unit, -LARGEST_ZOOM_DELTA, LARGEST_ZOOM_DELTA) / 100) : 1,
       });
     };
-    const preventDefault = (event: Event) => event.cancelable && event.preventDefault();
+    const preventDefault = (event: Event) => event.preventDefault();
 
     const listening = new AbortController();
     const options = { signal: listening.signal, passive: false };
     element.addEventListener('wheel', onWheel, options);
-    // Chrome takes a quick stroke for a fling, and swallows the next tap as the one that stops it.
-    element.addEventListener('touchmove', preventDefault, options);
     // The mouse-down that follows a tap would take focus from the text field that the tap opened.
     element.addEventListener('mousedown', preventDefault, options);
     element.addEventListener('contextmenu', preventDefault, options);

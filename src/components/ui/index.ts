@@ -34,3 +34,4 @@ export { useBackClose } from './sheets/useBackClose';
 export { CREATE_BUTTON_CLEARANCE, CreateButton } from './layout/CreateButton';
 export type { IconName } from './primitives/Icon';
 export type { MenuItem } from './sheets/Menu';
+export { useFlingGuard } from './pickers/useFlingGuard';

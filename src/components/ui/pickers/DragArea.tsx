@@ -1,8 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { GestureDetector, usePanGesture, type GestureTouchEvent } from 'react-native-gesture-handler';
 import type { Point, Size } from '@/types';
 import { clamp } from '@/utils/geometry';
+import { useFlingGuard } from './useFlingGuard';
 
 /** Positions run from 0 to 1 across and down. */
 type DragHandlers = { onMove: (at: Point) => void; onRelease: (at: Point) => void };
@@ -27,9 +28,11 @@ type DragAreaProps = ViewProps & DragHandlers & { children: ReactNode };
 export function DragArea({ onMove, onRelease, children, ...rest }: DragAreaProps) {
   const [size, setSize] = useState({ width: 1, height: 1 });
   const gesture = usePanGesture(dragWithin(size, { onMove, onRelease }));
+  const view = useRef<ComponentRef<typeof View>>(null);
+  useFlingGuard(view);
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)} {...rest}>
+      <View ref={view} collapsable={false} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)} {...rest}>
         {children}
       </View>
     </GestureDetector>
