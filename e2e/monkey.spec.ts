@@ -91,10 +91,13 @@ function createActions(page: Page, touch: Touch, random: () => number) {
   return () => pick(actions)();
 }
 
+/** A Back that the last tap set off aborts a navigation which starts before it ends. */
+const load = (page: Page, route: string) => expect(() => page.goto(route)).toPass({ timeout: 15_000 });
+
 /** Random taps leave an editor quickly, so each screen is also opened in turn. */
 async function visit(page: Page, screen: string) {
   const editor = { '/note': ['/', 'New note'], '/board': ['/boards', 'New board'] }[screen];
-  await page.goto(editor?.[0] ?? screen);
+  await load(page, editor?.[0] ?? screen);
   await page.getByRole('button').or(page.getByRole('tab')).first().waitFor();
   if (editor) await page.getByRole('button', { name: editor[1] }).tap();
 }
@@ -126,6 +129,6 @@ test(`${STEPS} random taps, gestures and keys over all screens end with no error
   }
 
   expect([...seen]).toEqual(expect.arrayContaining(SCREENS));
-  await page.goto('/search');
+  await load(page, '/search');
   await expect(page.getByText(/^(Recent notes|Recent boards|Nothing here yet)$/).first()).toBeVisible();
 });

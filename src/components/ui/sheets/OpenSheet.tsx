@@ -58,7 +58,7 @@ export function OpenSheet({ open, title, onClose, onGone, children }: OpenSheetP
         onClose={() => onSwipedAway.current?.()}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View role="dialog" aria-label={title} className="-mt-1 px-5" style={{ paddingBottom: insets.bottom + 20 }}>
+          <View role="dialog" aria-label={title} className="px-5" style={{ paddingBottom: insets.bottom + 20 }}>
             <SectionHeading title={title} />
             {children}
           </View>
