@@ -6,7 +6,7 @@ export default function UnknownPage() {
   return (
     <MessageScreen
       title="Nothing here"
-      message="This link doesn’t lead to a note or a board."
+      message="This link doesn't lead to a note or a board."
       action={{ label: 'Go to notes', onPress: () => router.dismissTo('/') }}
     />
   );

@@ -2,14 +2,7 @@ import { useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { DeleteFolderDialog, FolderNameDialog, FolderRow } from '@/components/notes';
-import {
-  BlankState,
-  CREATE_BUTTON_CLEARANCE,
-  CreateButton,
-  DetailHeader,
-  MessageScreen,
-  Screen,
-} from '@/components/ui';
+import { BlankState, CREATE_BUTTON_CLEARANCE, CreateButton, DetailHeader, ReadFailure, Screen } from '@/components/ui';
 import { useFolderActions, useFolders } from '@/hooks/notes';
 import { useGoBack } from '@/hooks/shell';
 import type { FolderSummary } from '@/types';
@@ -24,15 +17,7 @@ export default function FoldersRoute() {
 
   const isEmpty = !loading && folders.length === 0;
 
-  if (failed) {
-    return (
-      <MessageScreen
-        title="Couldn't load your folders"
-        message="Nothing has been changed."
-        action={{ label: 'Retry', onPress: reload }}
-      />
-    );
-  }
+  if (failed) return <ReadFailure title="Couldn't load your folders" onRetry={reload} />;
 
   const close = () => setPrompt({ dialog: null, folder });
 

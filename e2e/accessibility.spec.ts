@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { control } from './support/board';
+import { control } from './support/control';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';
 

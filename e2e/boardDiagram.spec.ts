@@ -1,14 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import {
-  control,
-  expectItems,
-  inkBounds,
-  near,
-  OPEN_CANVAS,
-  openBoardWith,
-  openNewBoard,
-  reopenBoard,
-} from './support/board';
+import { expectItems, inkBounds, near, OPEN_CANVAS, openBoardWith, openNewBoard, reopenBoard } from './support/board';
+import { control } from './support/control';
 import { line, ring } from './support/paths';
 import { like, readScreen } from './support/pixels';
 import { expect, test } from './support/test';

@@ -1,7 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
   chooseFromMenu,
-  control,
   expectItems,
   INK,
   inkBounds,
@@ -12,6 +11,7 @@ import {
   openNewBoard,
   reopenBoard,
 } from './support/board';
+import { control } from './support/control';
 import { line } from './support/paths';
 import { around, colorGap, like, readScreen } from './support/pixels';
 import { expect, test } from './support/test';

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { control, expectItems, inkBounds, near, openBoardWith, openNewBoard } from './support/board';
+import { expectItems, inkBounds, near, openBoardWith, openNewBoard } from './support/board';
+import { control } from './support/control';
 import { line } from './support/paths';
 import { expect, test } from './support/test';
 

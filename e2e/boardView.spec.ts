@@ -1,6 +1,5 @@
 import {
   chooseFromMenu,
-  control,
   expectItems,
   inkBounds,
   inkIn,
@@ -10,6 +9,7 @@ import {
   openNewBoard,
   reopenBoard,
 } from './support/board';
+import { control } from './support/control';
 import { line } from './support/paths';
 import { readScreen } from './support/pixels';
 import { seed } from './support/seed';

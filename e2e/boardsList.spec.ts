@@ -1,4 +1,5 @@
-import { control, expectItems } from './support/board';
+import { expectItems } from './support/board';
+import { control } from './support/control';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';
 

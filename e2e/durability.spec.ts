@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
-import { control, expectItems, INK, openNewBoard } from './support/board';
+import { expectItems, INK, openNewBoard } from './support/board';
+import { control } from './support/control';
 import { alterDatabase, inspectDatabase, readDatabaseBytes, valueOf, writeDatabaseBytes } from './support/database';
 import type { Device } from './support/device';
 import { openExport, savePng } from './support/exports';
@@ -11,7 +12,6 @@ import { expect, test } from './support/test';
 import { createTouch } from './support/touch';
 
 const tab = (page: Page, name: string) => page.getByRole('tab', { name });
-const canvasWith = (page: Page, items: number) => page.getByLabel(new RegExp(`^Board canvas, ${items} items?$`));
 const banner = (page: Page) => page.getByText(/Couldn.t save — free some space/);
 const strokeAt = (y: number) => line({ x: 60, y }, { x: 260, y: y + 20 }, 4);
 const marks = (length: number) => Array.from({ length }, (_, at) => ({ points: [40, 150 + at, 90, 160 + at] }));
@@ -27,7 +27,7 @@ async function prepare(device: Device, records: Seed) {
 test('R2: a stroke every 300 ms for 10 s, then a kill, loses at most the last second', async ({ device }) => {
   await prepare(device, { boards: [{}] });
   const page = await device.launch('/board/board-0');
-  await canvasWith(page, 0).waitFor();
+  await expectItems(page, 0);
   const touch = await createTouch(page);
   const liftedAt: number[] = [];
   for (const start = Date.now(); Date.now() < start + 10_000;) {
@@ -42,7 +42,7 @@ test('R2: a stroke every 300 ms for 10 s, then a kill, loses at most the last se
   const kept = Number(stored(device, 'SELECT count(*) FROM board_items'));
   expect(due).toBeGreaterThan(5);
   expect(kept).toBeGreaterThanOrEqual(due);
-  await expect(canvasWith(await device.launch('/board/board-0'), kept)).toBeVisible();
+  await expectItems(await device.launch('/board/board-0'), kept);
 });
 
 test('R1: a database that will not open gets an error with Retry, and is left alone', async ({ device }) => {
@@ -91,9 +91,9 @@ test('a damaged item or note is reported, spares the rest and is not overwritten
 
   const page = await device.launch('/board/board-0');
   await expect(page.getByText(/1 item.*(could|couldn.t|can.t)/i)).toBeVisible();
-  await canvasWith(page, 2).waitFor();
+  await expectItems(page, 2);
   await (await createTouch(page)).stroke(strokeAt(300));
-  await canvasWith(page, 3).waitFor();
+  await expectItems(page, 3);
   await control(page, 'Back').click();
   await tab(page, 'Notes').click();
   await expect(control(page, /^Sound/)).toBeVisible();

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { button, card, chooseFromCardMenu, writeNote } from './support/notes';
+import { control } from './support/control';
+import { card, chooseFromCardMenu, writeNote } from './support/notes';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';
 
@@ -14,14 +15,14 @@ async function submitName(page: Page, name: string) {
 }
 
 async function deleteWork(page: Page, choice: string) {
-  await button(page, 'Work').tap();
+  await control(page, 'Work').tap();
   await expect(card(page, '.*')).toHaveCount(2);
-  await button(page, 'Manage folders').tap();
+  await control(page, 'Manage folders').tap();
   await expect(page.getByText('2 notes')).toBeVisible();
-  await button(page, 'Delete Work').tap();
-  await button(page, choice).tap();
+  await control(page, 'Delete Work').tap();
+  await control(page, choice).tap();
   await expect(page.getByText('No folders yet')).toBeVisible();
-  await button(page, 'Back').tap();
+  await control(page, 'Back').tap();
 }
 
 test('Acceptance 5: Folder delete', async ({ page }) => {
@@ -32,7 +33,7 @@ test('Acceptance 5: Folder delete', async ({ page }) => {
   await expect(page.getByText('Work', { exact: true })).toHaveCount(0);
 
   await card(page, 'Agenda').tap();
-  await button(page, 'Folder').tap();
+  await control(page, 'Folder').tap();
   await expect(page.getByRole('radio', { name: 'Unfiled' })).toBeChecked();
 });
 
@@ -45,25 +46,25 @@ test('a folder can be deleted together with its notes', async ({ page }) => {
 
 test('N2: a blank name, or one that differs only in case and spaces, is refused inline', async ({ page }) => {
   await page.goto('/folders');
-  await button(page, 'New folder').tap();
+  await control(page, 'New folder').tap();
   await submitName(page, 'Ärzte');
-  await expect(button(page, 'Rename Ärzte')).toBeVisible();
+  await expect(control(page, 'Rename Ärzte')).toBeVisible();
 
-  await button(page, 'New folder').tap();
+  await control(page, 'New folder').tap();
   await submitName(page, ' ärzte ');
   await expect(page.getByText('A folder with this name already exists')).toBeVisible();
   await submitName(page, '  ');
   await expect(page.getByText('Enter a name')).toBeVisible();
-  await button(page, 'Cancel').tap();
+  await control(page, 'Cancel').tap();
 
-  await button(page, 'Rename Ärzte').tap();
+  await control(page, 'Rename Ärzte').tap();
   await submitName(page, ' ÄRZTE ');
   await expect(page.getByRole('button', { name: /^Rename/ })).toHaveAccessibleName('Rename ÄRZTE');
 });
 
 test('a note lands in the chosen folder, and can be moved from the list and the editor', async ({ page, touch }) => {
   await seed(page, WORK);
-  await button(page, 'Work').tap();
+  await control(page, 'Work').tap();
   await writeNote(page, 'Plan');
   await expect(card(page, 'Plan')).toContainText('Work');
 
@@ -72,11 +73,11 @@ test('a note lands in the chosen folder, and can be moved from the list and the 
   await expect(card(page, 'Agenda')).toBeHidden();
 
   await card(page, 'Plan').tap();
-  await button(page, 'Folder').tap();
-  await button(page, 'New folder').tap();
+  await control(page, 'Folder').tap();
+  await control(page, 'New folder').tap();
   await submitName(page, 'Home');
-  await button(page, 'Back').tap();
-  await button(page, 'Home').tap();
+  await control(page, 'Back').tap();
+  await control(page, 'Home').tap();
   await expect(card(page, 'Plan')).toContainText('Home');
   await expect(card(page, '.*')).toHaveCount(1);
 });

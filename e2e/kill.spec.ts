@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { DatabaseSync } from 'node:sqlite';
 import type { Page } from '@playwright/test';
-import { control } from './support/board';
+import { control } from './support/control';
 import { inspectDatabase, isHalfWritten, valueOf } from './support/database';
 import { line } from './support/paths';
 import { backupText, chooseBackup, seed, type Seed } from './support/seed';

@@ -31,7 +31,7 @@ const VIEWPORTS = [
   { width: 360, height: 640 },
   { width: 844, height: 390 },
 ];
-const FAILURE_TEXT = /Something went wrong|Couldn[’']t|can[’']t be read/;
+const FAILURE_TEXT = /Something went wrong|Couldn't|can't be read/;
 
 const RECORDS = {
   folders: [{ name: 'Work' }, { name: 'Home' }],

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { button, card, expectLines, noteText, shownLines, startNote, titleField } from './support/notes';
+import { control } from './support/control';
+import { card, expectLines, noteText, shownLines, startNote, titleField } from './support/notes';
 import { checkItem } from './support/richText';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';
@@ -28,7 +29,7 @@ async function paste(page: Page, text: string, html = '') {
 /** What is on screen must also be what was saved. */
 async function expectSaved(page: Page, lines: string[]) {
   await expectLines(page, lines);
-  await button(page, 'Back').tap();
+  await control(page, 'Back').tap();
   await card(page, 'Draft').tap();
   await expectLines(page, lines);
 }
@@ -36,13 +37,13 @@ async function expectSaved(page: Page, lines: string[]) {
 test('marks apply to the next characters or the selection, and the toolbar follows the caret', async ({ page }) => {
   await startBody(page);
   await page.keyboard.type('a ');
-  await button(page, 'Bold').tap();
-  await expect(button(page, 'Bold')).toHaveAttribute('aria-pressed', 'true');
+  await control(page, 'Bold').tap();
+  await expect(control(page, 'Bold')).toHaveAttribute('aria-pressed', 'true');
   await page.keyboard.type('big\nstill');
   await press(page, 'Control+b', 'Control+i');
   await page.keyboard.type(' lean');
   await press(page, 'Shift+ArrowLeft', 'Shift+ArrowLeft', 'Control+u');
-  await expect(button(page, 'Underline')).toHaveAttribute('aria-pressed', 'true');
+  await expect(control(page, 'Underline')).toHaveAttribute('aria-pressed', 'true');
 
   await press(page, 'Control+Home');
   await expect(page.locator('[role=toolbar] [aria-pressed=true]')).toHaveCount(0);
@@ -56,7 +57,7 @@ test('Enter continues and ends a checklist, Backspace removes a box, and arrows 
 }) => {
   await startBody(page);
   await page.keyboard.type('List\n');
-  await button(page, 'Checklist').tap();
+  await control(page, 'Checklist').tap();
   await page.keyboard.type('one\ntwo\n\nafter');
   await expectLines(page, ['List', '[ ] one', '[ ] two', 'after']);
   await press(page, 'ArrowUp', 'Home', 'Backspace');
@@ -79,7 +80,7 @@ test('composition and emoji are neither lost nor doubled', async ({ page }) => {
   }
 
   await compose(['k', 'か', 'かん', 'かんじ'], '漢字');
-  await button(page, 'Bold').tap();
+  await control(page, 'Bold').tap();
   await compose(['ㅎ', '하', '한'], '한');
   await press(page, 'Enter');
   await compose(['x', ''], '');
@@ -95,7 +96,7 @@ test('composition and emoji are neither lost nor doubled', async ({ page }) => {
 
   await press(page, 'Enter');
   await compose(['mil', 'milk', 'Milk'], '');
-  await button(page, 'Checklist').tap();
+  await control(page, 'Checklist').tap();
   await compose(['s'], 's');
   await expectSaved(page, ['日', '[ ] Milks']);
 });
@@ -107,7 +108,7 @@ test('a paste keeps its lines and loses its markup, and cut and paste give the s
   await press(page, 'Control+a', 'Control+x');
   await expectLines(page, ['']);
   await press(page, 'Control+v', 'Enter');
-  await button(page, 'Checklist').tap();
+  await control(page, 'Checklist').tap();
   await paste(page, 'milk\neggs');
   await page.keyboard.type('!');
   await expectSaved(page, ['one', '', '<b>two</b> &  three', '[ ] milk', '[ ] eggs!']);
@@ -164,6 +165,6 @@ test('a long checklist scrolls to its end, and the caret stays in view as it gro
 
   await expect(page.getByText('last', { exact: true })).toBeInViewport();
   expect((await shownLines(page)).length).toBeLessThan(80);
-  await button(page, 'Back').tap();
+  await control(page, 'Back').tap();
   await expect(card(page, 'Draft')).toContainText('0/801');
 });

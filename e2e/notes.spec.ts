@@ -1,5 +1,5 @@
+import { control } from './support/control';
 import {
-  button,
   card,
   chooseFromCardMenu,
   expectLines,
@@ -16,7 +16,7 @@ import { expect, test } from './support/test';
 test('Acceptance 1: Clean install', async ({ page }) => {
   await page.goto('/');
   await expect(page.getByText('No notes yet')).toBeVisible();
-  await expect(button(page, 'New note')).toBeVisible();
+  await expect(control(page, 'New note')).toBeVisible();
   await expect(page.getByText(/sign.?in|log.?in|account/i)).toHaveCount(0);
   await expect(page.getByRole('textbox')).toHaveCount(0);
 });
@@ -26,7 +26,7 @@ test('Acceptance 2: Autosave', async ({ device }) => {
   await startNote(page);
   await page.keyboard.type('Lab\nheat the flask');
   await page.keyboard.press('Control+Shift+ArrowLeft');
-  await button(page, 'Bold').tap();
+  await control(page, 'Bold').tap();
   await page.waitForTimeout(1000);
   await device.kill();
 
@@ -40,8 +40,8 @@ test('Acceptance 3: Empty note discarded', async ({ page }) => {
   await page.goto('/');
   await writeNote(page, 'Kept');
   await startNote(page);
-  await button(page, 'Pin').tap();
-  await button(page, 'Back').tap();
+  await control(page, 'Pin').tap();
+  await control(page, 'Back').tap();
   await expect(card(page, 'Kept')).toBeVisible();
   await page.reload();
   await expect(card(page, '.*')).toHaveCount(1);
@@ -67,12 +67,12 @@ test('Acceptance 6: Checklist progress', async ({ page }) => {
   await page.goto('/');
   await startNote(page);
   await page.keyboard.type('Shopping\n');
-  await button(page, 'Checklist').tap();
+  await control(page, 'Checklist').tap();
   await page.keyboard.type('milk\neggs\njam');
   await page.getByRole('checkbox', { name: 'milk' }).tap();
   await page.getByRole('checkbox', { name: 'jam' }).tap();
   await expectLines(page, ['[x] milk', '[ ] eggs', '[x] jam']);
-  await button(page, 'Back').tap();
+  await control(page, 'Back').tap();
   await expect(card(page, 'Shopping')).toContainText('2/3');
 });
 
@@ -87,7 +87,7 @@ test('a stored note that is emptied is discarded, unless something is typed agai
     await page.keyboard.press('Control+a');
     await page.keyboard.press('Backspace');
     await page.keyboard.type(replacement);
-    await button(page, 'Back').tap();
+    await control(page, 'Back').tap();
     await expect(card(page, 'again')).toBeVisible();
   }
   await expect(card(page, '.*')).toHaveCount(1);
@@ -100,7 +100,7 @@ test('a double tap opens one editor', async ({ page }) => {
   await seed(page, { notes: [{ title: 'Once' }] });
   await card(page, 'Once').evaluate((element: HTMLElement) => [element.click(), element.click()]);
   await expect(titleField(page)).toHaveValue('Once');
-  await button(page, 'Back').tap();
+  await control(page, 'Back').tap();
   await expect(card(page, 'Once')).toBeVisible();
 });
 
@@ -113,20 +113,20 @@ test('deleting names the note and asks first, and a link to it then offers the w
   await seed(page, { notes: [{ title: 'Old' }, { title: 'Older' }] });
   await chooseFromCardMenu(page, touch, 'Old', 'Delete');
   await expect(page.getByText('“Old” will be deleted')).toBeVisible();
-  await button(page, 'Cancel').tap();
+  await control(page, 'Cancel').tap();
   await chooseFromCardMenu(page, touch, 'Older', 'Delete');
-  await button(page, 'Delete').tap();
+  await control(page, 'Delete').tap();
   await expect(card(page, 'Older')).toBeHidden();
 
   await card(page, 'Old').tap();
-  await button(page, 'More options').tap();
+  await control(page, 'More options').tap();
   await page.getByRole('menuitem', { name: 'Delete' }).tap();
-  await button(page, 'Delete').tap();
+  await control(page, 'Delete').tap();
   await expect(page.getByText('No notes yet')).toBeVisible();
 
   await page.goto('/note/note-0');
   await expect(page.getByText('This note is gone')).toBeVisible();
-  await button(page, 'Back').tap();
+  await control(page, 'Back').tap();
   await expect(page.getByText('No notes yet')).toBeVisible();
 });
 

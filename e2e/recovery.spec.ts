@@ -1,4 +1,4 @@
-import { control } from './support/board';
+import { control } from './support/control';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';
 

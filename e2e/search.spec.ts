@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { button, card, expectLines, topOf } from './support/notes';
+import { control } from './support/control';
+import { card, expectLines, topOf } from './support/notes';
 import { paragraph } from './support/richText';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';
@@ -30,7 +31,7 @@ test('Acceptance 7: Search', async ({ page }) => {
   await expect(heading(page, 'Boards')).toBeHidden();
   await card(page, 'Biology').tap();
   await expectLines(page, ['Leaves run photosynthesis all day']);
-  await button(page, 'Back').tap();
+  await control(page, 'Back').tap();
 
   await search(page, 'road');
   await expect.poll(() => highlights(page)).toEqual(['Road']);
@@ -58,6 +59,6 @@ test('N1: search ignores case and accents in any script, and takes wildcards lit
 
   await search(page, 'zebra');
   await expect(page.getByText('Nothing found')).toBeVisible();
-  await button(page, 'Clear search').tap();
+  await control(page, 'Clear search').tap();
   await expect(card(page, '.*')).toHaveCount(titles.length);
 });

@@ -1,5 +1,6 @@
 import PALETTES from '@/theme/palette.json';
-import { control, openNewBoard } from './support/board';
+import { openNewBoard } from './support/board';
+import { control } from './support/control';
 import { line } from './support/paths';
 import { like, readScreen } from './support/pixels';
 import { seed } from './support/seed';

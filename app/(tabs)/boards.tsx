@@ -1,7 +1,7 @@
 import { useFocusEffect, useRouter } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { BoardGrid, BoardMenu, type BoardMenuTarget } from '@/components/boards';
-import { BlankState, CreateButton, MessageScreen, Screen, TabHeader } from '@/components/ui';
+import { BlankState, CreateButton, ReadFailure, Screen, TabHeader } from '@/components/ui';
 import { usePagedRows } from '@/hooks/data';
 import { useBoardActions } from '@/hooks/shell';
 import type { Board, Notebook, Point } from '@/types';
@@ -28,15 +28,7 @@ export default function BoardsTab() {
 
   const isEmpty = !loading && rows.length === 0;
 
-  if (failed) {
-    return (
-      <MessageScreen
-        title="Couldn’t load your boards"
-        message="Nothing has been changed."
-        action={{ label: 'Retry', onPress: reload }}
-      />
-    );
-  }
+  if (failed) return <ReadFailure title="Couldn't load your boards" onRetry={reload} />;
 
   return (
     <Screen>

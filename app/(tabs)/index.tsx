@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import { FolderPills, NoteList } from '@/components/notes';
-import { BlankState, CreateButton, MessageScreen, Screen, TabHeader } from '@/components/ui';
+import { BlankState, CreateButton, ReadFailure, Screen, TabHeader } from '@/components/ui';
 import { useFolders, useNoteRows } from '@/hooks/notes';
 import { useDevice } from '@/providers/DeviceProvider';
 
@@ -18,15 +18,7 @@ export default function NotesTab() {
 
   const isEmpty = !loading && rows.length === 0;
 
-  if (failed) {
-    return (
-      <MessageScreen
-        title="Couldn't load your notes"
-        message="Nothing has been changed."
-        action={{ label: 'Retry', onPress: reload }}
-      />
-    );
-  }
+  if (failed) return <ReadFailure title="Couldn't load your notes" onRetry={reload} />;
 
   // With `push`, a double tap would stack two editors of one note, and the lower would overwrite the upper.
   const open = (id: string) => router.navigate({ pathname: '/note/[id]', params: { id } });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { HitList, SearchField } from '@/components/notes';
-import { BlankState, MessageScreen, Screen, TabHeader } from '@/components/ui';
+import { BlankState, ReadFailure, Screen, TabHeader } from '@/components/ui';
 import { useSearch } from '@/hooks/search';
 
 export default function SearchTab() {
@@ -27,13 +27,7 @@ export default function SearchTab() {
     <Screen>
       <TabHeader overline="Notes and boards" title="Search" />
       <SearchField value={typed} onChange={setTyped} />
-      {failed && (
-        <MessageScreen
-          title="Couldn't search"
-          message="Nothing has been changed."
-          action={{ label: 'Retry', onPress: reload }}
-        />
-      )}
+      {failed && <ReadFailure title="Couldn't search" onRetry={reload} />}
       {hasHits && (
         <HitList key={data.query} results={data} query={data.query} onOpenNote={openNote} onOpenBoard={openBoard} />
       )}

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { PAPER_COLORS } from '@/constants';
+import { control } from './control';
 import { readScreen, unlike, type Area } from './pixels';
 import { seed } from './seed';
 
@@ -7,8 +8,6 @@ export const INK = unlike(PAPER_COLORS.light);
 
 /** The canvas on the default screen, clear of the bars and the zoom pill. */
 export const OPEN_CANVAS: Area = { x: 0, y: 130, width: 390, height: 500 };
-
-export const control = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 export const expectItems = (page: Page, count: number) =>
   expect(page.getByRole('img', { name: `Board canvas, ${count} items`, exact: true })).toBeVisible();

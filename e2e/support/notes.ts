@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { control } from './control';
 import type { Touch } from './touch';
 
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 export const titleField = (page: Page) => page.getByRole('textbox', { name: 'Title' });
 export const noteText = (page: Page) => page.getByRole('textbox', { name: 'Note text' });
 
@@ -11,14 +11,14 @@ export const card = (page: Page, title: string) => page.getByRole('button', { na
 export const topOf = async (locator: Locator) => (await locator.boundingBox())!.y;
 
 export async function startNote(page: Page) {
-  await button(page, 'New note').tap();
+  await control(page, 'New note').tap();
   await expect(titleField(page)).toBeFocused();
 }
 
 export async function writeNote(page: Page, title: string, text = '') {
   await startNote(page);
   await page.keyboard.type(`${title}\n${text}`);
-  await button(page, 'Back').tap();
+  await control(page, 'Back').tap();
   await expect(card(page, title)).toBeVisible();
 }
 

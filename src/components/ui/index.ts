@@ -12,6 +12,7 @@ export { BlankState } from './layout/BlankState';
 export { BottomTabs } from './layout/BottomTabs';
 export { DetailHeader } from './layout/DetailHeader';
 export { MessageScreen } from './layout/MessageScreen';
+export { ReadFailure } from './layout/ReadFailure';
 export { Screen } from './layout/Screen';
 export { SectionHeading } from './layout/SectionHeading';
 export { TabHeader } from './layout/TabHeader';

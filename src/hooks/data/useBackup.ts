@@ -19,9 +19,9 @@ function backupName(): string {
 }
 
 function describeFailure(kind: Progress['kind'], error: unknown): Result {
-  if (kind === 'backup') return { title: 'Couldn’t back up', message: 'Free some space and try again.' };
+  if (kind === 'backup') return { title: "Couldn't back up", message: 'Free some space and try again.' };
   const cause = error instanceof Error ? error.message : 'The file could not be read.';
-  return { title: 'Couldn’t restore', message: `${cause} Nothing was changed.` };
+  return { title: "Couldn't restore", message: `${cause} Nothing was changed.` };
 }
 
 /** Runs one backup or restore at a time. Show `job` modally, because the notebook is busy until it ends. */
@@ -60,7 +60,7 @@ export function useBackup() {
     const share = { label: 'Share', onPress: () => void deliver(file, report, 'share') };
     const canShare = destination === 'save' && output.destinations.includes('share');
     const message = canShare ? 'You can share the file instead.' : 'Please try again.';
-    setResult({ title: 'Couldn’t save the backup', message, action: canShare ? share : undefined });
+    setResult({ title: "Couldn't save the backup", message, action: canShare ? share : undefined });
   }
 
   const backUp = () =>

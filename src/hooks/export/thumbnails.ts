@@ -3,6 +3,7 @@ import type { ThumbnailStore } from '@/providers/OutputProvider';
 import { renderPng } from '@/render/snapshot';
 import type { Board, BoardItem, Notebook } from '@/types';
 import { paperFor } from '@/utils/color';
+import { createTurns } from '@/utils/tasks';
 import { readBoardItems } from '../board/readBoardItems';
 
 export type ThumbnailContext = {
@@ -14,14 +15,8 @@ export type ThumbnailContext = {
 /** Short enough for the list to scroll while a thumbnail is painted. */
 const SLICE_MS = 8;
 
-let queue: Promise<unknown> = Promise.resolve();
-
 /** One at a time, so that a screen of large boards is never in memory at once. */
-function inTurn<Result>(work: () => Promise<Result>) {
-  const result = queue.then(work);
-  queue = result.catch(() => {});
-  return result;
-}
+const inTurn = createTurns();
 
 // A restored board's id can be any text.
 const folderOf = (boardId: string) => boardId.replace(/[^a-z0-9-]/g, (unit) => `_${unit.charCodeAt(0).toString(16)}_`);

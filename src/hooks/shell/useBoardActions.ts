@@ -36,7 +36,7 @@ export function useBoardActions() {
       const title = cutText(board.title, TITLE_LIMIT - COPY_SUFFIX.length) + COPY_SUFFIX;
       notebook.duplicateBoard(board.id, { ...board, ...freshFields(), title }).then(
         () => toast('Board duplicated'),
-        () => toast('Couldn’t duplicate — free some space'),
+        () => toast("Couldn't duplicate — free some space"),
       );
     },
     remove(board: Board) {

@@ -1,12 +1,13 @@
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
+import { createTurns } from '@/utils/tasks';
 
 const A4_POINTS = { width: 595, height: 842 };
 
 /** The print module never answers when the system kills its web view. */
 const TIMEOUT_MS = 180_000;
 
-let previous: Promise<unknown> = Promise.resolve();
+const inTurn = createTurns();
 
 function printWithTimeout(html: string, margin: number) {
   const margins = { left: margin, top: margin, right: margin, bottom: margin };
@@ -21,7 +22,5 @@ function printWithTimeout(html: string, margin: number) {
 
 /** One at a time: a cancelled export's print runs on, and two web views full of images would not fit in memory. */
 export function printToFile(html: string, margin: number) {
-  const printed = previous.then(() => printWithTimeout(html, margin));
-  previous = printed.catch(() => {});
-  return printed;
+  return inTurn(() => printWithTimeout(html, margin));
 }

@@ -1,4 +1,5 @@
 import { Skia } from '@shopify/react-native-skia';
+import { nextTask } from '@/utils/tasks';
 import { createPngCanvas } from './pngCanvas';
 import { makeSurface } from './surfaces';
 import type { Drawing, Job, PngCanvas } from './types';
@@ -10,7 +11,7 @@ const PAINTING_SHARE = 0.85;
 
 async function rest({ signal, onProgress }: Job, painted: number) {
   onProgress?.(painted * PAINTING_SHARE);
-  await new Promise((resolve) => setTimeout(resolve));
+  await new Promise<void>(nextTask);
   signal.throwIfAborted();
 }
 

@@ -4,7 +4,6 @@ import type { Store } from '../Store';
 import { asCopy } from './copies';
 import type { RecordOf } from './format';
 import { fromItemRecord } from './itemRecords';
-import { stopIfCancelled } from './stopIfCancelled';
 
 /** No board's id can hold a colon. */
 const stagingId = (id: string) => `staged:${id}`;
@@ -72,7 +71,7 @@ export function createBoardRestorer(store: Store, report: RestoreReport) {
       for (const board of staged.values()) {
         await settle(board);
         await store.deleteBoard(stagingId(board.id));
-        stopIfCancelled(job);
+        job.signal.throwIfAborted();
       }
     },
   };

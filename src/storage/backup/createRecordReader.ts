@@ -53,7 +53,7 @@ function parseRecord({ number, text, unfinished }: Line): BackupRecord {
   const [{ path, message }] = error.issues;
   throw new BackupFileError(
     number,
-    `${path.length > 0 ? `the ${kind}’s ${path.join('.')}` : `the ${kind}`} ${message}.`,
+    `${path.length > 0 ? `the ${kind}'s ${path.join('.')}` : `the ${kind}`} ${message}.`,
   );
 }
 
@@ -72,10 +72,10 @@ export function createRecordReader() {
         : `the file should hold ${value} records but holds ${count}, so part of it is lost or changed.`;
     }
     if (kind === 'note' && value.folderId !== null && !ids.folder.has(value.folderId)) {
-      return 'the note’s folder does not come before it.';
+      return "the note's folder does not come before it.";
     }
     const taken = kind === 'item' ? itemIds.get(value.boardId) : ids[kind];
-    if (!taken) return 'the item’s board does not come before it.';
+    if (!taken) return "the item's board does not come before it.";
     if (taken.has(value.id)) return `an earlier ${kind} has the same id.`;
     taken.add(value.id);
     if (kind === 'board') itemIds.set(value.id, new Set());

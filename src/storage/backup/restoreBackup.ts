@@ -5,7 +5,6 @@ import { createNoteRestorer } from './createNoteRestorer';
 import { createRecordReader } from './createRecordReader';
 import { FILE_LIMIT_GB } from './format';
 import { readLines } from './readLines';
-import { stopIfCancelled } from './stopIfCancelled';
 
 async function* chunksOf(file: BackupFile) {
   try {
@@ -36,7 +35,7 @@ export async function restoreBackup(store: Store, file: BackupFile, job: BackupJ
       await notes.writeWaiting();
       await boards.writeWaiting();
       job.onProgress(bytesRead / Math.max(file.size, bytesRead, 1));
-      stopIfCancelled(job);
+      job.signal.throwIfAborted();
     }
 
     reader.finish();

@@ -1,9 +1,9 @@
 import type { Board, Page } from '@/types';
+import { nextTask } from '@/utils/tasks';
 import type { BackupJob, BackupReport } from '@/types/notebook';
 import type { EditedView } from '../queue/createEditedView';
 import { HEADER, type RecordKind, type RecordOf } from './format';
 import { toItemRecord } from './itemRecords';
-import { stopIfCancelled } from './stopIfCancelled';
 
 const CHUNK_CHARACTERS = 256 * 1024;
 /** The boards' part of the progress bar. */
@@ -70,7 +70,7 @@ export async function writeBackup<File>(
     let count = 0;
     let boardsDone = 0;
     for await (const lines of allLines(view, report, (fraction) => (boardsDone = fraction))) {
-      stopIfCancelled(job);
+      job.signal.throwIfAborted();
       for (const line of lines) {
         chunk += `${JSON.stringify(line)}\n`;
         count += 1;
@@ -79,8 +79,8 @@ export async function writeBackup<File>(
         chunk = '';
         job.onProgress(1 - BOARD_SHARE * (1 - boardsDone));
         // Lets the screen draw and Cancel be pressed.
-        await new Promise((resolve) => setTimeout(resolve));
-        stopIfCancelled(job);
+        await new Promise<void>(nextTask);
+        job.signal.throwIfAborted();
       }
     }
     yield `${chunk}${JSON.stringify({ end: count })}\n`;

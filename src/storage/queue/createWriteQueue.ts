@@ -1,4 +1,5 @@
 import type { NotebookTopic } from '@/types';
+import { createTurns } from '@/utils/tasks';
 import type { Store } from '../Store';
 import { createEditedView } from './createEditedView';
 import { createSaveTimers } from './createSaveTimers';
@@ -10,15 +11,9 @@ export function createWriteQueue(store: Store) {
   const edits = noEdits();
   const timers = createSaveTimers(flush);
   const listeners = new Set<{ topic: NotebookTopic; listener: () => void }>();
-  let lastTask: Promise<unknown> = Promise.resolve();
+  const inTurn = createTurns();
   let waitingFlush: Promise<boolean> | null = null;
   let saveFailed = false;
-
-  function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = lastTask.then(task);
-    lastTask = result.catch(() => undefined);
-    return result;
-  }
 
   function announce(...topics: NotebookTopic[]): void {
     for (const { topic, listener } of [...listeners]) if (topics.includes(topic)) listener();

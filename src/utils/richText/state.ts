@@ -1,9 +1,10 @@
 import type { RichBlock } from '@/types';
+import type { TextRange } from '../text';
 
 import { blocksOf, extentOf, groupBlocks, locate, paragraphOf, type Field } from './fields';
 import { lengthOf, type Marks } from './spans';
 
-export type TextRange = { readonly start: number; readonly end: number };
+export type { TextRange };
 export type FieldSelection = TextRange & { readonly key: number };
 
 export type EditorState = {

@@ -64,7 +64,7 @@ test('a second tap starts no second backup, and one that cannot be saved is offe
   const { result } = await renderHook(useBackup, { wrapper: BackupProvider });
 
   await act(() => Promise.all([result.current.backUp(), result.current.backUp()]));
-  expect(result.current).toMatchObject({ job: null, result: { title: 'Couldn’t save the backup' } });
+  expect(result.current).toMatchObject({ job: null, result: { title: "Couldn't save the backup" } });
   await act(async () => result.current.result.action.onPress());
   expect(deliver.mock.calls).toEqual([['save'], ['share']]);
   expect(result.current.result.message).toMatch('It holds 1 note.');

@@ -1,0 +1,2 @@
+export { createTurns } from './createTurns';
+export { nextTask } from './nextTask';
