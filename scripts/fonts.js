@@ -10,7 +10,9 @@ const installed = (...parts) => path.join(root, 'node_modules', ...parts);
 
 // In order of preference. Each package also repeats Latin and other shared subsets, which are left out.
 const SCRIPTS = `arabic hebrew armenian georgian bengali gujarati gurmukhi kannada malayalam oriya sinhala tamil telugu
-  thaana thai lao khmer myanmar ethiopic`.split(/\s+/);
+  thaana thai lao khmer myanmar ethiopic adlam balinese canadian-aboriginal cham cherokee coptic hanifi-rohingya
+  javanese limbu meetei-mayek mongolian new-tai-lue nko ol-chiki osage sundanese syriac tai-le tai-viet
+  tifinagh vai`.split(/\s+/);
 const PACKAGES = [
   { name: 'noto-sans', subsets: /./ },
   ...SCRIPTS.map((script) => ({ name: `noto-sans-${script}`, subsets: new RegExp(script) })),
