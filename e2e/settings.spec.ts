@@ -70,6 +70,10 @@ test('a new board draws with the default pen', async ({ page, touch }) => {
   await touch.stroke(line({ x: track.x + 4, y }, { x: track.x + (track.width * 20) / 39, y }, 6));
   await control(page, 'Smaller').tap();
   await expect(row(page, 'Pen width')).toContainText('20');
+  await page.getByRole('slider', { name: 'Width' }).press('ArrowRight');
+  await expect(row(page, 'Pen width')).toContainText('21');
+  await page.keyboard.press('ArrowLeft');
+  await expect(row(page, 'Pen width')).toContainText('20');
 
   await openNewBoard(page);
   await touch.stroke(line({ x: 100, y: 300 }, { x: 300, y: 300 }, 10));

@@ -3,6 +3,7 @@ import { clamp } from '@/utils/geometry';
 import { DragArea } from './DragArea';
 
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const KEY_STEPS: Record<string, number | undefined> = { ArrowRight: 1, ArrowUp: 1, ArrowLeft: -1, ArrowDown: -1 };
 
 type SliderProps = {
   label: string;
@@ -15,6 +16,7 @@ type SliderProps = {
 export function Slider({ label, value, range: { min, max }, onChange, onCommit }: SliderProps) {
   const valueAt = (share: number) => Math.round(min + share * (max - min));
   const filled = `${((value - min) / (max - min)) * 100}%` as const;
+  const step = (by: number | undefined) => by && onCommit(clamp(value + by, min, max));
   return (
     <DragArea
       accessible
@@ -24,9 +26,9 @@ export function Slider({ label, value, range: { min, max }, onChange, onCommit }
       aria-valuemax={max}
       aria-valuenow={value}
       accessibilityActions={STEP_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        onCommit(clamp(value + (nativeEvent.actionName === 'increment' ? 1 : -1), min, max))
-      }
+      onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1)}
+      tabIndex={0}
+      onKeyDown={({ nativeEvent }) => step(KEY_STEPS[nativeEvent.key])}
       onMove={({ x }) => onChange(valueAt(x))}
       onRelease={({ x }) => onCommit(valueAt(x))}
       className="mx-3 h-12 justify-center"
