@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useNotebook } from '@/providers/NotebookProvider';
 import type { Notebook, NotebookTopic } from '@/types';
 
@@ -8,7 +8,7 @@ type Answer<Data> = { readonly read: Read<Data> | null; readonly data?: Data; re
 
 /**
  * Reads when the screen gains focus, when `read` changes (so keep it stable) and after each edit to `topics`. Screens
- * in the background read nothing. While a new `read` is `loading`, `data` is still the previous one's.
+ * in the background read nothing. While `loading`, any `data` is from an earlier `read` or from before an edit.
  */
 export function useNotebookQuery<Data>(topics: readonly NotebookTopic[], read: Read<Data>) {
   const notebook = useNotebook();
@@ -37,17 +37,27 @@ export function useNotebookQuery<Data>(topics: readonly NotebookTopic[], read: R
         reading = false;
       }
 
+      function outdate() {
+        refresh.current = null;
+        setAnswer((last) => ({ ...last, read: null }));
+      }
+
       refresh.current = readUntilFresh;
       void readUntilFresh();
-      const stops = topicList.split(',').map((topic) => notebook.subscribe(topic as NotebookTopic, readUntilFresh));
       return () => {
         current = false;
-        stops.forEach((stop) => stop());
+        refresh.current = outdate;
+        if (reading) outdate();
       };
-    }, [notebook, read, topicList]),
+    }, [notebook, read]),
   );
 
   const reload = useCallback(() => refresh.current?.(), []);
+  useEffect(() => {
+    const stops = topicList.split(',').map((topic) => notebook.subscribe(topic as NotebookTopic, reload));
+    return () => stops.forEach((stop) => stop());
+  }, [notebook, topicList, reload]);
+
   /** Like `reload`, through a cheaper read that holds as long as `data` is up to date. */
   const extend = useCallback((shortcut: Read<Data>) => refresh.current?.(shortcut), []);
   return { data: answer.data, loading: answer.read !== read, failed: answer.failed, reload, extend };

@@ -7,10 +7,17 @@ import { board, idsOf, note } from '@/storage/__tests__/support/records';
 import { useBackup, useNotebookQuery, usePagedRows } from '..';
 
 let mockNotebook;
+let mockIsFocused;
 jest.mock('@/providers/NotebookProvider', () => ({ useNotebook: () => mockNotebook }));
-jest.mock('expo-router', () => ({ useFocusEffect: (effect) => require('react').useEffect(effect, [effect]) }));
+jest.mock('expo-router', () => ({
+  useFocusEffect: (effect) =>
+    require('react').useEffect(() => (mockIsFocused ? effect() : undefined), [effect, mockIsFocused]),
+}));
 
-beforeEach(async () => (mockNotebook = (await openTestNotebook('memory')).notebook));
+beforeEach(async () => {
+  mockNotebook = (await openTestNotebook('memory')).notebook;
+  mockIsFocused = true;
+});
 afterEach(() => jest.restoreAllMocks());
 
 test('a list grows by one page read at a time, and keeps its length after an edit', async () => {
@@ -27,6 +34,22 @@ test('a list grows by one page read at a time, and keeps its length after an edi
   await act(() => mockNotebook.deleteBoard('b120'));
   await waitFor(() => expect(idsOf(result.current.rows)[0]).toBe('b119'));
   expect(result.current.rows).toHaveLength(100);
+});
+
+test('a list that was edited from another screen does not pass for empty, and is read only on return', async () => {
+  const readPage = jest.fn((notebook, after) => notebook.listBoards(after));
+  const { result, rerender } = await renderHook(() => usePagedRows('boards', readPage));
+  await waitFor(() => expect(result.current.loading).toBe(false));
+  mockIsFocused = false;
+  await rerender();
+  expect(result.current.loading).toBe(false);
+
+  await act(async () => mockNotebook.createBoard(board('b')));
+  expect(result.current).toMatchObject({ rows: [], loading: true });
+  expect(readPage).toHaveBeenCalledTimes(1);
+  mockIsFocused = true;
+  await rerender();
+  await waitFor(() => expect(result.current).toMatchObject({ rows: [{ id: 'b' }], loading: false }));
 });
 
 test('a slow, older answer never replaces a newer one', async () => {
