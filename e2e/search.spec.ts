@@ -62,3 +62,22 @@ test('N1: search ignores case and accents in any script, and takes wildcards lit
   await control(page, 'Clear search').tap();
   await expect(card(page, '.*')).toHaveCount(titles.length);
 });
+
+test('matches older than the first hundred can be reached', async ({ page }) => {
+  const notes = Array.from({ length: 104 }, (_, index) => ({ title: `Lab ${index}`, updatedAt: 1000 + index }));
+  await seed(page, { notes }, '/search');
+  await search(page, 'lab');
+  await expect(heading(page, 'Notes')).toBeVisible();
+  const scrollTo = (target) =>
+    expect(async () => {
+      await page.mouse.wheel(0, 20_000);
+      await expect(target).toBeInViewport({ timeout: 500 });
+    }).toPass();
+  await card(page, 'Lab 103').hover();
+
+  await scrollTo(control(page, 'Show older matches'));
+  await expect(card(page, 'Lab 0')).toBeHidden();
+  await control(page, 'Show older matches').click();
+  await scrollTo(card(page, 'Lab 0'));
+  await expect(control(page, 'Show older matches')).toBeHidden();
+});

@@ -1,13 +1,13 @@
-import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import { FolderPills, NoteList } from '@/components/notes';
 import { BlankState, CreateButton, ReadFailure, Screen, TabHeader } from '@/components/ui';
 import { useFolders, useNoteRows } from '@/hooks/notes';
+import { useOpenOnce } from '@/hooks/shell';
 import { useDevice } from '@/providers/DeviceProvider';
 
 export default function NotesTab() {
-  const router = useRouter();
+  const openOnce = useOpenOnce();
   const { newId } = useDevice();
   const { folders } = useFolders();
   const [chosenId, setChosenId] = useState<string | null>(null);
@@ -20,10 +20,8 @@ export default function NotesTab() {
 
   if (failed) return <ReadFailure title="Couldn't load your notes" onRetry={reload} />;
 
-  // With `push`, a double tap would stack two editors of one note, and the lower would overwrite the upper.
-  const open = (id: string) => router.navigate({ pathname: '/note/[id]', params: { id } });
-  const create = () =>
-    router.push({ pathname: '/note/[id]', params: { id: newId(), fresh: '1', ...(folderId && { folder: folderId }) } });
+  const open = (id: string, extra = {}) => openOnce(() => ({ pathname: '/note/[id]', params: { id, ...extra } }));
+  const create = () => open(newId(), { fresh: '1', ...(folderId && { folder: folderId }) });
 
   return (
     <Screen>
@@ -32,7 +30,7 @@ export default function NotesTab() {
         folders={folders}
         chosenId={folderId}
         onChoose={setChosenId}
-        onManage={() => router.navigate('/folders')}
+        onManage={() => openOnce(() => '/folders')}
       />
       {isEmpty ? (
         <BlankState

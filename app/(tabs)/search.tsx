@@ -1,26 +1,26 @@
-import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { HitList, SearchField } from '@/components/notes';
 import { BlankState, ReadFailure, Screen, TabHeader } from '@/components/ui';
 import { useSearch } from '@/hooks/search';
+import { useOpenOnce } from '@/hooks/shell';
 
 export default function SearchTab() {
-  const router = useRouter();
+  const openOnce = useOpenOnce();
   const [typed, setTyped] = useState('');
-  const { data, failed, reload } = useSearch(typed);
+  const { data, failed, reload, showMore } = useSearch(typed);
 
   const hasHits = data && data.notes.length + data.boards.length > 0;
 
   function openNote(id: string) {
     Keyboard.dismiss();
-    router.navigate({ pathname: '/note/[id]', params: { id } });
+    openOnce(() => ({ pathname: '/note/[id]', params: { id } }));
   }
 
   function openBoard(id: string, item: string | null) {
     Keyboard.dismiss();
-    router.navigate({ pathname: '/board/[id]', params: { id, ...(item && { item }) } });
+    openOnce(() => ({ pathname: '/board/[id]', params: { id, ...(item && { item }) } }));
   }
 
   return (
@@ -29,7 +29,14 @@ export default function SearchTab() {
       <SearchField value={typed} onChange={setTyped} />
       {failed && <ReadFailure title="Couldn't search" onRetry={reload} />}
       {hasHits && (
-        <HitList key={data.query} results={data} query={data.query} onOpenNote={openNote} onOpenBoard={openBoard} />
+        <HitList
+          key={data.query}
+          results={data}
+          query={data.query}
+          onOpenNote={openNote}
+          onOpenBoard={openBoard}
+          onMore={showMore}
+        />
       )}
       {data && !hasHits && data.query !== '' && (
         <BlankState title="Nothing found" hint="Try a shorter or different word." />

@@ -75,8 +75,8 @@ export type Notebook = {
   /** Written 500 ms after the first unsaved edit, together with the board's `updatedAt`. */
   saveItems(boardId: string, writes: ItemWrites): void;
 
-  /** A blank query gives the most recent notes and boards. */
-  search(query: string): Promise<SearchResults>;
+  /** Up to `limit` notes and as many boards, newest first. A blank query gives a few of the most recent. */
+  search(query: string, limit: number): Promise<SearchResults>;
   bytesUsed(): Promise<number>;
 
   /** Streams everything, queued edits included, to `stage`. */

@@ -94,7 +94,7 @@ describe('damage', () => {
       sqlite.prepare("UPDATE notes SET body = ? WHERE id = 'bad'").run(body);
 
       expect(idsOf((await notebook.listNotes({ folderId: null, after: null })).rows)).toEqual(['good', 'bad']);
-      expect(idsOf((await notebook.search('about')).notes)).toEqual(['good', 'bad']);
+      expect(idsOf((await notebook.search('about', 100)).notes)).toEqual(['good', 'bad']);
       await expect(notebook.getNote('bad')).rejects.toBeInstanceOf(DamagedNoteError);
       expect((await backUp(notebook)).report).toMatchObject({ written: { notes: 1 }, damaged: 1 });
       expect(await restore(notebook, text)).toMatchObject({ copies: 1, skipped: 1 });
@@ -119,7 +119,7 @@ describe('a full disk', () => {
     const unsaved = await contentsOf(notebook);
     expect(unsaved.boards.map(({ items }) => items.length).sort()).toEqual([1001, 3000]);
     expect(idsOf((await contentsOf(relaunch())).boards)).toEqual(['b']);
-    expect((await notebook.search('road')).boards).toMatchObject([{ id: 'new', itemId: 't' }]);
+    expect((await notebook.search('road', 100)).boards).toMatchObject([{ id: 'new', itemId: 't' }]);
     const elsewhere = await openTestNotebook();
     await restore(elsewhere.notebook, (await backUp(notebook)).text);
     expect(await contentsOf(elsewhere.notebook)).toEqual(unsaved);

@@ -116,7 +116,7 @@ describe.each(STORE_KINDS)('the write queue over the %s store', (kind) => {
     for (let time = 1; time < 240; time += 2) notebook.saveNote(note(`n${time}`, { updatedAt: time }), 'now');
     const rows = await allRows((after) => notebook.listNotes({ folderId: null, after }));
     expect(rows.map(({ updatedAt }) => updatedAt)).toEqual(Array.from({ length: 240 }, (_, index) => 239 - index));
-    const results = await notebook.search('about');
+    const results = await notebook.search('about', 100);
     expect([results.notes.length, results.notes[0].id, results.truncated]).toEqual([100, 'n239', true]);
   });
 });

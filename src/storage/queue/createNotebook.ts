@@ -40,7 +40,7 @@ export function createNotebook(queue: WriteQueue): Notebook {
     listBoards: (after) => inTurn(() => view.listBoards(after)),
     getBoard: (id) => inTurn(() => view.getBoard(id)),
     loadItems: (boardId) => inTurn(() => view.loadItems(boardId)),
-    search: (query) => inTurn(() => searchNotebook(view, query)),
+    search: (query, limit) => inTurn(() => searchNotebook(view, query, limit)),
     bytesUsed: () => inTurn(store.bytesUsed),
     writeBackup: (stage, job) => inTurn(() => writeBackup(view, stage, job)),
     flush,

@@ -4,22 +4,21 @@ import { excerptAround, foldQuery } from '@/utils/text';
 import type { EditedView } from './createEditedView';
 
 const RECENT_LIMIT = 10;
-const HIT_LIMIT = 100;
 /** SQLite refuses a pattern of more than 50,000 bytes. */
 const QUERY_LIMIT = 10_000;
 
-export async function searchNotebook(view: EditedView, query: string): Promise<SearchResults> {
+export async function searchNotebook(view: EditedView, query: string, limit: number): Promise<SearchResults> {
   const needle = foldQuery(query);
   if (needle.length > QUERY_LIMIT) return { notes: [], boards: [], truncated: false };
-  const { notes, boards } = await view.search(needle, needle === '' ? RECENT_LIMIT : HIT_LIMIT + 1);
+  const { notes, boards } = await view.search(needle, needle === '' ? RECENT_LIMIT : limit + 1);
   return {
-    notes: notes.slice(0, HIT_LIMIT).map((note) => {
+    notes: notes.slice(0, limit).map((note) => {
       const { id, title, updatedAt, preview } = summarizeNote(note);
       return { id, title, updatedAt, preview, excerpt: excerptAround(note.plainText, query) };
     }),
-    boards: boards.slice(0, HIT_LIMIT).map(({ board: { id, title, updatedAt }, text }) => {
+    boards: boards.slice(0, limit).map(({ board: { id, title, updatedAt }, text }) => {
       return { id, title, updatedAt, itemId: text?.id ?? null, excerpt: excerptAround(text?.text ?? '', query) };
     }),
-    truncated: Math.max(notes.length, boards.length) > HIT_LIMIT,
+    truncated: Math.max(notes.length, boards.length) > limit,
   };
 }

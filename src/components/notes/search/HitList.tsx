@@ -1,4 +1,4 @@
-import { AppText } from '@/components/ui';
+import { Button } from '@/components/ui';
 import type { SearchResults } from '@/types';
 import { shownTitle } from '@/utils/notes';
 
@@ -10,9 +10,10 @@ type Props = {
   query: string;
   onOpenNote: (id: string) => void;
   onOpenBoard: (id: string, itemId: string | null) => void;
+  onMore: () => void;
 };
 
-export function HitList({ results, query, onOpenNote, onOpenBoard }: Props) {
+export function HitList({ results, query, onOpenNote, onOpenBoard, onMore }: Props) {
   const notes = results.notes.map((hit) => ({
     id: `note-${hit.id}`,
     hit: { ...hit, title: shownTitle(hit.title, hit.preview) },
@@ -34,10 +35,8 @@ export function HitList({ results, query, onOpenNote, onOpenBoard }: Props) {
         ...(boards.length > 0 ? [isRecent ? 'Recent boards' : 'Boards', ...boards] : []),
       ]}
       footer={
-        results.truncated && !isRecent ? (
-          <AppText variant="detail" tone="onSurfaceVariant" className="px-6 py-4 text-center">
-            Showing the most recent matches. Type more to narrow them.
-          </AppText>
+        results.truncated ? (
+          <Button label="Show older matches" kind="text" className="my-2 self-center" onPress={onMore} />
         ) : null
       }
       renderCard={({ hit, icon, open }) => <HitCard hit={hit} icon={icon} query={query} onPress={open} />}
