@@ -70,6 +70,23 @@ for (const colorScheme of ['light', 'dark'] as const) {
   });
 }
 
+test('long-press menus and the backup’s dialog meet WCAG AA with 48 dp targets', async ({ page }) => {
+  await seed(page, NOTEBOOK);
+  for (const [route, title] of [
+    ['/', /^Shopping, /],
+    ['/boards', /^Plan, /],
+  ] as const) {
+    await page.goto(route);
+    await control(page, title).click({ button: 'right' });
+    await expect(page.getByRole('menu')).toBeVisible();
+    expect.soft(await problemsOn(page), route).toEqual([]);
+  }
+  await page.goto('/settings');
+  await control(page, 'Back up to a file').tap();
+  await expect(page.getByRole('dialog', { name: 'Backup made' })).toBeVisible();
+  expect(await problemsOn(page)).toEqual([]);
+});
+
 test('the keyboard stays inside a sheet and returns to its opener', async ({ page }) => {
   await page.goto('/settings');
   await control(page, /^Theme/).press('Enter');

@@ -43,6 +43,7 @@ test('Acceptance 3: Empty note discarded', async ({ page }) => {
   await control(page, 'Pin').tap();
   await control(page, 'Back').tap();
   await expect(card(page, 'Kept')).toBeVisible();
+  await page.waitForURL('/');
   await page.reload();
   await expect(card(page, '.*')).toHaveCount(1);
 });
@@ -91,6 +92,7 @@ test('a stored note that is emptied is discarded, unless something is typed agai
     await expect(card(page, 'again')).toBeVisible();
   }
   await expect(card(page, '.*')).toHaveCount(1);
+  await page.waitForURL('/');
   await page.reload();
   await expect(card(page, 'again')).toBeVisible();
   await expect(card(page, '.*')).toHaveCount(1);
@@ -100,6 +102,11 @@ test('a double tap opens one editor', async ({ page }) => {
   await seed(page, { notes: [{ title: 'Once' }] });
   await card(page, 'Once').evaluate((element: HTMLElement) => [element.click(), element.click()]);
   await expect(titleField(page)).toHaveValue('Once');
+  await control(page, 'Back').tap();
+  await expect(card(page, 'Once')).toBeVisible();
+
+  await control(page, 'New note').evaluate((element: HTMLElement) => [element.click(), element.click()]);
+  await expect(titleField(page)).toBeFocused();
   await control(page, 'Back').tap();
   await expect(card(page, 'Once')).toBeVisible();
 });

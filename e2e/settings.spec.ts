@@ -65,14 +65,18 @@ test('a new board draws with the default pen', async ({ page, touch }) => {
   await row(page, 'Pen colour').tap();
   await control(page, 'Cobalt').tap();
   await row(page, 'Pen width').tap();
-  const track = await settledBox(page.getByRole('slider', { name: 'Width' }));
+  const slider = page.getByRole('slider', { name: 'Width' });
+  const track = await settledBox(slider);
   const y = track.y + track.height / 2;
   await touch.stroke(line({ x: track.x + 4, y }, { x: track.x + (track.width * 20) / 39, y }, 6));
   await control(page, 'Smaller').tap();
-  await expect(row(page, 'Pen width')).toContainText('20');
-  await page.getByRole('slider', { name: 'Width' }).press('ArrowRight');
-  await expect(row(page, 'Pen width')).toContainText('21');
-  await page.keyboard.press('ArrowLeft');
+  for (const [before, key] of [
+    ['20', 'ArrowRight'],
+    ['21', 'ArrowLeft'],
+  ]) {
+    await expect(slider).toHaveAttribute('aria-valuenow', before);
+    await slider.press(key);
+  }
   await expect(row(page, 'Pen width')).toContainText('20');
 
   await openNewBoard(page);
