@@ -17,4 +17,4 @@ export { UNSETTLED_POINTS } from './touch/liveInk';
 export type { LiveInk } from './touch/liveInk';
 export { createRouter } from './touch/routerState';
 export type { Gesture, Router, TouchInput, TouchRules } from './touch/routerState';
-export { routeTouch } from './touch/routeTouch';
+export { needsTicks, routeTouch } from './touch/routeTouch';

@@ -1,6 +1,7 @@
-import { PointerType, type GestureTouchEvent } from 'react-native-gesture-handler';
+import { PointerType } from 'react-native-gesture-handler';
 
-export function isStylusTouch(event: GestureTouchEvent): boolean {
+/** Phones report one pointer type for a whole gesture, which says nothing about the touches that join it. */
+export function isStylusTouch(pointerType: PointerType, isFirst: boolean): boolean {
   'worklet';
-  return event.pointerType === PointerType.STYLUS;
+  return isFirst && pointerType === PointerType.STYLUS;
 }

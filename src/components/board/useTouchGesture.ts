@@ -1,26 +1,47 @@
 import { useMemo } from 'react';
-import { usePanGesture, type GestureTouchEvent } from 'react-native-gesture-handler';
+import { State, usePanGesture, type GestureTouchEvent, type PointerType } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { feedLoop, type FrameLoopRef } from '@/hooks/board';
 import { isStylusTouch } from './isStylusTouch';
 
+type PanEvent = { pointerType: PointerType; stylusData?: { pressure: number } };
+
+function land(loop: FrameLoopRef, { allTouches, changedTouches }: GestureTouchEvent, pointerType: PointerType) {
+  'worklet';
+  changedTouches.forEach(({ id, x, y }, index) => {
+    const isFirst = index === 0 && allTouches.length === changedTouches.length;
+    feedLoop(loop, { type: 'down', id, at: { x, y }, isFirst, isStylus: isStylusTouch(pointerType, isFirst) });
+  });
+}
+
+function press(loop: FrameLoopRef, { stylusData }: PanEvent) {
+  'worklet';
+  if (stylusData) feedLoop(loop, { type: 'pressure', value: stylusData.pressure });
+}
+
 /** One gesture's raw touches: the built-in pan and pinch lose the start of a movement. */
 export function useTouchGesture(loop: FrameLoopRef) {
-  const config = useMemo(() => {
-    const press = ({ stylusData }: { stylusData?: { pressure: number } }) => {
-      'worklet';
-      if (stylusData) feedLoop(loop, { type: 'pressure', value: stylusData.pressure });
-    };
-    return {
+  const unlanded = useSharedValue<GestureTouchEvent | null>(null);
+  const config = useMemo(
+    () => ({
       minDistance: 0,
       maxPointers: 20,
-      onBegin: press,
-      onUpdate: press,
       onTouchesDown: (event: GestureTouchEvent) => {
         'worklet';
-        // Should a lift ever go unreported, its touch must not count as a finger for ever.
-        if (event.allTouches.length === event.changedTouches.length) feedLoop(loop, { type: 'release' });
-        const isStylus = isStylusTouch(event);
-        for (const { id, x, y } of event.changedTouches) feedLoop(loop, { type: 'down', id, at: { x, y }, isStylus });
+        // Until the gesture has begun, Android still reports the pointer type of the one before.
+        if (event.state === State.UNDETERMINED) unlanded.set(event);
+        else land(loop, event, event.pointerType);
+      },
+      onBegin: (event: PanEvent) => {
+        'worklet';
+        const touches = unlanded.get();
+        unlanded.set(null);
+        if (touches) land(loop, touches, event.pointerType);
+        press(loop, event);
+      },
+      onUpdate: (event: PanEvent) => {
+        'worklet';
+        press(loop, event);
       },
       onTouchesMove: (event: GestureTouchEvent) => {
         'worklet';
@@ -34,7 +55,8 @@ export function useTouchGesture(loop: FrameLoopRef) {
         'worklet';
         feedLoop(loop, { type: 'cancel' });
       },
-    };
-  }, [loop]);
+    }),
+    [loop, unlanded],
+  );
   return usePanGesture(config);
 }

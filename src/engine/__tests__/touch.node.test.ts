@@ -119,8 +119,18 @@ describe('an interrupted stroke', () => {
     hand.down([0, 0]);
     hand.slide(line([0, 0], [length, 0], 3));
     hand.send({ type });
-    hand.up();
+    hand.wait(100);
     expect(hand.items()).toHaveLength(kept);
+  });
+
+  test.each([false, true])('whose lift went unreported is kept by the next touch (stylus: %s)', (isStylus) => {
+    const hand = createHand();
+    hand.down([0, 0], 0, isStylus);
+    hand.slide(line([0, 0], [15, 0], 3));
+    hand.send({ type: 'down', id: 0, at: { x: 0, y: 50 }, isStylus, isFirst: true });
+    hand.slide(line([0, 50], [15, 50], 3));
+    hand.up();
+    expect(hand.items().map((item) => pointsOf(item)[1])).toEqual([0, 50]);
   });
 });
 
@@ -167,6 +177,19 @@ describe('the stylus', () => {
     hand.slide(line([215, 400], [260, 400]), 1);
     hand.up(1);
     expect(hand.items().map((item) => pointsOf(item).slice(0, 2))).toEqual([[50, 50]]);
+  });
+
+  test('D10: nor does it when the phone cancels it to make way for the stylus', () => {
+    const hand = createHand();
+    hand.down([200, 400]);
+    hand.slide(line([200, 400], [215, 400]));
+    hand.wait(200);
+    hand.send({ type: 'cancel' });
+    hand.wait(16);
+    hand.send({ type: 'down', id: 0, at: { x: 50, y: 50 }, isStylus: true, isFirst: true });
+    hand.slide(line([50, 50], [90, 50]));
+    hand.up();
+    expect(hand.items().map((item) => pointsOf(item).slice(-2))).toEqual([[90, 50]]);
   });
 
   test('D11: touches move nothing while it is down', () => {

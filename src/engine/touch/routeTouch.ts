@@ -5,11 +5,13 @@ import { pressInk, startInk } from './liveInk';
 import { advanceMotion, glideAfter } from './motion';
 import { followGrip, takeGrip } from './navigation';
 import type { Contact, Router, TouchInput } from './routerState';
-import { emitAt, endTool, interruptTool, moveTool, straightenAfterRest, TOUCH_SLOP } from './toolTouch';
+import { emitAt, endTool, isToolEstablished, moveTool, straightenAfterRest, TOUCH_SLOP } from './toolTouch';
 
 const HOLD_MS = 400;
 const MULTI_TAP_MS = 350;
 const HAND_LINGERS_MS = 500;
+// A phone cancels the resting hand just before it reports the stylus, so cancelled work waits this long to be kept.
+const STYLUS_FOLLOWS_MS = 60;
 // A touch only counts as stopping a glide while the board is still visibly moving.
 const BRISK_GLIDE_MS = 700;
 
@@ -44,15 +46,18 @@ function landFirst(router: Router, contact: Contact, time: number): void {
   }
 }
 
-function land(router: Router, contact: Contact, time: number): void {
+function land(router: Router, contact: Contact, isFirst: boolean, time: number): void {
   'worklet';
-  if (router.contacts[0]?.isStylus) return;
-  if (contact.isStylus || router.phase === 'idle') {
-    // Whatever was down before a stylus is the hand that holds it.
-    endTool(router, false);
+  const followsStylus = !!router.contacts[0]?.isStylus;
+  if (followsStylus && !isFirst) return;
+  if (isFirst || contact.isStylus || router.phase === 'idle') {
+    // A finger that was down before a stylus is the hand that holds it.
+    endTool(router, followsStylus || !contact.isStylus);
     return landFirst(router, contact, time);
   }
-  interruptTool(router, time);
+  const isKept = isToolEstablished(router, time);
+  if (isKept) router.mayTap = false;
+  endTool(router, isKept);
   router.contacts.push(contact);
   router.mostContacts = Math.max(router.mostContacts, router.contacts.length);
   router.phase = 'navigate';
@@ -73,6 +78,13 @@ function move(router: Router, contact: Contact, at: Point, time: number): void {
   else if (hasMoved) followGrip(router, time);
 }
 
+function letGo(router: Router, isKept: boolean): void {
+  'worklet';
+  endTool(router, isKept);
+  router.contacts = [];
+  router.phase = 'idle';
+}
+
 function lift(router: Router, contact: Contact, time: number): void {
   'worklet';
   router.contacts = router.contacts.filter((other) => other !== contact);
@@ -84,8 +96,7 @@ function lift(router: Router, contact: Contact, time: number): void {
     if (isTap && router.mostContacts < 4) router.gestures.push({ type: router.mostContacts === 2 ? 'undo' : 'redo' });
     router.motion = glideAfter(router.trail, router.camera, time);
   }
-  endTool(router, true);
-  router.phase = 'idle';
+  letGo(router, true);
   if (contact.isStylus) router.stylusLiftedAt = time;
 }
 
@@ -96,6 +107,7 @@ function tick(router: Router, time: number): void {
     router.camera = camera;
     if (isOver) router.motion = null;
   }
+  if (router.cancelledAt !== null && time - router.cancelledAt > STYLUS_FOLLOWS_MS) letGo(router, true);
   straightenAfterRest(router, time);
   const isHeld = router.phase === 'undecided' && router.role.kind === 'select' && time - router.startedAt > HOLD_MS;
   if (isHeld && !isOnSelection(router)) {
@@ -104,12 +116,20 @@ function tick(router: Router, time: number): void {
   }
 }
 
+/** Whether something will happen by the clock alone: motion, straightening, a lasso or keeping cancelled work. */
+export function needsTicks({ motion, phase, cancelledAt }: Router): boolean {
+  'worklet';
+  return motion !== null || cancelledAt !== null || phase === 'ink' || phase === 'undecided';
+}
+
 /** Decides between tool, pan and pinch. It moves the camera and the live ink, and queues gestures for the tools. */
 export function routeTouch(router: Router, input: TouchInput, time: number): void {
   'worklet';
   switch (input.type) {
-    case 'down':
-      return land(router, { id: input.id, start: input.at, at: input.at, isStylus: input.isStylus }, time);
+    case 'down': {
+      const { id, at, isStylus, isFirst } = input;
+      return land(router, { id, start: at, at, isStylus }, isFirst, time);
+    }
     case 'move':
     case 'up': {
       const contact = router.contacts.find(({ id }) => id === input.id);
@@ -118,12 +138,11 @@ export function routeTouch(router: Router, input: TouchInput, time: number): voi
       return;
     }
     case 'cancel':
-    case 'release':
-      if (input.type === 'release') endTool(router, true);
-      else if (router.phase !== 'idle') interruptTool(router, time);
-      router.contacts = [];
-      router.phase = 'idle';
+      if (isToolEstablished(router, time)) router.cancelledAt ??= time;
+      else letGo(router, false);
       return;
+    case 'release':
+      return letGo(router, true);
     case 'pressure':
       if (router.ink && router.contacts[0].isStylus && input.value > 0) pressInk(router.ink, Math.min(1, input.value));
       return;

@@ -5,7 +5,14 @@ import type { Motion, TrailMark } from './motion';
 
 /** Points are in screen pixels. */
 export type TouchInput =
-  | { readonly type: 'down'; readonly id: number; readonly at: Point; readonly isStylus: boolean }
+  // `isFirst` says that the system holds no other touch, so any that is still counted was cancelled or lost its lift.
+  | {
+      readonly type: 'down';
+      readonly id: number;
+      readonly at: Point;
+      readonly isStylus: boolean;
+      readonly isFirst: boolean;
+    }
   | { readonly type: 'move' | 'up'; readonly id: number; readonly at: Point }
   | { readonly type: 'pressure'; readonly value: number }
   | { readonly type: 'wheel'; readonly at: Point; readonly pan: Point; readonly zoomBy: number }
@@ -47,6 +54,8 @@ export type Router = {
   /** False for a touch that stopped a glide or may be the writing hand. */
   mayTap: boolean;
   stylusLiftedAt: number;
+  /** Set while a cancelled stroke or drag waits to be kept. */
+  cancelledAt: number | null;
   rest: { at: Point; since: number } | null;
   ink: LiveInk | null;
   inkCount: number;
@@ -70,6 +79,7 @@ export function createRouter(camera: Camera): Router {
     mostContacts: 0,
     mayTap: true,
     stylusLiftedAt: -Infinity,
+    cancelledAt: null,
     rest: null,
     ink: null,
     inkCount: 0,

@@ -42,13 +42,13 @@ export function endTool(router: Router, isKept: boolean): void {
   if (router.phase === 'drag') router.gestures.push({ type: isKept ? 'dragEnd' : 'dragCancel' });
   router.ink = null;
   router.rest = null;
+  router.cancelledAt = null;
 }
 
-/** Ends a stroke or drag that was cut short: one that has just begun was the start of something else. */
-export function interruptTool(router: Router, time: number): void {
+/** Whether a stroke or drag is worth keeping if cut short: one that has just begun was the start of something else. */
+export function isToolEstablished(router: Router, time: number): boolean {
   'worklet';
+  if (router.phase !== 'ink' && router.phase !== 'drag') return false;
   const isNew = time - router.startedAt < JUST_BEGUN_MS && router.reach < JUST_BEGUN_REACH;
-  const isKept = router.contacts[0].isStylus || !(isNew || router.reach < TOUCH_SLOP);
-  if (isKept && (router.phase === 'ink' || router.phase === 'drag')) router.mayTap = false;
-  endTool(router, isKept);
+  return router.contacts[0].isStylus || !(isNew || router.reach < TOUCH_SLOP);
 }

@@ -1,6 +1,6 @@
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Gesture, TouchInput } from '@/engine';
+import { needsTicks, type Gesture, type TouchInput } from '@/engine';
 import { clearStage, feedStage, showStage, sightOf, type Sight, type Stage } from '@/render';
 
 export type Report = { readonly sight: Sight; readonly gestures: readonly Gesture[] };
@@ -40,8 +40,7 @@ export function wakeLoop(loop: FrameLoop): void {
     feedStage(stage, { type: 'tick' }, performance.now());
     if (stage.isStale) showStage(stage, loop.viewId);
     report(loop);
-    // Ink and an undecided touch both wait on the clock: to straighten, and to become a lasso.
-    loop.isAwake = stage.router.motion !== null || stage.router.phase === 'ink' || stage.router.phase === 'undecided';
+    loop.isAwake = needsTicks(stage.router);
     if (loop.isAwake) requestAnimationFrame(step);
   };
   requestAnimationFrame(step);

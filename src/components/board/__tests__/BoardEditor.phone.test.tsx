@@ -2,8 +2,8 @@ import { PortalProvider } from '@gorhom/portal';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { Profiler } from 'react';
-import { BackHandler } from 'react-native';
-import { GestureHandlerRootView, PointerType } from 'react-native-gesture-handler';
+import { BackHandler, Platform } from 'react-native';
+import { GestureHandlerRootView, PointerType, State } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createDocument } from '@/engine';
 import { PreferencesProvider } from '@/providers/PreferencesProvider';
@@ -39,9 +39,21 @@ const FRAME = { x: 0, y: 0, width: 300, height: 300 };
 const nextFrames = () => act(() => jest.advanceTimersByTimeAsync(50));
 const isInked = (x, y) => pixelsOf(300, (canvas) => canvas.drawPicture(mockPicture)).at(x, y)[0] < 128;
 
-async function touch(callback, x, y, pointerType = PointerType.TOUCH) {
+let reportedType = PointerType.OTHER;
+
+async function touch(callback, x, y, state = State.ACTIVE) {
   const touches = [{ id: 0, x, y }];
-  await act(async () => mockGesture[callback]({ changedTouches: touches, allTouches: touches, pointerType }));
+  const event = { changedTouches: touches, allTouches: touches, pointerType: reportedType, state };
+  await act(async () => mockGesture[callback](event));
+  await nextFrames();
+}
+
+/** In the gesture handler's native order: Android sends the touch before it reads the pointer's type. */
+async function land(x, y, pointerType = PointerType.TOUCH) {
+  if (Platform.OS === 'ios') reportedType = pointerType;
+  await touch('onTouchesDown', x, y, Platform.OS === 'ios' ? State.BEGAN : State.UNDETERMINED);
+  reportedType = pointerType;
+  await act(async () => mockGesture.onBegin({ pointerType }));
   await nextFrames();
 }
 
@@ -74,7 +86,7 @@ beforeEach(() => jest.useFakeTimers());
 test('a finger draws on the canvas while React renders nothing', async () => {
   const { scene, onRender } = await openEditor();
   onRender.mockClear();
-  await touch('onTouchesDown', 50, 100);
+  await land(50, 100);
   await touch('onTouchesMove', 150, 100);
   expect([isInked(100, 100), isInked(200, 100)]).toEqual([true, false]);
   expect(onRender).not.toHaveBeenCalled();
@@ -91,7 +103,7 @@ test('a tool change is felt, and back ends a selection before it leaves', async 
   for (const tool of ['Pen', 'Select']) {
     await fireEvent.press(screen.getByLabelText(tool));
     await nextFrames();
-    await touch('onTouchesDown', 50, 100);
+    await land(50, 100);
     await touch('onTouchesUp', 50, 100);
   }
   expect(impactAsync).toHaveBeenCalledTimes(2);
@@ -102,15 +114,29 @@ test('a tool change is felt, and back ends a selection before it leaves', async 
 
 test("a stylus's pressure is kept, and Android's −1 for none is not", async () => {
   const { scene } = await openEditor();
-  await touch('onTouchesDown', 50, 100, PointerType.STYLUS);
+  await land(50, 100, PointerType.STYLUS);
   for (const [x, pressure] of [
     [60, -1],
     [70, 0.8],
   ]) {
-    await touch('onTouchesMove', x, 100, PointerType.STYLUS);
+    await touch('onTouchesMove', x, 100);
     mockGesture.onUpdate({ stylusData: { pressure } });
   }
-  await touch('onTouchesUp', 70, 100, PointerType.STYLUS);
+  await touch('onTouchesUp', 70, 100);
   expect(unpackPressures(scene.items()[0].pressures)).toEqual([0.8, 0.8, 0.8]);
   expect(screen.getByLabelText('Draw with finger')).not.toBeSelected();
+});
+
+test('when a stylus and a finger take turns, the stylus always draws and the finger always pans', async () => {
+  const { scene } = await openEditor();
+  for (const pointerType of [PointerType.STYLUS, PointerType.TOUCH, PointerType.STYLUS]) {
+    await land(50, 100, pointerType);
+    await touch('onTouchesMove', 50, 140);
+    await act(() => jest.advanceTimersByTimeAsync(200));
+    await touch('onTouchesUp', 50, 140);
+  }
+  expect(scene.items().map(({ points }) => unpackPoints(points))).toEqual([
+    [50, 100, 50, 140],
+    [50, 60, 50, 100],
+  ]);
 });
