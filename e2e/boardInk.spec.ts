@@ -12,7 +12,7 @@ import {
   reopenBoard,
 } from './support/board';
 import { control } from './support/control';
-import { line } from './support/paths';
+import { line, ring } from './support/paths';
 import { around, colorGap, like, readScreen } from './support/pixels';
 import { expect, test } from './support/test';
 import { playTimeline } from './support/touch';
@@ -111,6 +111,23 @@ test('D4: a 6 px dash is a dash, and a small loop stays open', async ({ page, to
     .toEqual(near(around({ x: 200, y: 300 }, 4), 1.1));
   expect(await inkIn(page, around({ x: 200, y: 300 }, 1))).toBe(0);
 });
+
+for (const pointer of ['touch', 'stylus']) {
+  test(`a loop keeps its shape when ${pointer} samples come faster than frames`, async ({ page, touch, stylus }) => {
+    const { down, move, up } = { touch, stylus }[pointer];
+    const [start, ...rest] = ring({ x: 200, y: 350 }, 80, 48);
+    await openNewBoard(page);
+    await down(start);
+    const stall = page.evaluate(() => {
+      for (const end = performance.now() + 400; performance.now() < end;);
+    });
+    await Promise.all([stall, ...rest.map((spot) => move(spot))]);
+    await up();
+    await expectItems(page, 1);
+    const screen = await readScreen(page);
+    expect(rest.filter((spot) => screen.count(INK, around(spot, 2)) === 0)).toEqual([]);
+  });
+}
 
 test('D6: a ring shows the reach of the eraser, which spares a neighbour', async ({ page, touch }) => {
   await openBoardWith(

@@ -16,5 +16,5 @@ export { keepCenter, toScreen, visibleArea } from './touch/camera';
 export { UNSETTLED_POINTS } from './touch/liveInk';
 export type { LiveInk } from './touch/liveInk';
 export { createRouter } from './touch/routerState';
-export type { Gesture, Router, TouchInput, TouchRules } from './touch/routerState';
+export type { Gesture, Router, TouchInput, TouchRules, Waypoint } from './touch/routerState';
 export { needsTicks, routeTouch } from './touch/routeTouch';

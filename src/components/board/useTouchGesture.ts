@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { State, usePanGesture, type GestureTouchEvent, type PointerType } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { feedLoop, type FrameLoopRef } from '@/hooks/board';
-import { isStylusTouch } from './isStylusTouch';
+import { isStylusTouch, waypointsTo } from './pointerDetails';
 
 type PanEvent = { pointerType: PointerType; stylusData?: { pressure: number } };
 
@@ -45,7 +45,9 @@ export function useTouchGesture(loop: FrameLoopRef) {
       },
       onTouchesMove: (event: GestureTouchEvent) => {
         'worklet';
-        for (const { id, x, y } of event.changedTouches) feedLoop(loop, { type: 'move', id, at: { x, y } });
+        for (const { id, x, y } of event.changedTouches) {
+          feedLoop(loop, { type: 'move', id, at: { x, y }, via: waypointsTo({ x, y }) });
+        }
       },
       onTouchesUp: (event: GestureTouchEvent) => {
         'worklet';

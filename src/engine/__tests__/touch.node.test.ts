@@ -1,3 +1,4 @@
+import * as fc from 'fast-check';
 import { createHand, line, pointsOf } from './hand';
 
 describe('ink', () => {
@@ -43,6 +44,29 @@ describe('ink', () => {
       hand.up();
     }
     expect(hand.items().map((item) => item.pressures !== null)).toEqual([true, false, false]);
+  });
+
+  test('is the same however its samples are grouped into frames', () => {
+    const coordinate = fc.integer({ min: 0, max: 30 });
+    const sample = fc.record({
+      at: fc.record({ x: coordinate, y: coordinate }),
+      pressure: fc.double({ min: 0.05, max: 1, noNaN: true }),
+    });
+    function draw(frames) {
+      const hand = createHand();
+      hand.down([0, 0], 0, true);
+      for (const samples of frames) {
+        hand.send({ type: 'move', id: 0, at: samples.at(-1).at, via: samples.slice(0, -1) });
+        hand.send({ type: 'pressure', value: samples.at(-1).pressure });
+      }
+      hand.send({ type: 'release' });
+      return hand.items();
+    }
+    fc.assert(
+      fc.property(fc.array(fc.array(sample, { minLength: 1 })), (frames) => {
+        expect(draw(frames)).toEqual(draw(frames.flat().map((one) => [one])));
+      }),
+    );
   });
 });
 

@@ -4,8 +4,16 @@ import { panCamera, pinCamera, toCanvas } from './camera';
 import { pressInk, startInk } from './liveInk';
 import { advanceMotion, glideAfter } from './motion';
 import { followGrip, takeGrip } from './navigation';
-import type { Contact, Router, TouchInput } from './routerState';
-import { emitAt, endTool, isToolEstablished, moveTool, straightenAfterRest, TOUCH_SLOP } from './toolTouch';
+import type { Contact, Router, TouchInput, Waypoint } from './routerState';
+import {
+  emitAt,
+  endTool,
+  isToolAtWork,
+  isToolEstablished,
+  moveTool,
+  straightenAfterRest,
+  TOUCH_SLOP,
+} from './toolTouch';
 
 const HOLD_MS = 400;
 const MULTI_TAP_MS = 350;
@@ -74,8 +82,23 @@ function move(router: Router, contact: Contact, at: Point, time: number): void {
     router.phase = isOnSelection(router) ? 'drag' : 'navigate';
     if (router.phase === 'drag') emitAt(router, 'dragStart', contact.start);
   }
-  if (router.phase === 'ink' || router.phase === 'drag') moveTool(router, at, time);
+  if (isToolAtWork(router)) moveTool(router, at, time);
   else if (hasMoved) followGrip(router, time);
+}
+
+function press({ ink, contacts }: Router, pressure: number): void {
+  'worklet';
+  if (ink && contacts[0].isStylus && pressure > 0) pressInk(ink, Math.min(1, pressure));
+}
+
+/** A tool follows the whole path, while the camera only needs where a touch has got to. */
+function retrace(router: Router, contact: Contact, path: readonly Waypoint[], time: number): void {
+  'worklet';
+  if (!isToolAtWork(router)) return;
+  for (const { at, pressure } of path) {
+    move(router, contact, at, time);
+    press(router, pressure);
+  }
 }
 
 function letGo(router: Router, isKept: boolean): void {
@@ -133,8 +156,10 @@ export function routeTouch(router: Router, input: TouchInput, time: number): voi
     case 'move':
     case 'up': {
       const contact = router.contacts.find(({ id }) => id === input.id);
-      if (contact) move(router, contact, input.at, time);
-      if (contact && input.type === 'up') lift(router, contact, time);
+      if (!contact) return;
+      if (input.via) retrace(router, contact, input.via, time);
+      move(router, contact, input.at, time);
+      if (input.type === 'up') lift(router, contact, time);
       return;
     }
     case 'cancel':
@@ -144,8 +169,7 @@ export function routeTouch(router: Router, input: TouchInput, time: number): voi
     case 'release':
       return letGo(router, true);
     case 'pressure':
-      if (router.ink && router.contacts[0].isStylus && input.value > 0) pressInk(router.ink, Math.min(1, input.value));
-      return;
+      return press(router, input.value);
     case 'wheel': {
       if (router.phase !== 'idle') return;
       const { camera } = router;

@@ -3,6 +3,9 @@ import type { Polyline } from '@/utils/items';
 import type { InkStyle, LiveInk } from './liveInk';
 import type { Motion, TrailMark } from './motion';
 
+/** A place that a touch passed between two reports. */
+export type Waypoint = { readonly at: Point; readonly pressure: number };
+
 /** Points are in screen pixels. */
 export type TouchInput =
   // `isFirst` says that the system holds no other touch, so any that is still counted was cancelled or lost its lift.
@@ -13,7 +16,7 @@ export type TouchInput =
       readonly isStylus: boolean;
       readonly isFirst: boolean;
     }
-  | { readonly type: 'move' | 'up'; readonly id: number; readonly at: Point }
+  | { readonly type: 'move' | 'up'; readonly id: number; readonly at: Point; readonly via?: readonly Waypoint[] }
   | { readonly type: 'pressure'; readonly value: number }
   | { readonly type: 'wheel'; readonly at: Point; readonly pan: Point; readonly zoomBy: number }
   | { readonly type: 'look'; readonly camera: Camera; readonly isAnimated: boolean }

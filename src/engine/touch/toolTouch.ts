@@ -16,6 +16,11 @@ export function emitAt(router: Router, type: 'tap' | 'hold' | 'dragStart' | 'dra
   router.gestures.push({ type, at: toCanvas(router.camera, at), zoom: router.camera.zoom });
 }
 
+export function isToolAtWork({ phase }: Router): boolean {
+  'worklet';
+  return phase === 'ink' || phase === 'drag';
+}
+
 export function moveTool(router: Router, at: Point, time: number): void {
   'worklet';
   if (!router.ink) return emitAt(router, 'dragMove', at);
@@ -48,7 +53,7 @@ export function endTool(router: Router, isKept: boolean): void {
 /** Whether a stroke or drag is worth keeping if cut short: one that has just begun was the start of something else. */
 export function isToolEstablished(router: Router, time: number): boolean {
   'worklet';
-  if (router.phase !== 'ink' && router.phase !== 'drag') return false;
+  if (!isToolAtWork(router)) return false;
   const isNew = time - router.startedAt < JUST_BEGUN_MS && router.reach < JUST_BEGUN_REACH;
   return router.contacts[0].isStylus || !(isNew || router.reach < TOUCH_SLOP);
 }
