@@ -112,6 +112,27 @@ describe('selection', () => {
     expect(selectedKinds(hand)).toEqual(['rect', 'text']);
   });
 
+  test.each([
+    ['the outline', [110, 54]],
+    ['the label', [50, 40]],
+    ['an arrow that points at it', [8, 56]],
+  ])('a tap inside a small box, near %s, takes the box with its label', (_, spot) => {
+    const hand = createHand();
+    hand.shape('rect', [0, 0], [120, 64]);
+    type(hand, [24, 32], 'Go');
+    hand.shape('arrow', [-80, 56], [0, 56]);
+    select(hand, spot);
+    expect(selectedKinds(hand)).toEqual(['rect', 'text']);
+  });
+
+  test('a tap that just misses a stroke inside a box takes the stroke', () => {
+    const hand = createHand();
+    hand.stroke(line([40, 60], [160, 60]));
+    hand.shape('rect', [0, 0], [200, 120]);
+    select(hand, [100, 70]);
+    expect(selectedKinds(hand)).toEqual(['stroke']);
+  });
+
   test('dragging it moves it in one entry, and dragging elsewhere pans', () => {
     const hand = createHand();
     hand.shape('rect', [0, 0], [200, 120]);

@@ -99,18 +99,24 @@ export function itemsInLasso(scene: Scene, loop: readonly number[]): BoardItem[]
   });
 }
 
-/** The topmost item at a tap or, from the empty inside of a box or ellipse, that shape with all it holds. */
-export function itemsAtTap(scene: Scene, at: Point, radius: number): BoardItem[] {
-  for (const reach of [radius / 4, radius]) {
-    const touched = itemsUnder(scene, { from: at, to: at, radius: reach });
-    if (touched.length > 0) return touched.slice(-1);
-  }
-  const [container] = scene
+function smallestShapeAround(scene: Scene, at: Point, radius: number): BoardItem | undefined {
+  return scene
     .query(inflate(boundsOfPoints([at.x, at.y]), radius))
     .filter((item) => (item.kind === 'rect' || item.kind === 'ellipse') && polygonHolds(mainLineOf(item), at.x, at.y))
-    .sort((a, b) => a.maxX - a.minX - (b.maxX - b.minX));
-  if (!container) return [];
-  return scene
+    .sort((a, b) => a.maxX - a.minX - (b.maxX - b.minX))[0];
+}
+
+/** The topmost item at a tap or, from the empty inside of a box or ellipse, that shape with all it holds. */
+export function itemsAtTap(scene: Scene, at: Point, radius: number): BoardItem[] {
+  const within = (reach: number) => itemsUnder(scene, { from: at, to: at, radius: reach });
+  const touched = within(radius / 4);
+  if (touched.length > 0) return touched.slice(-1);
+  const container = smallestShapeAround(scene, at, radius);
+  if (!container) return within(radius).slice(-1);
+  const held = scene
     .query(container)
     .filter((item) => containsBounds(container, item.kind === 'text' ? boundsOfFrame(item) : item));
+  // In a small box every spot is near the outline or the label, so only its other ink draws a tap that missed.
+  const missed = within(radius).filter((item) => item !== container && item.kind !== 'text' && held.includes(item));
+  return missed.length > 0 ? missed.slice(-1) : held;
 }
