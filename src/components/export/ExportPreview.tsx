@@ -14,7 +14,7 @@ export function ExportPreview({ preview: { uri, size, pageShare, background } }:
   const window = useWindowDimensions();
 
   // On a short screen the preview gives way, so that the buttons stay in view.
-  const room = clamp(window.height - 540, 88, 200);
+  const room = clamp(window.height - 540, 72, 200);
   const aspect = size.width / size.height;
   const paperAspect = pageShare === null ? aspect : A4_ASPECT;
   const paperWidth = Math.max(2, Math.min(WIDEST, room * paperAspect));

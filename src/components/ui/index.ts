@@ -17,6 +17,7 @@ export { Screen } from './layout/Screen';
 export { SectionHeading } from './layout/SectionHeading';
 export { TabHeader } from './layout/TabHeader';
 export { Toast } from './layout/Toast';
+export { useIsWindowShort } from './layout/useIsWindowShort';
 export { Panel } from './cards/Panel';
 export { PaperCard } from './cards/PaperCard';
 export { SettingGroup } from './settings/SettingGroup';

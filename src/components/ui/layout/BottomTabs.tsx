@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../primitives/AppText';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Touchable } from '../primitives/Touchable';
+import { useIsWindowShort } from './useIsWindowShort';
 
 type BottomTabsProps = {
   tabs: readonly { route: string; label: string; icon: IconName }[];
@@ -12,6 +13,7 @@ type BottomTabsProps = {
 
 export function BottomTabs({ tabs, active, onSelect }: BottomTabsProps) {
   const { bottom } = useSafeAreaInsets();
+  const isShort = useIsWindowShort();
   return (
     <View
       role="tablist"
@@ -24,9 +26,9 @@ export function BottomTabs({ tabs, active, onSelect }: BottomTabsProps) {
           role="tab"
           aria-selected={route === active}
           onPress={() => onSelect(route)}
-          className="max-w-40 flex-1 items-center pb-1 pt-2"
+          className={`max-w-40 flex-1 items-center ${isShort ? 'min-h-12 flex-row justify-center gap-1' : 'pb-1 pt-2'}`}
         >
-          <View className="h-8 w-16 items-center justify-center">
+          <View className={`h-8 items-center justify-center ${isShort ? 'w-12' : 'w-16'}`}>
             {route === active && <View className="absolute inset-0 rounded-full bg-primary-container" />}
             <Icon name={icon} color={route === active ? 'onPrimaryContainer' : 'onSurfaceVariant'} />
           </View>

@@ -3,13 +3,14 @@ import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SectionHeading } from '../layout/SectionHeading';
+import { useIsWindowShort } from '../layout/useIsWindowShort';
 import { Backdrop } from './Backdrop';
 import { ModalLayer } from './ModalLayer';
 import { SheetHandle } from './SheetHandle';
 import { SheetPaper } from './SheetPaper';
 
 const SLIDE = { duration: 220 };
-const WIDEST = 520;
+const WIDEST = { upright: 520, sideways: 680 };
 
 type OpenSheetProps = { open: boolean; title: string; onClose: () => void; onGone: () => void; children: ReactNode };
 
@@ -17,6 +18,7 @@ export function OpenSheet({ open, title, onClose, onGone, children }: OpenSheetP
   const sheet = useRef<SlidingSheet>(null);
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const widest = WIDEST[useIsWindowShort() ? 'sideways' : 'upright'];
 
   // The slide reports its end to the callback it began with, perhaps after this sheet has closed or gone.
   const onSwipedAway = useRef<(() => void) | null>(null);
@@ -52,7 +54,7 @@ export function OpenSheet({ open, title, onClose, onGone, children }: OpenSheetP
         animationConfigs={SLIDE}
         topInset={insets.top}
         maxDynamicContentSize={height - insets.top - 48}
-        style={{ marginHorizontal: Math.max(0, (width - WIDEST) / 2) }}
+        style={{ marginHorizontal: Math.max(insets.left, insets.right, (width - widest) / 2) }}
         backgroundComponent={SheetPaper}
         handleComponent={SheetHandle}
         onClose={() => onSwipedAway.current?.()}
