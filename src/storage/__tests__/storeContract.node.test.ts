@@ -40,7 +40,7 @@ describe.each(STORE_KINDS)('the %s store', (kind) => {
   test('a row carries the preview and the check counts', async () => {
     const checks = [true, true, false].map((checked, index) => block(`step ${index}`, { type: 'check', checked }));
     await save(note('list', { body: checks }));
-    expect(await listed()).toMatchObject([{ preview: 'step 0 step 1 step 2', checkDone: 2, checkTotal: 3 }]);
+    expect(await listed()).toMatchObject([{ preview: 'step 0\nstep 1\nstep 2', checkDone: 2, checkTotal: 3 }]);
   });
 
   test.each([

@@ -19,14 +19,16 @@ export function isEmptyNote({ title, body }: Pick<NoteDraft, 'title' | 'body'>):
   return !/\S/.test(title) && !body.some((block) => block.spans.some((span) => /\S/.test(span.text)));
 }
 
+/** Without blank lines and runs of spaces. */
 function openingOf(text: string, limit: number): string {
   const opening = text.trimStart().slice(0, limit * 8);
-  return cutText(opening.replace(/\s+/g, ' '), limit).trimEnd();
+  const tidy = opening.replace(/\s+/g, (gap) => (gap.includes('\n') ? '\n' : ' '));
+  return cutText(tidy, limit).trimEnd();
 }
 
 /** `text` is the note's plain text or its preview. */
 export function shownTitle(title: string, text: string): string {
-  return title.trim() || openingOf(text, FALLBACK_TITLE_LENGTH) || 'Untitled';
+  return title.trim() || openingOf(text, FALLBACK_TITLE_LENGTH).replaceAll('\n', ' ') || 'Untitled';
 }
 
 export function completeNote(draft: NoteDraft): Note {
