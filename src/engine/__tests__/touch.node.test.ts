@@ -9,6 +9,14 @@ describe('ink', () => {
     expect(xs).toEqual([105, 106, 107, 108, 109, 110, 111, 112, 113, 114, 115, 115.5]);
   });
 
+  test('a stem that is drawn up and back keeps its height, though it turns between two samples', () => {
+    const hand = createHand();
+    hand.stroke([...line([0, 0], [0, 5.8], 29), ...line([0, 5.8], [0, 0], 29)]);
+    const ys = pointsOf(hand.items()[0]).filter((_, i) => i % 2);
+    // Smoothing takes 0.3.
+    expect(Math.max(...ys)).toBe(5.5);
+  });
+
   test('averages jitter away', () => {
     const hand = createHand();
     hand.stroke(Array.from({ length: 20 }, (_, i) => [3 * i, i % 2 ? 0.3 : -0.3]));

@@ -1,5 +1,5 @@
 import type { InkTool, Point } from '@/types';
-import { squaredDistanceToSegment } from '@/utils/geometry';
+import { distanceBetween, squaredDistanceToSegment } from '@/utils/geometry';
 import { snapToGrid } from '@/utils/items';
 
 export type InkStyle = { readonly tool: InkTool; readonly color: string; readonly width: number };
@@ -36,30 +36,43 @@ export function startInk(serial: number, style: InkStyle, at: Point, zoom: numbe
   return { serial, style, zoom, points, pressures: null, hasTip: false, previous: null, isStraight: false };
 }
 
+function lastOf(points: readonly number[]): Point {
+  'worklet';
+  return { x: points[points.length - 2], y: points[points.length - 1] };
+}
+
 function smoothNewestSample(ink: LiveInk, next: Point): void {
   'worklet';
   const { points, previous } = ink;
-  const x = points[points.length - 2];
-  const y = points[points.length - 1];
+  const { x, y } = lastOf(points);
   ink.previous = { x, y };
   if (!previous) return;
   const dx = (previous.x + next.x) / 4 - x / 2;
   const dy = (previous.y + next.y) / 4 - y / 2;
   const share = Math.min(1, LARGEST_SMOOTHING / (Math.hypot(dx, dy) * ink.zoom));
-  points[points.length - 2] = snapToGrid(x + dx * share);
-  points[points.length - 1] = snapToGrid(y + dy * share);
+  points.splice(-2, 2, snapToGrid(x + dx * share), snapToGrid(y + dy * share));
+}
+
+/** Where the pen turns back between two samples, the newest moves out to the turn, so small letters keep their height. */
+function dropTip({ points, pressures, previous, isStraight }: LiveInk, next: Point): void {
+  'worklet';
+  const tip = lastOf(points);
+  points.length -= 2;
+  pressures?.pop();
+  if (!previous || isStraight) return;
+  const newest = lastOf(points);
+  const isTurningBack = distanceBetween(newest, next) < distanceBetween(newest, tip);
+  const isFartherOut = distanceBetween(previous, tip) > distanceBetween(previous, newest);
+  if (isTurningBack && isFartherOut) points.splice(-2, 2, tip.x, tip.y);
 }
 
 export function extendInk(ink: LiveInk, to: Point): void {
   'worklet';
   const { points, pressures } = ink;
   const pressure = pressures?.[pressures.length - 1] ?? 0;
-  if (ink.hasTip) {
-    points.length -= 2;
-    pressures?.pop();
-  }
   const next = { x: snapToGrid(to.x), y: snapToGrid(to.y) };
-  const gap = Math.hypot(next.x - points[points.length - 2], next.y - points[points.length - 1]) * ink.zoom;
+  if (ink.hasTip) dropTip(ink, next);
+  const gap = distanceBetween(lastOf(points), next) * ink.zoom;
   ink.hasTip = gap > 0 && (gap < SAMPLE_SPACING || ink.isStraight);
   if (gap === 0) return;
   if (!ink.hasTip) smoothNewestSample(ink, next);
