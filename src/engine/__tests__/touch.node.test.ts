@@ -54,7 +54,7 @@ describe('ink', () => {
     expect(hand.items().map((item) => item.pressures !== null)).toEqual([true, false, false]);
   });
 
-  test('is the same however its samples are grouped into frames', () => {
+  test('is the same however its samples are grouped into frames', async () => {
     const coordinate = fc.integer({ min: 0, max: 30 });
     const sample = fc.record({
       at: fc.record({ x: coordinate, y: coordinate }),
@@ -70,7 +70,7 @@ describe('ink', () => {
       hand.send({ type: 'release' });
       return hand.items();
     }
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(fc.array(sample, { minLength: 1 })), (frames) => {
         expect(draw(frames)).toEqual(draw(frames.flat().map((one) => [one])));
       }),
