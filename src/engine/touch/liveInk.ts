@@ -95,8 +95,7 @@ export function straightenInk(ink: LiveInk): boolean {
   const { points } = ink;
   const ax = points[0];
   const ay = points[1];
-  const bx = points[points.length - 2];
-  const by = points[points.length - 1];
+  const { x: bx, y: by } = lastOf(points);
   const chord = Math.hypot(bx - ax, by - ay);
   if (ink.isStraight || chord * ink.zoom < SHORTEST_STRAIGHT) return false;
   let length = 0;
