@@ -4,11 +4,10 @@ import { FolderPills, NoteList } from '@/components/notes';
 import { BlankState, CreateButton, ReadFailure, Screen, TabHeader } from '@/components/ui';
 import { useFolders, useNoteRows } from '@/hooks/notes';
 import { useOpenOnce } from '@/hooks/shell';
-import { useDevice } from '@/providers/DeviceProvider';
+import { device } from '@/platform/device';
 
 export default function NotesTab() {
   const openOnce = useOpenOnce();
-  const { newId } = useDevice();
   const { folders } = useFolders();
   const [chosenId, setChosenId] = useState<string | null>(null);
   // The chosen folder may have been deleted since.
@@ -21,7 +20,7 @@ export default function NotesTab() {
   if (failed) return <ReadFailure title="Couldn't load your notes" onRetry={reload} />;
 
   const open = (id: string, extra = {}) => openOnce(() => ({ pathname: '/note/[id]', params: { id, ...extra } }));
-  const create = () => open(newId(), { fresh: '1', ...(folderId && { folder: folderId }) });
+  const create = () => open(device.newId(), { fresh: '1', ...(folderId && { folder: folderId }) });
 
   return (
     <Screen>

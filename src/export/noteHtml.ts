@@ -2,7 +2,7 @@ import { DEFAULT_PEN } from '@/constants';
 import { NOTE_FONT_SIZE, NOTE_LINE_HEIGHT, NOTE_WIDTH, type NoteContent } from '@/render/snapshot';
 import { isRightToLeft } from '@/render/text';
 import type { Paper, RichBlock, Span } from '@/types';
-import { inkOnPaper } from '@/utils/color';
+import { inkOnPaper } from '@/model/ink';
 import { escapeHtml, printableArea, printDocument } from './printDocument';
 
 export const NOTE_MARGIN = 56;

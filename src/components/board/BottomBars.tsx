@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { AppText, Button, IconButton, Panel } from '@/components/ui';
 import type { ShownStyle, Toolbox } from '@/engine';
-import type { BoardSession, SessionState } from '@/hooks/board';
+import type { BoardSession, SessionState } from '@/session';
 import { ShapeBar } from './ShapeBar';
 import { StyleButtons, type StyleSheetName } from './StyleButtons';
 import { ToolTray } from './ToolTray';

@@ -3,7 +3,8 @@ import { useRef, type ComponentRef } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useFlingGuard } from '@/components/ui';
-import type { FrameLoopRef, SurfaceLayout } from '@/hooks/board';
+import type { SurfaceLayout } from '@/hooks/board';
+import type { FrameLoopRef } from '@/session';
 import { useBrowserSurface } from './useBrowserSurface';
 import { useTouchGesture } from './useTouchGesture';
 

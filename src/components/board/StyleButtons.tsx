@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { AppText, IconButton, InkDot } from '@/components/ui';
 import type { ShownStyle } from '@/engine';
 import { usePalette } from '@/theme';
-import { inkOnPaper } from '@/utils/color';
+import { inkOnPaper } from '@/model/ink';
 import { clamp } from '@/utils/geometry';
 
 export type StyleSheetName = 'color' | 'size';

@@ -2,7 +2,7 @@ import { ColorSheet, SizeSheet } from '@/components/ui';
 import type { Restyle, ShownStyle } from '@/engine';
 import { useRecentColors } from '@/hooks/board';
 import { usePalette } from '@/theme';
-import { inkOnPaper } from '@/utils/color';
+import { inkOnPaper } from '@/model/ink';
 import type { StyleSheetName } from './StyleButtons';
 
 type StyleSheetsProps = {

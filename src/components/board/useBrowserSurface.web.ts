@@ -1,5 +1,5 @@
 import { useEffect, type RefObject } from 'react';
-import { feedLoop, type FrameLoopRef } from '@/hooks/board';
+import { feedLoop, type FrameLoopRef } from '@/session';
 import { clamp } from '@/utils/geometry';
 
 const PIXELS_A_LINE = 16;

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { State, usePanGesture, type GestureTouchEvent, type PointerType } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
-import { feedLoop, type FrameLoopRef } from '@/hooks/board';
+import { feedLoop, type FrameLoopRef } from '@/session';
 import { isStylusTouch, waypointsTo } from './pointerDetails';
 
 type PanEvent = { pointerType: PointerType; stylusData?: { pressure: number } };

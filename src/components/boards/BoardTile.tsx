@@ -5,7 +5,7 @@ import { PAPER_COLORS } from '@/constants';
 import { useThumbnail } from '@/hooks/export';
 import { usePalette } from '@/theme';
 import type { Board, Point } from '@/types';
-import { paperFor } from '@/utils/color';
+import { paperFor } from '@/model/ink';
 import { formatDate } from '@/utils/format';
 
 export type BoardTileActions = { onOpen: (board: Board) => void; onMenu: (board: Board, at: Point) => void };

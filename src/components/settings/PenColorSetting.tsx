@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ColorSheet, InkDot, PreferenceLine } from '@/components/ui';
 import { usePreferences } from '@/providers/PreferencesProvider';
 import { usePalette } from '@/theme';
-import { colorName, inkOnPaper } from '@/utils/color';
+import { colorName, inkOnPaper } from '@/model/ink';
 
 export function PenColorSetting() {
   const { preferences, setPreferences, rememberColor } = usePreferences();

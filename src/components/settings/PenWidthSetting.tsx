@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { PreferenceLine, SizeSheet } from '@/components/ui';
 import { usePreferences } from '@/providers/PreferencesProvider';
 import { usePalette } from '@/theme';
-import { inkOnPaper } from '@/utils/color';
+import { inkOnPaper } from '@/model/ink';
 
 export function PenWidthSetting() {
   const { preferences, setPreferences } = usePreferences();

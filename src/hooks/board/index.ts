@@ -1,6 +1,3 @@
-export type { BoardSession, SessionState } from './boardSession';
-export { feedLoop } from './frameLoop';
-export type { FrameLoopRef } from './frameLoop';
 export { useBoardEditor } from './useBoardEditor';
 export { useBoardKeys } from './useBoardKeys';
 export type { SurfaceLayout } from './useBoardSession';

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { BoardDocument, Gesture, Toolbox } from '@/engine';
-import { useDevice } from '@/providers/DeviceProvider';
+import { device } from '@/platform/device';
 import { usePreferences } from '@/providers/PreferencesProvider';
 import { usePalette } from '@/theme';
 import type { Board, Bounds } from '@/types';
-import { paperFor } from '@/utils/color';
+import { paperFor } from '@/model/ink';
 import { useThumbnailRefresh } from '../export';
 import { useBoardSession, type SurfaceLayout } from './useBoardSession';
 import { useFingerDrawing } from './useFingerDrawing';
@@ -14,7 +14,6 @@ const NOTICE_MS = 900;
 /** Everything the board screen shows and does. `focusItemId` is an item to open on. */
 export function useBoardEditor(board: Board, document: BoardDocument | null, focusItemId: string | undefined) {
   const { preferences, setPreferences } = usePreferences();
-  const { lightHaptic } = useDevice();
   const paper = paperFor(board.background, usePalette().scheme);
   const fingers = useFingerDrawing();
   const refreshThumbnail = useThumbnailRefresh();
@@ -24,7 +23,7 @@ export function useBoardEditor(board: Board, document: BoardDocument | null, foc
 
   function onGesture({ type }: Gesture): void {
     if (type === 'stylus') fingers.noticeStylus();
-    if (type === 'straightened' || type === 'hold') lightHaptic();
+    if (type === 'straightened' || type === 'hold') device.lightHaptic();
     if ((type !== 'undo' && type !== 'redo') || !preferences.undoByTouch) return;
     const isPossible = type === 'undo' ? document?.canUndo() : document?.canRedo();
     setNotice({ text: isPossible ? { undo: 'Undone', redo: 'Redone' }[type] : `Nothing to ${type}` });
@@ -68,7 +67,7 @@ export function useBoardEditor(board: Board, document: BoardDocument | null, foc
     setSurface,
     setClear,
     choose(choice: Partial<Pick<Toolbox, 'tool' | 'shape'>>) {
-      lightHaptic();
+      device.lightHaptic();
       session?.choose(choice);
     },
   };

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import type { BoardSession } from './boardSession';
+import type { BoardSession } from '@/session';
 
 function commandFor(session: BoardSession, { key, ctrlKey, metaKey, shiftKey }: KeyboardEvent) {
   if (key === 'Delete' || key === 'Backspace') return session.removeSelection;

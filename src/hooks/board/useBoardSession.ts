@@ -2,12 +2,11 @@ import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { createToolbox, type BoardDocument, type Gesture } from '@/engine';
-import { useDevice } from '@/providers/DeviceProvider';
+import { device } from '@/platform/device';
 import { useNotebook } from '@/providers/NotebookProvider';
 import { usePreferences } from '@/providers/PreferencesProvider';
+import { openBoardSession, type BoardSession, type FrameLoop, type SessionState } from '@/session';
 import type { Board, Bounds, Camera, Paper, Size } from '@/types';
-import { openBoardSession, type BoardSession, type SessionState } from './boardSession';
-import type { FrameLoop } from './frameLoop';
 
 export type SurfaceLayout = { readonly viewId: number; readonly size: Size };
 
@@ -25,7 +24,6 @@ type Inputs = {
 export function useBoardSession({ board, document, surface, clear, paper, fingersDraw, onGesture }: Inputs) {
   const notebook = useNotebook();
   const { preferences } = usePreferences();
-  const { newId } = useDevice();
   const isMotionReduced = useReducedMotion();
   const { scale: pixelRatio } = useWindowDimensions();
   const loop = useSharedValue<FrameLoop | null>(null);
@@ -33,6 +31,7 @@ export function useBoardSession({ board, document, surface, clear, paper, finger
 
   const onViewRest = ({ x, y, zoom }: Camera) => notebook.updateBoard(board.id, { viewX: x, viewY: y, zoom });
   const screen = useMemo(() => surface && { size: surface.size, pixelRatio, paper }, [surface, pixelRatio, paper]);
+  const { newId } = device;
   const around = screen && clear && { screen, clear, fingersDraw, isMotionReduced, newId, onGesture, onViewRest };
   const isLaidOut = around !== null;
 

@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import { createDocument, writesFor, type BoardDocument } from '@/engine';
 import { useNotebook } from '@/providers/NotebookProvider';
 import { useToast } from '@/providers/ToastProvider';
+import { readBoardItems } from '@/session';
 import type { Board } from '@/types';
 import { countOf } from '@/utils/format';
-import { readBoardItems } from './readBoardItems';
 
 type Opened = {
   readonly board: Board | null;

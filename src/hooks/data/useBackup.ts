@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
-import { useBackupPicker } from '@/providers/BackupProvider';
+import { pickBackupFile } from '@/platform/backupFiles';
+import { output, type Destination, type StagedFile } from '@/platform/output';
 import { useNotebook } from '@/providers/NotebookProvider';
-import { useOutput, type Destination, type StagedFile } from '@/providers/OutputProvider';
 import type { BackupJob, BackupReport } from '@/types/notebook';
 import { describeBackup, describeRestore } from './backupMessages';
 
@@ -27,8 +27,6 @@ function describeFailure(kind: Progress['kind'], error: unknown): Result {
 /** Runs one backup or restore at a time. Show `job` modally, because the notebook is busy until it ends. */
 export function useBackup() {
   const notebook = useNotebook();
-  const pickFile = useBackupPicker();
-  const { output } = useOutput();
   const [job, setJob] = useState<Progress | null>(null);
   const [result, setResult] = useState<Result | null>(null);
   const running = useRef<AbortController | null>(null);
@@ -73,7 +71,7 @@ export function useBackup() {
     });
 
   async function restore() {
-    const file = await pickFile();
+    const file = await pickBackupFile();
     if (!file) return;
     await run('restore', async (restoreJob) => {
       setResult({ title: 'Restored', message: describeRestore(await notebook.restoreBackup(file, restoreJob)) });

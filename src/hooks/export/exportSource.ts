@@ -1,8 +1,8 @@
 import { exportableBoard, exportableNote, type Exportable, type ExportFormat } from '@/export';
 import { loadFontsFor } from '@/render/text';
 import type { BoardBackground, BoardItem, Notebook } from '@/types';
-import { isEmptyNote, shownTitle } from '@/utils/notes';
-import { readBoardItems } from '../board/readBoardItems';
+import { isEmptyNote, shownTitle } from '@/model/notes';
+import { readBoardItems } from '@/session';
 
 type BoardRequest = {
   readonly kind: 'board';

@@ -1,5 +1,5 @@
 import { safeFileName, type ExportPlan } from '@/export';
-import type { Output } from '@/providers/OutputProvider';
+import type { Output } from '@/platform/output';
 import type { Job } from '@/render/snapshot';
 import type { Paper } from '@/types';
 

@@ -1,10 +1,10 @@
 import { thumbnailDrawing } from '@/export';
-import type { ThumbnailStore } from '@/providers/OutputProvider';
+import type { ThumbnailStore } from '@/platform/thumbnails';
 import { renderPng } from '@/render/snapshot';
 import type { Board, BoardItem, Notebook } from '@/types';
-import { paperFor } from '@/utils/color';
+import { paperFor } from '@/model/ink';
 import { createTurns } from '@/utils/tasks';
-import { readBoardItems } from '../board/readBoardItems';
+import { readBoardItems } from '@/session';
 
 export type ThumbnailContext = {
   readonly notebook: Notebook;

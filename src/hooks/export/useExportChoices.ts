@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import type { ExportFormat } from '@/export';
 import { usePalette } from '@/theme';
 import type { BoardBackground } from '@/types';
-import { paperFor } from '@/utils/color';
+import { paperFor } from '@/model/ink';
 import type { ExportSource } from './exportSource';
 
 export type ExportChoices = {

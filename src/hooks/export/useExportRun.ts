@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { lowerScale, type ExportPlan } from '@/export';
-import { useOutput, type Destination, type StagedFile } from '@/providers/OutputProvider';
+import { output, type Destination, type StagedFile } from '@/platform/output';
 import { useToast } from '@/providers/ToastProvider';
 import { OutOfMemoryError } from '@/render/snapshot';
 import type { ExportRequest } from './exportSource';
@@ -25,7 +25,6 @@ function failureOf(error: unknown, plan: ExportPlan): ExportFailure {
 
 /** Runs one export at a time, until it is done or cancelled, or the request goes. */
 export function useExportRun(request: ExportRequest | null, onDone: () => void) {
-  const { output } = useOutput();
   const toast = useToast();
   const running = useRef<AbortController | null>(null);
   const [progress, setProgress] = useState<number | null>(null);

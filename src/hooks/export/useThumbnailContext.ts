@@ -1,12 +1,11 @@
 import { useMemo } from 'react';
 import { useNotebook } from '@/providers/NotebookProvider';
-import { useOutput } from '@/providers/OutputProvider';
+import { thumbnailStore as store } from '@/platform/thumbnails';
 import { usePalette } from '@/theme';
 import type { ThumbnailContext } from './thumbnails';
 
 export function useThumbnailContext(): ThumbnailContext {
   const notebook = useNotebook();
-  const { thumbnailStore: store } = useOutput();
   const { scheme } = usePalette();
-  return useMemo(() => ({ notebook, store, scheme }), [notebook, store, scheme]);
+  return useMemo(() => ({ notebook, store, scheme }), [notebook, scheme]);
 }

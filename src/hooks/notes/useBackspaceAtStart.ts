@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import type { TextInputKeyPressEvent } from 'react-native';
 
-import type { SpanEditor } from '@/utils/richText';
+import type { SpanEditor } from '@/model/richText';
 
 /** Longer than the gap between the events of one keystroke, shorter than a key's repeat. */
 const SAME_KEYSTROKE_MS = 35;

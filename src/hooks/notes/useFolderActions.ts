@@ -1,14 +1,13 @@
-import { useDevice } from '@/providers/DeviceProvider';
+import { device } from '@/platform/device';
 import { useNotebook } from '@/providers/NotebookProvider';
 import type { Folder } from '@/types';
 
 export function useFolderActions(folders: readonly Folder[]) {
   const notebook = useNotebook();
-  const { newId } = useDevice();
 
   /** Returns the new folder's id. */
   function create(name: string) {
-    const id = newId();
+    const id = device.newId();
     const now = Date.now();
     const sortIndex = folders.reduce((next, folder) => Math.max(next, folder.sortIndex + 1), 0);
     notebook.saveFolder({ id, name, createdAt: now, updatedAt: now, sortIndex });

@@ -9,7 +9,7 @@ import {
   type FieldSelection,
   type SpanEditor,
   type TextRange,
-} from '@/utils/richText';
+} from '@/model/richText';
 
 /** How long the native input may take to receive text that the editor has rewritten. */
 const REWRITE_MS = 250;

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 
 import { useNotebook } from '@/providers/NotebookProvider';
 import type { NoteDraft } from '@/types';
-import { plainTextOf, shownTitle } from '@/utils/notes';
-import { createSpanEditor, type EditKind } from '@/utils/richText';
+import { plainTextOf, shownTitle } from '@/model/notes';
+import { createSpanEditor, type EditKind } from '@/model/richText';
 
 import { createAutosave } from './createAutosave';
 import { usePinToggle } from './usePinToggle';

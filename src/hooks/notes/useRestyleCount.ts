@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { textOf, type Field } from '@/utils/richText';
+import { textOf, type Field } from '@/model/richText';
 
 const BEYOND_LATIN = /[^\0-\u024f\u2010-\u2026]/;
 

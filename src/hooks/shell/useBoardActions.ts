@@ -1,6 +1,6 @@
 import { TITLE_LIMIT } from '@/constants';
 import { useThumbnailRemoval } from '@/hooks/export';
-import { useDevice } from '@/providers/DeviceProvider';
+import { device } from '@/platform/device';
 import { useNotebook } from '@/providers/NotebookProvider';
 import { useToast } from '@/providers/ToastProvider';
 import type { Board } from '@/types';
@@ -12,13 +12,12 @@ const COPY_SUFFIX = ' copy';
 /** What the list does to whole boards. */
 export function useBoardActions() {
   const notebook = useNotebook();
-  const { newId } = useDevice();
   const toast = useToast();
   const removeThumbnail = useThumbnailRemoval();
 
   function freshFields() {
     const now = Date.now();
-    return { id: newId(), thumbnailPath: null, createdAt: now, updatedAt: now };
+    return { id: device.newId(), thumbnailPath: null, createdAt: now, updatedAt: now };
   }
 
   return {

@@ -9,7 +9,7 @@ import {
 } from '@shopify/react-native-skia';
 import { HIGHLIGHTER_ALPHA } from '@/constants';
 import type { InkTool, Paper } from '@/types';
-import { inkOnPaper } from '@/utils/color';
+import { inkOnPaper } from '@/model/ink';
 import { radiusAt, type Polyline } from '@/utils/items';
 import { drawPath } from './drawPath';
 import { addCenterLine, addOutline } from './linePaths';

@@ -1,6 +1,6 @@
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 import type { BoardItem, InkTool, Paper, ShapeItem, StrokeItem, TextItem } from '@/types';
-import { inkOnPaper } from '@/utils/color';
+import { inkOnPaper } from '@/model/ink';
 import { centerLinesOf } from '@/utils/items';
 import { paintText } from '../text';
 import { continuesStroke } from './batches';

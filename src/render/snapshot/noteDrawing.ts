@@ -1,7 +1,7 @@
 import { PaintStyle, Skia, StrokeCap, type SkCanvas } from '@shopify/react-native-skia';
 import { DEFAULT_PEN, PAPER_COLORS } from '@/constants';
 import type { Paper } from '@/types';
-import { inkOnPaper } from '@/utils/color';
+import { inkOnPaper } from '@/model/ink';
 import { layOut, paintLayout } from '../text';
 import { areaOf, type Framing } from './boardDrawing';
 import { CHECK_INDENT, type NoteLayout, type NoteRow } from './noteLayout';

@@ -1,4 +1,4 @@
-import { completeNote } from '@/utils/notes';
+import { completeNote } from '@/model/notes';
 import { foldQuery } from '@/utils/text';
 import { StoreWriteError } from '../errors';
 import { allRows, openTestNotebook, STORE_KINDS } from './support/notebooks';

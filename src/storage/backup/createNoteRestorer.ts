@@ -1,6 +1,6 @@
 import type { Folder, Note, NoteDraft } from '@/types';
 import type { RestoreReport } from '@/types/notebook';
-import { completeNote, folderNameKey, isEmptyNote } from '@/utils/notes';
+import { completeNote, folderNameKey, isEmptyNote } from '@/model/notes';
 import type { Store } from '../Store';
 import { asCopy, copyId } from './copies';
 

@@ -1,5 +1,5 @@
 import type { Board, Note, NoteSummary, Page } from '@/types';
-import { completeNote, isEmptyNote, summarizeNote } from '@/utils/notes';
+import { completeNote, isEmptyNote, summarizeNote } from '@/model/notes';
 import { matchBoard, noteSearchText, textsOf } from '../matching';
 import { compareFolders, inListOrder, noteKey, recencyKey, rowsBetween, type ListKey } from '../paging';
 import type { BoardMatch, Store } from '../Store';

@@ -1,5 +1,5 @@
 import type { SearchResults } from '@/types';
-import { summarizeNote } from '@/utils/notes';
+import { summarizeNote } from '@/model/notes';
 import { excerptAround, foldQuery } from '@/utils/text';
 import type { EditedView } from './createEditedView';
 

@@ -1,5 +1,5 @@
 import type { NoteDraft } from '@/types';
-import { completeNote, isEmptyNote } from '@/utils/notes';
+import { completeNote, isEmptyNote } from '@/model/notes';
 import type { Store } from '../Store';
 import { removeBoard } from './removeBoard';
 import { editedBoard, toItemWrites, type BoardEdit, type UnsavedEdits } from './UnsavedEdits';

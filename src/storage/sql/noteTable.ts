@@ -1,6 +1,6 @@
 import { PAGE_ROWS } from '@/constants';
 import type { Note, NoteSummary } from '@/types';
-import { completeNote, summarizeNote } from '@/utils/notes';
+import { completeNote, summarizeNote } from '@/model/notes';
 import { bodySchema } from '../bodySchema';
 import { noteSearchText } from '../matching';
 import { inListOrder, noteKey, readCursor, recencyKey, toPage } from '../paging';

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Touchable } from '@/components/ui';
-import { textOf } from '@/utils/richText';
+import { textOf } from '@/model/richText';
 
 import { SpanInput } from './SpanInput';
 import type { SpanInputProps } from './spanInputProps';

@@ -4,7 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui';
-import { isInChecklist, type SpanEditor } from '@/utils/richText';
+import { isInChecklist, type SpanEditor } from '@/model/richText';
 
 import { MarkButton } from './MarkButton';
 

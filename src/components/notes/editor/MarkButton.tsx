@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
 import { IconButton } from '@/components/ui';
-import { activeMarks, type Mark, type SpanEditor } from '@/utils/richText';
+import { activeMarks, type Mark, type SpanEditor } from '@/model/richText';
 
 type Props = { editor: SpanEditor; mark: Mark; label: string };
 

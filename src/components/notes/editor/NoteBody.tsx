@@ -1,7 +1,7 @@
 import { useCallback, useState, useSyncExternalStore } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { blocksOf, lengthOf, windowFields, type Field, type SpanEditor } from '@/utils/richText';
+import { blocksOf, lengthOf, windowFields, type Field, type SpanEditor } from '@/model/richText';
 
 import { FieldRow } from './FieldRow';
 import { BODY_LINE_HEIGHT, paddingOf } from './spanStyle';

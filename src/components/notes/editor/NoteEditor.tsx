@@ -4,7 +4,7 @@ import { AppText, DetailHeader, IconButton, Menu, Screen } from '@/components/ui
 import { useFolders, useOpenNote } from '@/hooks/notes';
 import type { NoteDraft } from '@/types';
 import { formatDate } from '@/utils/format';
-import { isEmptyNote } from '@/utils/notes';
+import { isEmptyNote } from '@/model/notes';
 
 import { NoteOverlays, type NoteOverlay } from '../NoteOverlays';
 import { FormatBar } from './FormatBar';

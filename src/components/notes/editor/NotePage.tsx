@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, useSyncExternalStore, type ReactNode } fro
 import { Pressable, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import type { SpanEditor } from '@/utils/richText';
+import type { SpanEditor } from '@/model/richText';
 
 import { FORMAT_BAR_HEIGHT } from './FormatBar';
 import { NoteBody } from './NoteBody';

@@ -3,7 +3,7 @@ import { Platform, Text, TextInput, type TextInputInstance } from 'react-native'
 
 import { useBackspaceAtStart, useNativeText, useRestyleCount } from '@/hooks/notes';
 import { TYPEFACES, usePalette } from '@/theme';
-import { NO_MARKS } from '@/utils/richText';
+import { NO_MARKS } from '@/model/richText';
 
 import type { SpanInputProps } from './spanInputProps';
 import { BODY_FONT_SIZE, BODY_LINE_HEIGHT, inkRoleOf, paddingOf, spanStyle } from './spanStyle';

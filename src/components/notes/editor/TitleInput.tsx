@@ -3,7 +3,7 @@ import { Platform, TextInput, type TextInputInstance } from 'react-native';
 
 import { TITLE_LIMIT } from '@/constants';
 import { usePalette } from '@/theme';
-import { cleanText, findChange } from '@/utils/richText';
+import { cleanText, findChange } from '@/model/richText';
 
 type Props = {
   title: string;

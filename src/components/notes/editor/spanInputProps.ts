@@ -1,4 +1,4 @@
-import type { Field, FieldSelection, SpanEditor } from '@/utils/richText';
+import type { Field, FieldSelection, SpanEditor } from '@/model/richText';
 
 export type SpanInputProps = {
   editor: SpanEditor;

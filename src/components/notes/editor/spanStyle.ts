@@ -1,5 +1,5 @@
 import { TYPEFACES } from '@/theme';
-import type { Field, Marks } from '@/utils/richText';
+import type { Field, Marks } from '@/model/richText';
 
 export const BODY_FONT_SIZE = 16;
 export const BODY_LINE_HEIGHT = 24;

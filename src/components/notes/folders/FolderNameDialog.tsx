@@ -1,7 +1,7 @@
 import { RenameDialog } from '@/components/ui';
 import { FOLDER_NAME_LIMIT } from '@/constants';
 import type { Folder } from '@/types';
-import { folderNameProblem } from '@/utils/notes';
+import { folderNameProblem } from '@/model/notes';
 
 type Props = {
   open: boolean;

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { Menu } from '@/components/ui';
 import { useNoteActions } from '@/hooks/notes';
 import type { Folder, NoteSummary, Point } from '@/types';
-import { shownTitle } from '@/utils/notes';
+import { shownTitle } from '@/model/notes';
 
 import { CardList } from '../CardList';
 import { NoteOverlays, type NoteOverlay } from '../NoteOverlays';

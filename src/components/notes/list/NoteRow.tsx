@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText, Icon, PaperCard } from '@/components/ui';
 import type { NoteSummary, Point } from '@/types';
 import { formatDate } from '@/utils/format';
-import { shownTitle } from '@/utils/notes';
+import { shownTitle } from '@/model/notes';
 
 import { FooterFact } from '../FooterFact';
 

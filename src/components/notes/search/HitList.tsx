@@ -1,6 +1,6 @@
 import { Button } from '@/components/ui';
 import type { SearchResults } from '@/types';
-import { shownTitle } from '@/utils/notes';
+import { shownTitle } from '@/model/notes';
 
 import { CardList } from '../CardList';
 import { HitCard } from './HitCard';

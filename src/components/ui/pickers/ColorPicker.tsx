@@ -2,7 +2,7 @@ import { colord, type HslaColor } from 'colord';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { SWATCHES } from '@/constants';
-import { parseColor, shortColor, toStoredColor } from '@/utils/color';
+import { parseColor, shortColor, toStoredColor } from '@/model/ink';
 import { AppText } from '../primitives/AppText';
 import { Button } from '../primitives/Button';
 import { InkDot } from '../primitives/InkDot';

@@ -1,7 +1,6 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { useCallback } from 'react';
 import { output } from '@/platform/output';
-import { BackupProvider } from '@/providers/BackupProvider';
 import { openTestNotebook } from '@/storage/__tests__/support/notebooks';
 import { board, idsOf, note } from '@/storage/__tests__/support/records';
 import { useBackup, useNotebookQuery, usePagedRows } from '..';
@@ -84,7 +83,7 @@ test('a second tap starts no second backup, and one that cannot be saved is offe
   const deliver = jest.fn().mockRejectedValueOnce(new Error('denied')).mockResolvedValue('handed-over');
   const { stageFile } = output;
   jest.spyOn(output, 'stageFile').mockImplementation(async (...args) => ({ ...(await stageFile(...args)), deliver }));
-  const { result } = await renderHook(useBackup, { wrapper: BackupProvider });
+  const { result } = await renderHook(useBackup);
 
   await act(() => Promise.all([result.current.backUp(), result.current.backUp()]));
   expect(result.current).toMatchObject({ job: null, result: { title: "Couldn't save the backup" } });

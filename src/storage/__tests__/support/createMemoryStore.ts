@@ -1,5 +1,5 @@
 import type { Board, BoardItem, Folder, Note } from '@/types';
-import { summarizeNote } from '@/utils/notes';
+import { summarizeNote } from '@/model/notes';
 import { StoreWriteError } from '../../errors';
 import { matchBoard, noteSearchText, textsOf } from '../../matching';
 import { compareFolders, compareIds, inListOrder, noteKey, recencyKey, rowsBetween, toPage } from '../../paging';

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform, TextInput } from 'react-native';
 
 import { TYPEFACES } from '@/theme';
-import { createSpanEditor } from '@/utils/richText';
+import { createSpanEditor } from '@/model/richText';
 
 import { NoteBody } from '../NoteBody';
 

@@ -1,4 +1,4 @@
-import { blocksOf, findChange, textOf, type SpanEditor } from '@/utils/richText';
+import { blocksOf, findChange, textOf, type SpanEditor } from '@/model/richText';
 
 import { handleBeforeInput } from './handleBeforeInput';
 import { handleKey } from './handleKey';

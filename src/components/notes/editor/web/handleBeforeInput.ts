@@ -1,4 +1,4 @@
-import type { Mark, SpanEditor, TextRange } from '@/utils/richText';
+import type { Mark, SpanEditor, TextRange } from '@/model/richText';
 
 const MARK_INPUTS: Record<string, Mark | undefined> = {
   formatBold: 'bold',

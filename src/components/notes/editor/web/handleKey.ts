@@ -1,4 +1,4 @@
-import { lengthOf, type Field, type Mark, type SpanEditor, type TextRange } from '@/utils/richText';
+import { lengthOf, type Field, type Mark, type SpanEditor, type TextRange } from '@/model/richText';
 
 import { BODY_LINE_HEIGHT, paddingOf } from '../spanStyle';
 import { caretBox } from './offsets';

@@ -1,4 +1,4 @@
-import type { TextRange } from '@/utils/richText';
+import type { TextRange } from '@/model/richText';
 
 const lengthOfNode = (node: Node) => node.textContent?.length ?? 0;
 

@@ -1,5 +1,5 @@
 import type { RichBlock } from '@/types';
-import type { TextRange } from '../text';
+import type { TextRange } from '@/utils/text';
 
 import { blocksOf, extentOf, groupBlocks, locate, paragraphOf, type Field } from './fields';
 import { lengthOf, type Marks } from './spans';

@@ -1,0 +1,5 @@
+export { openBoardSession } from './boardSession';
+export type { BoardSession, SessionState } from './boardSession';
+export { feedLoop } from './frameLoop';
+export type { FrameLoop, FrameLoopRef } from './frameLoop';
+export { readBoardItems } from './readBoardItems';
