@@ -3,7 +3,8 @@ import { BoardGrid, BoardMenu, type BoardMenuTarget } from '@/components/boards'
 import { BlankState, CreateButton, ReadFailure, Screen, TabHeader } from '@/components/ui';
 import { usePagedRows } from '@/hooks/data';
 import { useBoardActions, useOpenOnce } from '@/hooks/shell';
-import type { Board, Notebook, Point } from '@/types';
+import type { Notebook } from '@/storage';
+import type { Board, Point } from '@/types';
 
 const readBoards = (notebook: Notebook, after: string | null) => notebook.listBoards(after);
 const routeOf = ({ id }: Board) => ({ pathname: '/board/[id]', params: { id } });

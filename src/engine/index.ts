@@ -1,17 +1,14 @@
 export { cameraShowing, fitCamera, frameBounds, nudgeIntoClear, zoomAboutCenter } from './geometry/framing';
 export { cornersOf, endsOf, extentOf, selectionBox } from './geometry/handles';
-export { placeBounds } from './geometry/placement';
 export { createDocument, writesFor } from './scene/document';
 export type { BoardDocument } from './scene/document';
 export { createScene } from './scene/scene';
 export type { Scene } from './scene/scene';
 export { createEditor } from './tools/editor';
 export type { EditorState } from './tools/editor';
-export type { Restyle } from './tools/selection';
 export { createToolbox, shownStyle } from './tools/toolbox';
 export type { ShownStyle, Toolbox, ToolName } from './tools/toolbox';
 export type { Display, Preview } from './tools/toolContext';
-export { withMeasuredBox } from './tools/typing';
 export { keepCenter, toScreen, visibleArea } from './touch/camera';
 export { UNSETTLED_POINTS } from './touch/liveInk';
 export type { LiveInk } from './touch/liveInk';

@@ -1,7 +1,8 @@
 import { PAPER_COLORS } from '@/constants';
+import { isText, type BoardItem, type TextItem } from '@/model';
 import { areaOf, boardDrawing, OutOfMemoryError, renderDataUri, type Framing, type Job } from '@/render/snapshot';
 import { isRightToLeft, linesOf } from '@/render/text';
-import type { BoardItem, Bounds, Paper, TextItem } from '@/types';
+import type { Bounds, Paper } from '@/types';
 import { inflate, overlaps } from '@/utils/geometry';
 import { cropTo, PADDING, scaleToFit } from './framing';
 import { A4, escapeHtml, printableArea, printDocument } from './printDocument';
@@ -67,7 +68,7 @@ type BoardPages = { readonly title: string; readonly items: readonly BoardItem[]
 
 /** Paints one page at a time, so only one is ever held as pixels. */
 export async function boardHtml({ title, items, pages }: BoardPages, paper: Paper, job: Job) {
-  const texts = items.filter((item) => item.kind === 'text').sort((a, b) => a.y - b.y || a.x - b.x);
+  const texts = items.filter((item) => isText(item)).sort((a, b) => a.y - b.y || a.x - b.x);
   let body = '';
   for (const [index, framing] of pages.entries()) {
     const onProgress = (fraction: number) => job.onProgress?.((index + fraction) / pages.length);

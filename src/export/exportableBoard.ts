@@ -1,5 +1,5 @@
+import type { BoardItem } from '@/model';
 import { boardDrawing, type Framing } from '@/render/snapshot';
-import type { BoardItem } from '@/types';
 import { unionOf } from '@/utils/geometry';
 import { BOARD_MARGIN, boardHtml, framePages, pageShareOf } from './boardHtml';
 import { shrinkTo } from './framing';

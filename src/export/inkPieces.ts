@@ -1,6 +1,6 @@
-import type { BoardItem, Bounds, ShapeItem, StrokeItem } from '@/types';
+import { isText, kindOf, radiusAt, type BoardItem } from '@/model';
+import type { Bounds } from '@/types';
 import { boundsOfPoints, inflate, intersectionOf } from '@/utils/geometry';
-import { centerLinesOf, radiusAt } from '@/utils/items';
 import { sizeOf } from './framing';
 
 /** Anything up to this many units across is never cut by a page's edge. */
@@ -16,11 +16,11 @@ function* cellsOf(box: Bounds) {
   }
 }
 
-function* piecesAlong(item: StrokeItem | ShapeItem) {
+function* piecesAlong(item: BoardItem) {
   const reach = radiusAt(item.width, 1) + TOLERANCE;
   const halfPiece = PIECE_SIZE / 2 - reach;
   const pieceAround = (run: number[]) => intersectionOf(item, inflate(boundsOfPoints(run), reach));
-  for (const { points } of centerLinesOf(item, TOLERANCE)) {
+  for (const { points } of kindOf(item).outline(item, TOLERANCE)) {
     let run = points.slice(0, 2);
     let runLength = 0;
     for (let i = 2; i < points.length; i += 2) {
@@ -45,5 +45,5 @@ function* piecesAlong(item: StrokeItem | ShapeItem) {
 export function inkPiecesOf(item: BoardItem): Iterable<Bounds> {
   const { width, height } = sizeOf(item);
   if (width <= PIECE_SIZE && height <= PIECE_SIZE) return [item];
-  return item.kind === 'text' ? cellsOf(item) : piecesAlong(item);
+  return isText(item) ? cellsOf(item) : piecesAlong(item);
 }

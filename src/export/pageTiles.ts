@@ -1,4 +1,5 @@
-import type { BoardItem, Bounds } from '@/types';
+import type { BoardItem } from '@/model';
+import type { Bounds } from '@/types';
 import { unionOf } from '@/utils/geometry';
 import { sizeOf } from './framing';
 import { inkPiecesOf, PIECE_SIZE } from './inkPieces';

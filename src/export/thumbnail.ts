@@ -1,5 +1,6 @@
+import type { BoardItem } from '@/model';
 import { boardDrawing, type Framing } from '@/render/snapshot';
-import type { BoardItem, Bounds, Paper } from '@/types';
+import type { Bounds, Paper } from '@/types';
 import { centerOf, clamp, intersectionOf, overlaps, unionOf } from '@/utils/geometry';
 import { centerOn, scaleToFit, sizeOf } from './framing';
 

@@ -1,7 +1,6 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { claimDatabase, onLeavingForeground, openDatabase } from '@/platform/database';
-import { createNotebook, createWriteQueue, NewerDatabaseError, openSqlStore } from '@/storage';
-import type { Notebook } from '@/types';
+import { createNotebook, createWriteQueue, NewerDatabaseError, openSqlStore, type Notebook } from '@/storage';
 
 export type OpenProblem = 'failed' | 'newerVersion' | 'otherTab';
 

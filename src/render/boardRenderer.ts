@@ -1,5 +1,6 @@
 import type { BoardDocument, Display } from '@/engine';
-import type { BoardItem, Bounds, Camera } from '@/types';
+import type { BoardItem } from '@/model';
+import type { Bounds, Camera } from '@/types';
 import { nextTask } from '@/utils/tasks';
 import { createOverlayLayer } from './overlay/overlayLayer';
 import { viewThrough, type Screen, type Sheet } from './paint/sheet';

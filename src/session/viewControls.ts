@@ -1,6 +1,7 @@
 import { cameraShowing, fitCamera, frameBounds, nudgeIntoClear, zoomAboutCenter, type Scene } from '@/engine';
+import type { TextItem } from '@/model';
 import { caretRect } from '@/render/text';
-import type { Bounds, Camera, TextItem } from '@/types';
+import type { Bounds, Camera } from '@/types';
 import { inflate } from '@/utils/geometry';
 
 // In screen pixels.

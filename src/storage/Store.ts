@@ -1,15 +1,5 @@
-import type {
-  Board,
-  Folder,
-  FolderDeleteMode,
-  FolderSummary,
-  ItemWrites,
-  LoadedItems,
-  Note,
-  NotePageRequest,
-  NoteSummary,
-  Page,
-} from '@/types';
+import type { ItemWrites, LoadedItems } from '@/model';
+import type { Board, Folder, FolderDeleteMode, FolderSummary, Note, NotePageRequest, NoteSummary, Page } from '@/types';
 
 export type BoardChanges = Partial<Omit<Board, 'id' | 'createdAt'>>;
 

@@ -1,4 +1,5 @@
-import type { Board, BoardItem, Note } from '@/types';
+import { textsIn, type BoardItem } from '@/model';
+import type { Board, Note } from '@/types';
 import { foldText } from '@/utils/text';
 import { compareIds } from './paging';
 import type { BoardMatch, BoardText } from './Store';
@@ -7,7 +8,7 @@ import type { BoardMatch, BoardText } from './Store';
 export const noteSearchText = (note: Note): string => `${foldText(note.title)}\n${foldText(note.plainText)}`;
 
 export function textsOf(items: readonly BoardItem[]): BoardText[] {
-  return items.flatMap((item) => (item.kind === 'text' ? [{ id: item.id, text: item.text }] : []));
+  return items.flatMap((item) => textsIn([item]).map((text) => ({ id: item.id, text })));
 }
 
 export function matchBoard(board: Board, texts: readonly BoardText[], needle: string): BoardMatch | null {

@@ -1,5 +1,5 @@
 import { IconButton, Panel } from '@/components/ui';
-import type { ShapeKind } from '@/types';
+import type { ShapeKind } from '@/model';
 
 const SHAPES = [
   { kind: 'rect', label: 'Rectangle' },

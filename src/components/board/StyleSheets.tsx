@@ -1,6 +1,7 @@
 import { ColorSheet, SizeSheet } from '@/components/ui';
-import type { Restyle, ShownStyle } from '@/engine';
+import type { ShownStyle } from '@/engine';
 import { useRecentColors } from '@/hooks/board';
+import type { Restyle } from '@/model';
 import { usePalette } from '@/theme';
 import { inkOnPaper } from '@/model/ink';
 import type { StyleSheetName } from './StyleButtons';

@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState, type ComponentRef } from 'react';
 import { TextInput, View } from 'react-native';
 import { toScreen } from '@/engine';
+import type { TextItem } from '@/model';
 import { isRightToLeft, loadFontsFor, TEXT_LINE_HEIGHT, TEXT_WRAP_EMS } from '@/render/text';
 import type { BoardSession } from '@/session';
 import { TYPEFACES } from '@/theme';
-import type { Bounds, Camera, Paper, TextItem } from '@/types';
+import type { Bounds, Camera, Paper } from '@/types';
 import { inkOnPaper } from '@/model/ink';
 
 type TextOverlayProps = {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
+import { withBounds } from '@/model';
 import { overlaps } from '@/utils/geometry';
-import { withBounds } from '@/utils/items';
 import { cameraShowing, createDocument, createScene, fitCamera, toScreen, writesFor } from '..';
 import { createHand } from './hand';
 import { play, randomEdits } from './randomEdits';

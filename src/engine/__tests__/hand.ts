@@ -1,8 +1,8 @@
+import { unpackPoints } from '@/model';
 import { createDocument, createEditor, createRouter, createToolbox, routeTouch } from '..';
-import { unpackPoints } from '@/utils/items';
 
 const NO_DISPLAY = { preview() {}, select() {}, conceal() {}, reveal() {} };
-const measureRoughly = (text, fontSize) => ({ width: text.length * fontSize * 0.5, height: fontSize * 1.4 });
+const measureRoughly = ({ text, fontSize }) => ({ width: text.length * fontSize * 0.5, height: fontSize * 1.4 });
 
 export const line = ([ax, ay], [bx, by], steps = 10) =>
   Array.from({ length: steps + 1 }, (_, i) => [ax + ((bx - ax) * i) / steps, ay + ((by - ay) * i) / steps]);

@@ -1,6 +1,6 @@
-import type { BoardItem, Bounds, Point } from '@/types';
-import { boundsOfFrame, inflate, unionOf } from '@/utils/geometry';
-import { isLineKind } from './snapping';
+import { isConnector, kindOf, type BoardItem } from '@/model';
+import type { Bounds, Point } from '@/types';
+import { inflate, unionOf } from '@/utils/geometry';
 
 // In screen pixels.
 const BOX_GAP = 6;
@@ -9,7 +9,7 @@ export const HANDLE_REACH = 24;
 
 /** What the items cover; for text, its box without the room left for overhang. */
 export function extentOf(items: readonly BoardItem[]): Bounds | null {
-  return unionOf(items.map((item) => (item.kind === 'text' ? boundsOfFrame(item) : item)));
+  return unionOf(items.map((item) => kindOf(item).extent(item)));
 }
 
 /** Clockwise from the top left. */
@@ -33,7 +33,7 @@ export function selectionBox(extent: Bounds, zoom: number): Bounds {
 /** The two ends of a selection that is one line or arrow. */
 export function endsOf(items: readonly BoardItem[]): Point[] | null {
   const [item] = items;
-  if (items.length !== 1 || item.kind === 'stroke' || !isLineKind(item.kind)) return null;
+  if (items.length !== 1 || !isConnector(item)) return null;
   return [
     { x: item.x, y: item.y },
     { x: item.x + item.w, y: item.y + item.h },

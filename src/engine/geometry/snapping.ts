@@ -1,11 +1,9 @@
-import type { Frame, Point, ShapeKind } from '@/types';
-import { snapToGrid } from '@/utils/items';
+import { isConnectorKind, snapToGrid, type ShapeKind } from '@/model';
+import type { Frame, Point } from '@/types';
 
 const SQUARE_SLACK = 0.1;
 const ANGLE_STEP = Math.PI / 4;
 const ANGLE_SLACK = (4 * Math.PI) / 180;
-
-export const isLineKind = (kind: string) => kind === 'line' || kind === 'arrow';
 
 /** The offset from `from` to `to`, turned onto a multiple of 45° when it is close to one. */
 export function snappedOffset(from: Point, to: Point): { w: number; h: number } {
@@ -20,7 +18,7 @@ export function snappedOffset(from: Point, to: Point): { w: number; h: number } 
 
 /** The frame of a shape dragged in any direction, with near-squares made square. */
 export function draggedFrame(kind: ShapeKind, from: Point, to: Point): Frame {
-  if (isLineKind(kind)) return { x: snapToGrid(from.x), y: snapToGrid(from.y), ...snappedOffset(from, to) };
+  if (isConnectorKind(kind)) return { x: snapToGrid(from.x), y: snapToGrid(from.y), ...snappedOffset(from, to) };
   let w = snapToGrid(Math.abs(to.x - from.x));
   let h = snapToGrid(Math.abs(to.y - from.y));
   if (Math.abs(w - h) <= Math.max(w, h) * SQUARE_SLACK) w = h = Math.max(w, h);

@@ -1,4 +1,4 @@
-import type { BoardItem, ItemWrites } from '@/types';
+import type { BoardItem, ItemWrites } from '@/model';
 import { createHistory, isEmptyChange } from './history';
 import { createScene, type Change } from './scene';
 

@@ -1,6 +1,5 @@
 import { STROKE_POINT_LIMIT } from '@/constants';
-import type { StrokeItem } from '@/types';
-import { packPoints, packPressures, withBounds, type Polyline } from '@/utils/items';
+import { packPoints, packPressures, withBounds, type Polyline, type StrokeItem } from '@/model';
 import type { InkStyle } from '../touch/liveInk';
 import type { ToolContext } from './toolContext';
 

@@ -1,4 +1,5 @@
-import type { BoardItem, Point, TextItem } from '@/types';
+import { isText, type BoardItem, type MeasureText, type Restyle, type TextItem } from '@/model';
+import type { Point } from '@/types';
 import { inflate } from '@/utils/geometry';
 import { HANDLE_REACH, selectionBox } from '../geometry/handles';
 import { itemsAtTap } from '../geometry/hitTest';
@@ -7,12 +8,12 @@ import type { Gesture, TouchRole } from '../touch/routerState';
 import { commitInk } from './commitInk';
 import { startEraserDrag } from './eraserDrag';
 import { startLassoDrag } from './lassoDrag';
-import { createSelection, type Restyle } from './selection';
+import { createSelection } from './selection';
 import { startSelectionDrag } from './selectionDrag';
 import { startShapeDrag } from './shapeDrag';
 import { nibOf, restyleTool, type Toolbox } from './toolbox';
 import type { Drag, ToolContext } from './toolContext';
-import { createTyping, type MeasureText } from './typing';
+import { createTyping } from './typing';
 
 // In screen pixels.
 const TAP_REACH = 14;
@@ -55,7 +56,7 @@ export function createEditor(context: ToolContext, initial: Toolbox, measure: Me
     const current = selection.items();
     const isSame = tapped.length === current.length && tapped.every((item, index) => item === current[index]);
     selection.set(isSame ? [] : tapped);
-    if (isSame && tapped.length === 1 && tapped[0].kind === 'text') typing.begin(tapped[0]);
+    if (isSame && tapped.length === 1 && isText(tapped[0])) typing.begin(tapped[0]);
   }
 
   function startDrag(at: Point, zoom: number): Drag | null {

@@ -1,4 +1,5 @@
-import type { BoardItem, Point } from '@/types';
+import type { BoardItem } from '@/model';
+import type { Point } from '@/types';
 import { itemsUnder } from '../geometry/hitTest';
 import type { Drag, ToolContext } from './toolContext';
 

@@ -1,6 +1,7 @@
-import type { BoardItem, Point } from '@/types';
+import type { BoardItem } from '@/model';
+import type { Point } from '@/types';
 import { distanceBetween } from '@/utils/geometry';
-import { itemsInLasso } from '../geometry/hitTest';
+import { itemsInLasso } from '../geometry/lasso';
 import type { Drag, ToolContext } from './toolContext';
 
 // In screen pixels.

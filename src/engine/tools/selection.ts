@@ -1,21 +1,10 @@
-import type { BoardItem, Bounds } from '@/types';
-import { withBounds } from '@/utils/items';
+import { kindOf, restyleItem, shiftBy, type BoardItem, type Restyle } from '@/model';
+import type { Bounds } from '@/types';
 import { extentOf } from '../geometry/handles';
-import { placeItem, shiftBy, withFontSize } from '../geometry/placement';
 import type { ToolContext } from './toolContext';
 
 // In screen pixels.
 const COPY_OFFSET = 24;
-
-export type Restyle = { readonly color: string } | { readonly width: number } | { readonly fontSize: number };
-
-/** The same item when the style changes nothing in it. */
-export function restyleItem(item: BoardItem, style: Restyle): BoardItem {
-  if ('color' in style) return item.color === style.color ? item : { ...item, ...style };
-  if ('width' in style)
-    return item.kind === 'text' || item.width === style.width ? item : withBounds({ ...item, ...style });
-  return item.kind !== 'text' || item.fontSize === style.fontSize ? item : withFontSize(item, style.fontSize);
-}
 
 /** The selected items, bottom first, kept current through edits, undo and redo. */
 export function createSelection({ document, display, stamp }: ToolContext, onChange: () => void) {
@@ -41,7 +30,7 @@ export function createSelection({ document, display, stamp }: ToolContext, onCha
     duplicate(zoom: number): void {
       const offset = shiftBy(COPY_OFFSET / zoom, COPY_OFFSET / zoom);
       const { createdAt } = stamp();
-      const copies = items.map((item, order) => ({ ...placeItem(item, offset), ...stamp(order), createdAt }));
+      const copies = items.map((item, order) => ({ ...kindOf(item).place(item, offset), ...stamp(order), createdAt }));
       document.commit({ before: [], after: copies });
       set(copies);
     },

@@ -1,9 +1,19 @@
-import type { BoardItem, Bounds, Frame, Point, ShapeItem } from '@/types';
+import {
+  isClosedShape,
+  isConnector,
+  kindOf,
+  shiftBy,
+  snapToGrid,
+  withBounds,
+  type BoardItem,
+  type ClosedShape,
+  type Connector,
+  type Placement,
+} from '@/model';
+import type { Bounds, Frame, Point } from '@/types';
 import { boundsOfFrame, clamp, containsPoint, distanceBetween } from '@/utils/geometry';
-import { snapToGrid, withBounds } from '@/utils/items';
 import { cornersOf, endsOf, HANDLE_REACH, selectionBox } from '../geometry/handles';
-import { placeItem, shiftBy, type Placement } from '../geometry/placement';
-import { draggedFrame, isLineKind, snappedOffset } from '../geometry/snapping';
+import { draggedFrame, snappedOffset } from '../geometry/snapping';
 import { SMALLEST_SHAPE } from './shapeDrag';
 import type { Drag, ToolContext } from './toolContext';
 
@@ -23,8 +33,8 @@ function handleAt(items: readonly BoardItem[], extent: Bounds, at: Point, zoom: 
   return nearest <= clamp(innerReach, INNER_HANDLE_REACH, HANDLE_REACH) ? gaps.indexOf(nearest) : NO_HANDLE;
 }
 
-function reshapedFrame(shape: ShapeItem, handle: number, by: Point): Frame {
-  if (!isLineKind(shape.kind)) {
+function reshapedFrame(shape: ClosedShape | Connector, handle: number, by: Point): Frame {
+  if (!isConnector(shape)) {
     const corners = cornersOf(boundsOfFrame(shape));
     return draggedFrame(shape.kind, corners[(handle + 2) % 4], offsetBy(corners[handle], by));
   }
@@ -56,7 +66,7 @@ export function startSelectionDrag(
 ): Drag {
   const handle = handleAt(items, extent, start, zoom);
   const [first] = items;
-  const shape = items.length === 1 && first.kind !== 'stroke' && first.kind !== 'text' ? first : null;
+  const shape = items.length === 1 && (isClosedShape(first) || isConnector(first)) ? first : null;
   let result: (() => BoardItem[]) | null = null;
 
   return {
@@ -64,7 +74,7 @@ export function startSelectionDrag(
       const by = { x: to.x - start.x, y: to.y - start.y };
       if (!shape || handle === NO_HANDLE) {
         const placement = handle === NO_HANDLE ? shiftBy(by.x, by.y) : scaling(extent, handle, by, zoom);
-        result = () => items.map((item) => placeItem(item, placement));
+        result = () => items.map((item) => kindOf(item).place(item, placement));
         return display.preview({ kind: 'carry', items, placement });
       }
       const item = withBounds({ ...shape, ...reshapedFrame(shape, handle, by) });

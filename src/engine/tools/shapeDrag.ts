@@ -1,6 +1,6 @@
-import type { Point, ShapeFields, ShapeItem } from '@/types';
+import { withBounds, type BoardItem, type ShapeKind } from '@/model';
+import type { Point } from '@/types';
 import { distanceBetween } from '@/utils/geometry';
-import { withBounds } from '@/utils/items';
 import { draggedFrame } from '../geometry/snapping';
 import type { Drag, ToolContext } from './toolContext';
 
@@ -9,12 +9,12 @@ export const SMALLEST_SHAPE = 6;
 
 export function startShapeDrag(
   { document, display, stamp }: ToolContext,
-  style: Pick<ShapeFields, 'kind' | 'color' | 'width'>,
+  style: { kind: ShapeKind; color: string; width: number },
   start: Point,
   zoom: number,
 ): Drag {
   const fields = { ...stamp(), ...style };
-  let item: ShapeItem | null = null;
+  let item: BoardItem | null = null;
   return {
     move(to) {
       const hasSize = distanceBetween(start, to) * zoom >= SMALLEST_SHAPE;

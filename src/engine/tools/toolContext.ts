@@ -1,11 +1,11 @@
-import type { BoardItem, Point, ShapeItem } from '@/types';
-import type { Placement } from '../geometry/placement';
+import type { BoardItem, Placement } from '@/model';
+import type { Point } from '@/types';
 import type { BoardDocument } from '../scene/document';
 
 /** What a drag shows before it changes anything. */
 export type Preview =
   | { readonly kind: 'eraser'; readonly at: Point; readonly radius: number }
-  | { readonly kind: 'shape'; readonly item: ShapeItem }
+  | { readonly kind: 'shape'; readonly item: BoardItem }
   | { readonly kind: 'lasso'; readonly points: readonly number[] }
   | { readonly kind: 'carry'; readonly items: readonly BoardItem[]; readonly placement: Placement };
 

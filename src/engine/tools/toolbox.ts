@@ -1,6 +1,5 @@
 import { DEFAULT_HIGHLIGHTER } from '@/constants';
-import type { BoardItem, ShapeKind } from '@/types';
-import type { Restyle } from './selection';
+import { isText, type BoardItem, type Restyle, type ShapeKind } from '@/model';
 
 export type ToolName = 'pen' | 'highlighter' | 'eraser' | 'shape' | 'text' | 'select';
 
@@ -40,9 +39,8 @@ export type ShownStyle = { readonly color: string; readonly size: number; readon
 
 /** What the colour and size controls show: the text being typed, else the selection, else the tool. */
 export function shownStyle(toolbox: Toolbox, targets: readonly BoardItem[]): ShownStyle {
-  const item = targets.find(({ kind }) => kind !== 'text') ?? targets[0];
-  if (item)
-    return { color: item.color, size: item.kind === 'text' ? item.fontSize : item.width, isText: item.kind === 'text' };
+  const item = targets.find((target) => !isText(target)) ?? targets[0];
+  if (item) return { color: item.color, size: isText(item) ? item.fontSize : item.width, isText: isText(item) };
   const { color, width } = nibOf(toolbox);
   return { color, size: toolbox.tool === 'text' ? toolbox.fontSize : width, isText: toolbox.tool === 'text' };
 }

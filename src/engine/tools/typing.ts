@@ -1,17 +1,18 @@
 import { BOARD_TEXT_LIMIT, WIDTH_RANGE } from '@/constants';
-import type { Point, Size, TextFields, TextItem } from '@/types';
-import { snapToGrid, withBounds } from '@/utils/items';
+import {
+  isText,
+  restyleItem,
+  snapToGrid,
+  withText,
+  type MeasureText,
+  type Restyle,
+  type TextFields,
+  type TextItem,
+} from '@/model';
+import type { Point } from '@/types';
 import { cutText } from '@/utils/text';
 import { itemsUnder } from '../geometry/hitTest';
-import { restyleItem, type Restyle } from './selection';
 import type { ToolContext } from './toolContext';
-
-export type MeasureText = (text: string, fontSize: number) => Size;
-
-export function withMeasuredBox(item: TextFields, measure: MeasureText): TextItem {
-  const { width, height } = measure(item.text, item.fontSize);
-  return withBounds({ ...item, w: width, h: height });
-}
 
 /**
  * The text being edited. Each keystroke goes to the board, so it is saved like any other edit, and the whole
@@ -42,28 +43,38 @@ export function createTyping({ document, display, stamp }: ToolContext, measure:
     /** Edits the text at the point, or starts one whose first line is centred on it. */
     beginAt(at: Point, reach: number, style: Pick<TextFields, 'color' | 'fontSize'>): void {
       const touched = itemsUnder(document.scene, { from: at, to: at, radius: reach });
-      const existing = touched.filter((item) => item.kind === 'text').pop();
+      const existing = touched.filter((item) => isText(item)).pop();
       if (existing) return begin(existing);
-      const frame = { x: snapToGrid(at.x), y: snapToGrid(at.y - measure('', style.fontSize).height / 2), w: 0, h: 0 };
+      const frame = {
+        x: snapToGrid(at.x),
+        y: snapToGrid(at.y - measure({ text: '', ...style }).height / 2),
+        w: 0,
+        h: 0,
+      };
       begin(
-        withMeasuredBox({ ...stamp(), ...style, ...frame, kind: 'text', width: WIDTH_RANGE.min, text: '' }, measure),
+        withText<TextFields>(
+          { ...stamp(), ...style, ...frame, kind: 'text', width: WIDTH_RANGE.min, text: '' },
+          '',
+          measure,
+        ),
       );
     },
 
     setText(text: string): void {
-      if (draft) update(withMeasuredBox({ ...draft, text: cutText(text, BOARD_TEXT_LIMIT) }, measure));
+      if (draft) update(withText(draft, cutText(text, BOARD_TEXT_LIMIT), measure));
     },
 
     /** After a font has arrived, which can be after the typing has ended. */
     remeasure(id: string): void {
-      if (draft?.id === id) return update(withMeasuredBox(draft, measure));
+      if (draft?.id === id) return update(withText(draft, draft.text, measure));
       const item = document.scene.get(id);
-      if (item?.kind === 'text') document.commit({ before: [item], after: [withMeasuredBox(item, measure)] }, sitting);
+      if (item && isText(item))
+        document.commit({ before: [item], after: [withText(item, item.text, measure)] }, sitting);
     },
 
     restyle(style: Restyle): void {
       const next = draft && restyleItem(draft, style);
-      if (next?.kind === 'text' && next !== draft) update(next);
+      if (next && isText(next) && next !== draft) update(next);
     },
 
     finish(): void {

@@ -1,6 +1,6 @@
-import type { InkTool, Point } from '@/types';
+import { snapToGrid, type InkTool } from '@/model';
+import type { Point } from '@/types';
 import { distanceBetween, squaredDistanceToSegment } from '@/utils/geometry';
-import { snapToGrid } from '@/utils/items';
 
 export type InkStyle = { readonly tool: InkTool; readonly color: string; readonly width: number };
 

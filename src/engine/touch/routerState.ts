@@ -1,5 +1,5 @@
+import type { Polyline } from '@/model';
 import type { Bounds, Camera, Point } from '@/types';
-import type { Polyline } from '@/utils/items';
 import type { InkStyle, LiveInk } from './liveInk';
 import type { Motion, TrailMark } from './motion';
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
+import { kindOf } from '@/model';
 import { areaOf } from '@/render/snapshot';
 import { containsBounds, containsPoint, inflate } from '@/utils/geometry';
-import { centerLinesOf } from '@/utils/items';
 import { framePages } from '../boardHtml';
 import { PAGE_LIMIT, tilePages } from '../pageTiles';
 import { mark, shape, stroke } from './items';
@@ -24,16 +24,18 @@ const item = fc.oneof(
 const board = fc.array(item, { minLength: 1, maxLength: 6 });
 
 function pointsOn(drawn) {
-  return centerLinesOf(drawn, 0.5).flatMap(({ points }) => {
-    const found = [{ x: points[0], y: points[1] }];
-    for (let i = 2; i < points.length; i += 2) {
-      const [dx, dy] = [points[i] - points[i - 2], points[i + 1] - points[i - 1]];
-      const steps = Math.ceil(Math.hypot(dx, dy) / 15);
-      for (let step = 1; step <= steps; step++)
-        found.push({ x: points[i - 2] + (dx * step) / steps, y: points[i - 1] + (dy * step) / steps });
-    }
-    return found;
-  });
+  return kindOf(drawn)
+    .outline(drawn, 0.5)
+    .flatMap(({ points }) => {
+      const found = [{ x: points[0], y: points[1] }];
+      for (let i = 2; i < points.length; i += 2) {
+        const [dx, dy] = [points[i] - points[i - 2], points[i + 1] - points[i - 1]];
+        const steps = Math.ceil(Math.hypot(dx, dy) / 15);
+        for (let step = 1; step <= steps; step++)
+          found.push({ x: points[i - 2] + (dx * step) / steps, y: points[i - 1] + (dy * step) / steps });
+      }
+      return found;
+    });
 }
 
 test('all ink is on some page, and every page has ink and is about a tile at most', async () => {

@@ -1,7 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useNotebook } from '@/providers/NotebookProvider';
-import type { Notebook, NotebookTopic } from '@/types';
+import type { Notebook } from '@/storage';
+import type { NotebookTopic } from '@/types';
 
 type Read<Data> = (notebook: Notebook) => Promise<Data>;
 type Answer<Data> = { readonly read: Read<Data> | null; readonly data?: Data; readonly failed: boolean };

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef } from 'react';
-import type { Notebook, NotebookTopic, Page } from '@/types';
+import type { Notebook } from '@/storage';
+import type { NotebookTopic, Page } from '@/types';
 import { useNotebookQuery } from './useNotebookQuery';
 
 type ReadPage<Row> = (notebook: Notebook, after: string | null) => Promise<Page<Row>>;

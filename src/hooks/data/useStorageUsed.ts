@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { thumbnailStore } from '@/platform/thumbnails';
-import type { Notebook } from '@/types';
+import type { Notebook } from '@/storage';
 import { useNotebookQuery } from './useNotebookQuery';
 
 /** In bytes: the database and the thumbnails. */

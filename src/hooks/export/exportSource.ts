@@ -1,6 +1,8 @@
 import { exportableBoard, exportableNote, type Exportable, type ExportFormat } from '@/export';
+import { textsIn, type BoardItem } from '@/model';
 import { loadFontsFor } from '@/render/text';
-import type { BoardBackground, BoardItem, Notebook } from '@/types';
+import type { Notebook } from '@/storage';
+import type { BoardBackground } from '@/types';
 import { isEmptyNote, shownTitle } from '@/model/notes';
 import { readBoardItems } from '@/session';
 
@@ -30,7 +32,7 @@ async function readBoard(notebook: Notebook, request: BoardRequest): Promise<Exp
     ? { items: request.items, unreadable: 0 }
     : await readBoardItems(notebook, board.id);
   // Text typed a moment ago may still be waiting for its font.
-  await loadFontsFor(items.filter((item) => item.kind === 'text').map((item) => item.text));
+  await loadFontsFor(textsIn(items));
   const whole = exportableBoard(board.title, items);
   const selection = exportableBoard(board.title, request.selection ?? []);
   return whole && { whole, selection, background: board.background, unreadable };

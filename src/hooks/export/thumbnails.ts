@@ -1,7 +1,9 @@
 import { thumbnailDrawing } from '@/export';
+import type { BoardItem } from '@/model';
 import type { ThumbnailStore } from '@/platform/thumbnails';
 import { renderPng } from '@/render/snapshot';
-import type { Board, BoardItem, Notebook } from '@/types';
+import type { Notebook } from '@/storage';
+import type { Board } from '@/types';
 import { paperFor } from '@/model/ink';
 import { createTurns } from '@/utils/tasks';
 import { readBoardItems } from '@/session';

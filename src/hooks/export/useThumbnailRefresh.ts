@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import type { BoardItem } from '@/types';
+import type { BoardItem } from '@/model';
 import { renewThumbnail } from './thumbnails';
 import { useThumbnailContext } from './useThumbnailContext';
 

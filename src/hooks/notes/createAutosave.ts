@@ -1,4 +1,5 @@
-import type { Notebook, NoteDraft } from '@/types';
+import type { Notebook } from '@/storage';
+import type { NoteDraft } from '@/types';
 import type { EditKind } from '@/model/richText';
 
 /** Hands each change of an open note to the notebook, which stores no empty note, and removes an emptied one. */

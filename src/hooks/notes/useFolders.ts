@@ -1,5 +1,6 @@
 import { useNotebookQuery } from '@/hooks/data';
-import type { FolderSummary, Notebook } from '@/types';
+import type { Notebook } from '@/storage';
+import type { FolderSummary } from '@/types';
 
 const NO_FOLDERS: readonly FolderSummary[] = [];
 const readFolders = (notebook: Notebook) => notebook.listFolders();

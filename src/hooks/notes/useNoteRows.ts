@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
 import { usePagedRows } from '@/hooks/data';
-import type { Notebook } from '@/types';
+import type { Notebook } from '@/storage';
 
 export function useNoteRows(folderId: string | null) {
   const readPage = useCallback(

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
-import type { Notebook } from '@/types';
 import { useNotebookQuery } from '@/hooks/data';
+import type { Notebook } from '@/storage';
 
 const DEBOUNCE_MS = 150;
 const HITS_AT_A_TIME = 100;

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { createHand, line } from '@/engine/__tests__/hand';
-import { withBounds } from '@/utils/items';
+import { withBounds } from '@/model';
 import { splitIntoBatches } from '..';
 import { paintDirectly, stroke } from './studio';
 

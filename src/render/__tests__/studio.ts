@@ -2,7 +2,7 @@ import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { PAPER_COLORS } from '@/constants';
 import { createDocument } from '@/engine';
 import { createHand } from '@/engine/__tests__/hand';
-import { packPoints, packPressures, withBounds } from '@/utils/items';
+import { packPoints, packPressures, withBounds } from '@/model';
 import { createBoardRenderer, createStage, createSurface, paintItems, receiveDelivery, recordFrame, sightOf } from '..';
 import { measureText } from '../text';
 

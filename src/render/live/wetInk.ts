@@ -1,6 +1,6 @@
 import { BlendMode, type SkCanvas, type SkPaint } from '@shopify/react-native-skia';
 import { UNSETTLED_POINTS, type LiveInk } from '@/engine';
-import { radiusAt, traceCurve } from '@/utils/items';
+import { radiusAt, traceCurve } from '@/model';
 import { createPaint, type Brush } from '../paint/brush';
 import { CURVE_TOLERANCE, type PaintView } from '../paint/view';
 import { paintOverPatch, patchesUnder, type Patch, type Patches } from './wetPatches';

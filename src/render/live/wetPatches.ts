@@ -1,6 +1,6 @@
 import type { SkImage, SkPaint } from '@shopify/react-native-skia';
+import type { Polyline } from '@/model';
 import { squaredDistanceToSegment } from '@/utils/geometry';
-import type { Polyline } from '@/utils/items';
 import { paintLines } from '../paint/brush';
 import { createSurface } from '../paint/createSurface';
 import { EDGE_BLEED, type PaintView } from '../paint/view';

@@ -1,5 +1,5 @@
 import { extentOf, type Preview } from '@/engine';
-import type { BoardItem } from '@/types';
+import type { BoardItem } from '@/model';
 import type { Job } from '../paint/paintInBatches';
 import { recordPicture, type Sheet } from '../paint/sheet';
 import type { PaintView } from '../paint/view';

@@ -8,8 +8,9 @@ import {
   type SkPaint,
 } from '@shopify/react-native-skia';
 import { MARK_COLORS, PAPER_COLORS } from '@/constants';
-import { cornersOf, endsOf, placeBounds, selectionBox, type Preview } from '@/engine';
-import type { BoardItem, Bounds, Point } from '@/types';
+import { cornersOf, endsOf, selectionBox, type Preview } from '@/engine';
+import { placeBounds, type BoardItem } from '@/model';
+import type { Bounds, Point } from '@/types';
 import { drawPath } from '../paint/drawPath';
 import { addCenterLine } from '../paint/linePaths';
 import { paintItems } from '../paint/paintItems';

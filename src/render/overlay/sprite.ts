@@ -1,5 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import type { BoardItem, Bounds } from '@/types';
+import type { BoardItem } from '@/model';
+import type { Bounds } from '@/types';
 import { inflate, intersectionOf, overlaps, unionOf } from '@/utils/geometry';
 import { paintInBatches } from '../paint/paintInBatches';
 import { EDGE_BLEED, type PaintView } from '../paint/view';

@@ -8,9 +8,9 @@ import {
   type SkPaint,
 } from '@shopify/react-native-skia';
 import { HIGHLIGHTER_ALPHA } from '@/constants';
-import type { InkTool, Paper } from '@/types';
+import { radiusAt, type InkTool, type Polyline } from '@/model';
+import type { Paper } from '@/types';
 import { inkOnPaper } from '@/model/ink';
-import { radiusAt, type Polyline } from '@/utils/items';
 import { drawPath } from './drawPath';
 import { addCenterLine, addOutline } from './linePaths';
 import type { PaintView } from './view';

@@ -1,4 +1,4 @@
-import { radiusAt, type Polyline } from '@/utils/items';
+import { radiusAt, type Polyline } from '@/model';
 import { EDGE_BLEED, type PaintView } from './view';
 
 export type PathPen = {

@@ -1,5 +1,6 @@
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
-import type { BoardItem, Size } from '@/types';
+import type { BoardItem } from '@/model';
+import type { Size } from '@/types';
 import { splitIntoBatches } from './batches';
 import { createSurface } from './createSurface';
 import { paintItems } from './paintItems';

@@ -1,20 +1,18 @@
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
-import type { BoardItem, InkTool, Paper, ShapeItem, StrokeItem, TextItem } from '@/types';
+import { isStroke, kindOf, type BoardItem, type InkTool, type TextBlock } from '@/model';
+import type { Paper } from '@/types';
 import { inkOnPaper } from '@/model/ink';
-import { centerLinesOf } from '@/utils/items';
 import { paintText } from '../text';
 import { continuesStroke } from './batches';
 import { brushFor, createPaint, isHairline, paintLines } from './brush';
 import { CURVE_TOLERANCE, type PaintView } from './view';
 
-type LineItem = StrokeItem | ShapeItem;
-
-const toolOf = (item: LineItem) => (item.kind === 'stroke' ? item.tool : 'pen');
-const hasPressure = (item: LineItem) => item.kind === 'stroke' && item.pressures !== null;
+const toolOf = (item: BoardItem) => kindOf(item).inkTool(item);
+const hasPressure = (item: BoardItem) => isStroke(item) && item.pressures !== null;
 
 // Hairlines blend one segment at a time, so sharing a path changes no pixel and saves most of their cost.
-function sharesPath(item: LineItem, next: BoardItem | undefined, scale: number): next is LineItem {
-  if (!next || next.kind === 'text') return false;
+function sharesPath(item: BoardItem, next: BoardItem | undefined, scale: number): boolean {
+  if (!next || kindOf(next).text(next)) return false;
   if (item.color !== next.color || item.width !== next.width || toolOf(item) !== toolOf(next)) return false;
   return (isHairline(item.width, scale) && !hasPressure(item) && !hasPressure(next)) || continuesStroke(item, next);
 }
@@ -36,11 +34,11 @@ function paintFor(tool: InkTool, color: string, paper: Paper): SkPaint {
   return paint;
 }
 
-function paintTextItem(canvas: SkCanvas, item: TextItem, { area, scale, paper }: PaintView) {
+function paintBlock(canvas: SkCanvas, block: TextBlock, color: string, { area, scale }: PaintView) {
   canvas.save();
-  canvas.translate((item.x - area.minX) * scale, (item.y - area.minY) * scale);
+  canvas.translate((block.x - area.minX) * scale, (block.y - area.minY) * scale);
   canvas.scale(scale, scale);
-  paintText(canvas, item.text, item.fontSize, inkOnPaper(item.color, paper));
+  paintText(canvas, block.text, block.fontSize, color);
   canvas.restore();
 }
 
@@ -49,13 +47,13 @@ export function paintItems(canvas: SkCanvas, items: readonly BoardItem[], view: 
   const tolerance = CURVE_TOLERANCE / view.scale;
   for (let i = 0; i < items.length; i++) {
     const first = items[i];
-    if (first.kind === 'text') {
-      paintTextItem(canvas, first, view);
-      continue;
-    }
-    const lines = centerLinesOf(first, tolerance);
-    for (let item = first, next = items[i + 1]; sharesPath(item, next, view.scale); next = items[++i + 1]) {
-      lines.push(...centerLinesOf((item = next), tolerance));
+    const lines = kindOf(first).outline(first, tolerance);
+    const block = kindOf(first).text(first);
+    if (block) paintBlock(canvas, block, inkOnPaper(first.color, view.paper), view);
+    if (lines.length === 0) continue;
+    for (let item = first; sharesPath(item, items[i + 1], view.scale);) {
+      item = items[++i];
+      lines.push(...kindOf(item).outline(item, tolerance));
     }
     paintLines(canvas, lines, first.width, paintFor(toolOf(first), first.color, view.paper), view);
   }

@@ -1,5 +1,6 @@
 import { PAPER_COLORS } from '@/constants';
-import type { BoardItem, Bounds, Paper, Point, Size } from '@/types';
+import type { BoardItem } from '@/model';
+import type { Bounds, Paper, Point, Size } from '@/types';
 import { inflate, overlaps } from '@/utils/geometry';
 import { splitIntoBatches } from '../paint/batches';
 import { paintItems } from '../paint/paintItems';

@@ -1,5 +1,6 @@
 import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
+import type { Lettering } from '@/model';
 import type { Bounds, Size } from '@/types';
 import { loadedFontCount } from './fonts';
 import { LAYOUT_EM, layOut, paintLayout, type BlockStyle, type TextLayout } from './layout';
@@ -37,7 +38,7 @@ function boardLayout(text: string, color: string) {
   return layout;
 }
 
-export function measureText(text: string, fontSize: number): Size {
+export function measureText({ text, fontSize }: Lettering): Size {
   const { width, height } = boardLayout(text, MEASURING_COLOR);
   return { width: width * fontSize, height: height * fontSize };
 }
@@ -89,7 +90,9 @@ function characterBox({ paragraph, left }: TextLayout, start: number, end: numbe
 export function caretRect(text: string, fontSize: number, offset: number): Bounds {
   const before = text.slice(0, offset);
   const previous = [...graphemeSegments(before.slice(before.lastIndexOf('\n') + 1))].at(-1)?.segment;
-  const linesAbove = previous ? 0 : Math.round(measureText(before, 1).height / TEXT_LINE_HEIGHT) - 1;
+  const linesAbove = previous
+    ? 0
+    : Math.round(measureText({ text: before, fontSize: 1 }).height / TEXT_LINE_HEIGHT) - 1;
   const layout = boardLayout(text, MEASURING_COLOR);
   const box = previous ? characterBox(layout, before.length - previous.length, before.length) : null;
 

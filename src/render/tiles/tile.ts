@@ -1,6 +1,7 @@
 import { ClipOp, Skia, type SkImage } from '@shopify/react-native-skia';
 import { PAPER_COLORS } from '@/constants';
-import type { BoardItem, Bounds } from '@/types';
+import type { BoardItem } from '@/model';
+import type { Bounds } from '@/types';
 import { inflate, intersectionOf } from '@/utils/geometry';
 import { paintInBatches, type Job } from '../paint/paintInBatches';
 import type { Screen } from '../paint/sheet';

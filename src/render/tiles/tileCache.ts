@@ -1,4 +1,5 @@
-import type { BoardItem, Bounds } from '@/types';
+import type { BoardItem } from '@/model';
+import type { Bounds } from '@/types';
 import { inflate, overlaps, unionOf } from '@/utils/geometry';
 import { EDGE_BLEED } from '../paint/view';
 import { isCurrent, TILE_PIXELS, type Tile } from './tile';

@@ -1,21 +1,25 @@
-import type { Board, BoardItem } from '@/types';
+import { withBounds, type BoardItem } from '@/model';
+import type { Board } from '@/types';
 import type { BackupJob, RestoreReport } from '@/types/notebook';
 import type { Store } from '../Store';
 import { asCopy } from './copies';
 import type { RecordOf } from './format';
-import { fromItemRecord } from './itemRecords';
 
 /** No board's id can hold a colon. */
 const stagingId = (id: string) => `staged:${id}`;
 
 const DERIVED_FIELDS = new Set(['minX', 'minY', 'maxX', 'maxY']);
 
+const isSame = (a: unknown, b: unknown) => a === b || JSON.stringify(a) === JSON.stringify(b);
+
 function sameItems(ours: readonly BoardItem[], theirs: readonly BoardItem[]): boolean {
   if (ours.length !== theirs.length) return false;
   const theirsById = new Map<string, Record<string, unknown>>(theirs.map((item) => [item.id, item]));
   return ours.every((item) => {
     const other = theirsById.get(item.id);
-    return other && Object.entries(item).every(([field, value]) => other[field] === value || DERIVED_FIELDS.has(field));
+    return (
+      other && Object.entries(item).every(([field, value]) => isSame(other[field], value) || DERIVED_FIELDS.has(field))
+    );
   });
 }
 
@@ -55,10 +59,10 @@ export function createBoardRestorer(store: Store, report: RestoreReport) {
       else report.added.boards += 1;
     },
 
-    addItem(record: RecordOf<'item'>): void {
-      const boardId = staged.has(record.boardId) ? stagingId(record.boardId) : record.boardId;
+    addItem({ boardId: ownId, ...fields }: RecordOf<'item'>): void {
+      const boardId = staged.has(ownId) ? stagingId(ownId) : ownId;
       const items = waiting.get(boardId) ?? [];
-      items.push(fromItemRecord(record));
+      items.push(withBounds(fields));
       waiting.set(boardId, items);
     },
 

@@ -1,15 +1,15 @@
+import { toItemRecord } from '@/model';
 import type { Board, Page } from '@/types';
 import { nextTask } from '@/utils/tasks';
 import type { BackupJob, BackupReport } from '@/types/notebook';
 import type { EditedView } from '../queue/createEditedView';
 import { HEADER, type RecordKind, type RecordOf } from './format';
-import { toItemRecord } from './itemRecords';
 
 const CHUNK_CHARACTERS = 256 * 1024;
 /** The boards' part of the progress bar. */
 const BOARD_SHARE = 0.9;
 
-type Line = { [Kind in RecordKind]?: RecordOf<Kind> };
+type Line = { [Kind in Exclude<RecordKind, 'item'>]?: RecordOf<Kind> } & { item?: object };
 
 async function* pagesOf<Row>(readPage: (after: string | null) => Promise<Page<Row>>) {
   let after: string | null = null;

@@ -1,4 +1,5 @@
-import type { Board, BoardItem, Folder, FolderDeleteMode, ItemWrites, NoteDraft } from '@/types';
+import type { BoardItem, ItemWrites } from '@/model';
+import type { Board, Folder, FolderDeleteMode, NoteDraft } from '@/types';
 import type { BoardChanges, Store } from '../Store';
 
 /** `created` is the whole board until its row exists. In `items`, null removes the item. */

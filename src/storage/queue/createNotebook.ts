@@ -1,7 +1,8 @@
-import type { Notebook, NotebookTopic } from '@/types';
+import type { NotebookTopic } from '@/types';
 import { restoreBackup } from '../backup/restoreBackup';
 import { writeBackup } from '../backup/writeBackup';
 import { DamagedNoteError, StoreWriteError } from '../errors';
+import type { Notebook } from '../Notebook';
 import type { BoardChanges } from '../Store';
 import type { WriteQueue } from './createWriteQueue';
 import { searchNotebook } from './searchNotebook';

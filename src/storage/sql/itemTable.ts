@@ -1,10 +1,9 @@
-import type { BoardItem } from '@/types';
+import { fromItemFields, kindOf, toItemFields, type BoardItem } from '@/model';
 import { foldText } from '@/utils/text';
 import { textsOf } from '../matching';
 import { parseJson } from '../parseJson';
 import type { BoardText, Store } from '../Store';
 import { IN_IDS, toJsonColumn, updatingOnConflict } from './columns';
-import { fromItemFields, toItemFields } from './itemFields';
 import type { SqlDatabase } from './SqlDatabase';
 import type { Write } from './transactions';
 
@@ -23,6 +22,11 @@ const PUT_ITEMS = `
   SELECT ?, value ->> 0, value ->> 1, value -> 2 FROM json_each(?) WHERE true ${updatingOnConflict('searchText, fields')}`;
 
 const toItem = (row: ItemRow): BoardItem | null => fromItemFields(row.id, parseJson(row.fields));
+
+function searchTextOf(item: BoardItem): string | null {
+  const block = kindOf(item).text(item);
+  return block && foldText(block.text);
+}
 
 export const toTexts = (rows: readonly ItemRow[]): BoardText[] => textsOf(rows.flatMap((row) => toItem(row) ?? []));
 
@@ -68,7 +72,7 @@ export function itemTable(db: SqlDatabase, write: Write): Pick<Store, 'loadItems
         for (let start = 0; start < put.length; start += BATCH_ROWS) {
           const rows = put
             .slice(start, start + BATCH_ROWS)
-            .map((item) => [item.id, item.kind === 'text' ? foldText(item.text) : null, toItemFields(item)]);
+            .map((item) => [item.id, searchTextOf(item), toItemFields(item)]);
           await db.runAsync(PUT_ITEMS, [boardId, toJsonColumn(rows)]);
         }
       }),

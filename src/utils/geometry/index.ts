@@ -9,4 +9,5 @@ export {
   overlaps,
   unionOf,
 } from './bounds';
+export { loopAround, loopHolds } from './polygons';
 export { clamp, distanceBetween, squaredDistanceToSegment } from './scalars';

@@ -6,9 +6,9 @@ import { BackHandler, Platform } from 'react-native';
 import { GestureHandlerRootView, PointerType, State } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createDocument } from '@/engine';
+import { unpackPoints, unpackPressures } from '@/model';
 import { PreferencesProvider } from '@/providers/PreferencesProvider';
 import { pixelsOf } from '@/render/__tests__/studio';
-import { unpackPoints, unpackPressures } from '@/utils/items';
 import { BoardEditor } from '..';
 
 let mockGesture;

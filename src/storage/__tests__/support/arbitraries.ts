@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { packPoints, packPressures, withBounds } from '@/utils/items';
+import { packPoints, packPressures, withBounds } from '@/model';
 
 const PIECES = ['a', 'É', ' ', '\n', '\0', '\ud83d', '\udc00', '😀', 'я', '"', "'", '\\', '%', '_', '\u2028', '\ufeff'];
 export const anyText = fc.string({ unit: fc.constantFrom(...PIECES), maxLength: 8 });

@@ -1,4 +1,5 @@
-import type { Board, BoardItem, Folder, Note } from '@/types';
+import type { BoardItem } from '@/model';
+import type { Board, Folder, Note } from '@/types';
 import { summarizeNote } from '@/model/notes';
 import { StoreWriteError } from '../../errors';
 import { matchBoard, noteSearchText, textsOf } from '../../matching';

@@ -1,4 +1,5 @@
-import type { Notebook, Page } from '@/types';
+import type { Notebook } from '@/storage';
+import type { Page } from '@/types';
 import { createNotebook } from '../../queue/createNotebook';
 import { createWriteQueue } from '../../queue/createWriteQueue';
 import { openSqlStore } from '../../sql/openSqlStore';

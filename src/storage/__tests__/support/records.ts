@@ -1,5 +1,5 @@
+import { packPoints, withBounds } from '@/model';
 import type { Board, Folder, NoteDraft, RichBlock } from '@/types';
-import { packPoints, withBounds } from '@/utils/items';
 
 const DATES = { createdAt: 1000, updatedAt: 1000 };
 const INK = { z: 0, color: '#26201AFF', width: 2, createdAt: 1000 };

@@ -77,3 +77,6 @@ export function shiftPackedPoints(text: string, dx: number, dy: number): string 
     return packPoints([x + dx, y + dy]);
   });
 }
+
+/** How many numbers the text holds. */
+export const countPacked = (text: string) => text.replace(/[_-~]+/g, '').length;

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { squaredDistanceToSegment } from '@/utils/geometry';
-import { isPackedPoints, packPoints, shiftPackedPoints, snapToGrid, traceCurve, unpackPoints } from '..';
+import { isPackedPoints, packPoints, shiftPackedPoints, snapToGrid, traceCurve, unpackPoints } from '@/model';
 
 const coordinate = fc.double({ min: -1e10, max: 1e10, noNaN: true });
 const points = fc.array(fc.tuple(coordinate, coordinate), { minLength: 1, maxLength: 40 }).map((pairs) => pairs.flat());

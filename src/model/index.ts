@@ -1,0 +1,43 @@
+export type { InkTool, Lettering, MeasureText, Restyle, TextBlock } from './items/ItemKind';
+export {
+  isClosedShape,
+  isConnector,
+  isConnectorKind,
+  kindOf,
+  remeasured,
+  restyleItem,
+  textsIn,
+  withBounds,
+  withText,
+} from './items/kinds';
+export type {
+  BoardItem,
+  ClosedShape,
+  ClosedShapeKind,
+  Connector,
+  ConnectorKind,
+  ShapeKind,
+  UnboundedItem,
+} from './items/kinds';
+export { isStroke, unpackStroke } from './items/stroke';
+export type { StrokeFields, StrokeItem } from './items/stroke';
+export { isText } from './items/text';
+export type { TextFields, TextItem } from './items/text';
+export { placeBounds, shiftBy } from './placement';
+export type { Placement } from './placement';
+export { colorSchema, coordinateSchema, idSchema, numberWithin, textOfLength, timeSchema } from './schemas';
+export { itemRecordSchema, toItemRecord } from './stored/itemRecord';
+export { fromItemFields, toItemFields } from './stored/itemRow';
+export type { ItemWrites, LoadedItems } from './stored/itemRow';
+export {
+  isPackedPoints,
+  packPoints,
+  packPressures,
+  shiftPackedPoints,
+  snapToGrid,
+  unpackPoints,
+  unpackPressures,
+} from './strokes/packing';
+export { radiusAt, traceCurve } from './strokes/strokeCurve';
+export type { Polyline } from './strokes/strokeCurve';
+export type { Sweep } from './sweep';
