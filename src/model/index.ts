@@ -27,7 +27,7 @@ export { placeBounds, shiftBy } from './placement';
 export type { Placement } from './placement';
 export { colorSchema, coordinateSchema, idSchema, numberWithin, textOfLength, timeSchema } from './schemas';
 export { itemRecordSchema, toItemRecord } from './stored/itemRecord';
-export { fromItemFields, toItemFields } from './stored/itemRow';
+export { fromItemFields, isSameItem, toItemFields } from './stored/itemRow';
 export type { ItemWrites, LoadedItems } from './stored/itemRow';
 export {
   isPackedPoints,

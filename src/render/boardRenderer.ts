@@ -1,9 +1,10 @@
-import type { BoardDocument, Display } from '@/engine';
+import { removing, type BoardDocument, type Display } from '@/engine';
 import type { BoardItem } from '@/model';
-import type { Bounds, Camera } from '@/types';
+import type { Camera } from '@/types';
 import { nextTask } from '@/utils/tasks';
 import { createOverlayLayer } from './overlay/overlayLayer';
 import { viewThrough, type Screen, type Sheet } from './paint/sheet';
+import { createStandIns } from './standIns';
 import { createTileLayer } from './tiles/tileLayer';
 import type { Sight } from './tiles/tilePlan';
 
@@ -28,10 +29,8 @@ export function createBoardRenderer(
   deliver: (delivery: Delivery) => void,
 ) {
   let { sight, screen } = initial;
-  const concealed = new Set<string>();
-  const shown = (items: readonly BoardItem[]) =>
-    concealed.size ? items.filter(({ id }) => !concealed.has(id)) : items;
-  const tiles = createTileLayer((area: Bounds) => shown(document.scene.query(area)), sight, screen);
+  const shown = createStandIns(document.scene);
+  const tiles = createTileLayer(shown.query, sight, screen);
   const overlay = createOverlayLayer(conceal);
   const view = () => viewThrough(sight.camera, screen);
   // While ink passes between a preview and the tiles, the old sheets stay up, so it is never missing or doubled.
@@ -41,11 +40,13 @@ export function createBoardRenderer(
   let isDisposed = false;
   let deliveredAt = performance.now();
 
+  function handOver(items: readonly BoardItem[]) {
+    tiles.mark(items, false);
+    isHandingOver ||= items.length > 0;
+  }
+
   function conceal(items: readonly BoardItem[]) {
-    const fresh = shown(items);
-    fresh.forEach(({ id }) => concealed.add(id));
-    tiles.mark(fresh, false);
-    isHandingOver ||= fresh.length > 0 && !overlay.isErasing();
+    handOver(shown.replace(removing(items)));
   }
 
   function deliverNews() {
@@ -85,20 +86,25 @@ export function createBoardRenderer(
   }
 
   const unsubscribe = document.subscribe(({ before, after }, isOnTop) => {
-    tiles.mark(shown(before.concat(after)), isOnTop);
+    tiles.mark(shown.withoutReplaced(before.concat(after)), isOnTop);
     isHandingOver = true;
     schedule();
   });
 
   const display: Display = {
-    preview: (preview) => overlay.preview(preview, view()),
+    pretend: (change) => tiles.mark(shown.replace(change), false),
+    mark: overlay.mark,
     select: overlay.select,
-    conceal,
-    reveal() {
-      const returning = [...concealed].flatMap((id) => document.scene.get(id) ?? []);
-      concealed.clear();
-      tiles.mark(returning, false);
-      isHandingOver ||= returning.length > 0;
+
+    float(floating) {
+      overlay.float(floating, view());
+      if (floating) conceal([...floating.edits.keys()].flatMap((id) => document.scene.get(id) ?? []));
+    },
+
+    restore() {
+      overlay.float(null, view());
+      overlay.mark(null);
+      handOver(shown.restore());
     },
   };
 

@@ -50,9 +50,13 @@ export function openBoardSession(opening: Opening, initial: Surroundings, onStat
   const stage = openStageLink(opening.loop, { viewId: opening.viewId, camera, screen: around.screen }, receive);
   const renderer = createBoardRenderer(document, { sight, screen: around.screen }, stage.deliver);
   const stamp = (order = 0) => ({ id: around.newId(), z: scene.nextZ() + order, createdAt: Date.now() });
-  const editor = createEditor({ document, display: renderer.display, stamp }, opening.toolbox, measureText, () => {
-    hasNewState = true;
-  });
+  const editor = createEditor(
+    { document, display: renderer.display, stamp, measure: measureText },
+    opening.toolbox,
+    () => {
+      hasNewState = true;
+    },
+  );
   const view = createViewControls(scene, {
     camera: () => sight.heading ?? sight.camera,
     clear: () => around.clear,

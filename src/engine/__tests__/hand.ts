@@ -1,7 +1,7 @@
 import { unpackPoints } from '@/model';
 import { createDocument, createEditor, createRouter, createToolbox, routeTouch } from '..';
 
-const NO_DISPLAY = { preview() {}, select() {}, conceal() {}, reveal() {} };
+const NO_DISPLAY = { pretend() {}, float() {}, restore() {}, mark() {}, select() {} };
 const measureRoughly = ({ text, fontSize }) => ({ width: text.length * fontSize * 0.5, height: fontSize * 1.4 });
 
 export const line = ([ax, ay], [bx, by], steps = 10) =>
@@ -24,9 +24,8 @@ export function createHand({
   const router = createRouter(camera);
   const stamp = (order = 0) => ({ id: `new-${ids++}`, z: document.scene.nextZ() + order, createdAt: time });
   const editor = createEditor(
-    { document, display, stamp },
+    { document, display, stamp, measure },
     createToolbox({ color: '#26201AFF', width: 2 }),
-    measure,
     () => {},
   );
 

@@ -1,6 +1,7 @@
 import { isConnector, kindOf, type BoardItem } from '@/model';
 import type { Bounds, Point } from '@/types';
-import { inflate, unionOf } from '@/utils/geometry';
+import { inflate, loopAround, unionOf } from '@/utils/geometry';
+import type { Mark } from '../tools/display';
 
 // In screen pixels.
 const BOX_GAP = 6;
@@ -38,4 +39,11 @@ export function endsOf(items: readonly BoardItem[]): Point[] | null {
     { x: item.x, y: item.y },
     { x: item.x + item.w, y: item.y + item.h },
   ];
+}
+
+export function selectionMarks(items: readonly BoardItem[], extent: Bounds, zoom: number): Mark[] {
+  const box = selectionBox(extent, zoom);
+  const ends = endsOf(items);
+  const handles = (ends ?? cornersOf(box)).map((at): Mark => ({ type: 'handle', at }));
+  return ends ? handles : [{ type: 'outline', points: loopAround(box) }, ...handles];
 }

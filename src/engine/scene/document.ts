@@ -1,47 +1,49 @@
-import type { BoardItem, ItemWrites } from '@/model';
-import { createHistory, isEmptyChange } from './history';
-import { createScene, type Change } from './scene';
+import { isSameItem, type BoardItem } from '@/model';
+import type { Change, Swap } from './change';
+import { createHistory } from './history';
+import { createScene } from './scene';
 
-/** `isOnTop` says that the change only adds items above everything else. */
-type ChangeListener = (change: Change, isOnTop: boolean) => void;
+/** `isOnTop` says that items were only added, above everything else. */
+type SwapListener = (swap: Swap, isOnTop: boolean) => void;
 
 export type BoardDocument = ReturnType<typeof createDocument>;
 
-/** An open board's items and history. Every edit, undo and redo reaches listeners as one change. */
+const isEmpty = ({ before, after }: Swap) => before.length === 0 && after.length === 0;
+
+/** An open board's items and history. Every edit, undo and redo reaches listeners as one swap. */
 export function createDocument(items: readonly BoardItem[]) {
   const scene = createScene(items);
-  const history = createHistory();
-  const listeners = new Set<ChangeListener>();
+  const listeners = new Set<SwapListener>();
 
-  function apply(change: Change | null): Change | null {
-    if (!change) return null;
-    const isOnTop = change.before.length === 0 && change.after.every((item) => item.z >= scene.nextZ());
-    scene.apply(change);
-    listeners.forEach((listener) => listener(change, isOnTop));
-    return change;
+  function apply(change: Change): Swap {
+    const top = scene.nextZ();
+    const swap = scene.apply(change);
+    const isOnTop = swap.before.length === 0 && swap.after.every((item) => item.z >= top);
+    if (!isEmpty(swap)) listeners.forEach((listener) => listener(swap, isOnTop));
+    return swap;
   }
 
+  function matches(change: Change): boolean {
+    return [...change].every(([id, wanted]) => {
+      const held = scene.get(id);
+      return held && wanted ? isSameItem(held, wanted) : !held && !wanted;
+    });
+  }
+
+  const { record, ...history } = createHistory({ apply, matches });
+
   return {
+    ...history,
     scene,
-    canUndo: history.canUndo,
-    canRedo: history.canRedo,
-    undo: () => apply(history.undo()),
-    redo: () => apply(history.redo()),
 
     commit(change: Change, run?: object): void {
-      if (isEmptyChange(change)) return;
-      history.record(change, run);
-      apply(change);
+      const swap = apply(change);
+      if (!isEmpty(swap)) record(swap, run);
     },
 
-    subscribe(listener: ChangeListener): () => void {
+    subscribe(listener: SwapListener): () => void {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
   };
-}
-
-export function writesFor({ before, after }: Change): ItemWrites {
-  const kept = new Set(after.map((item) => item.id));
-  return { put: after, removedIds: before.map((item) => item.id).filter((id) => !kept.has(id)) };
 }

@@ -1,41 +1,43 @@
 import { HISTORY_LIMIT } from '@/constants';
-import type { Change } from './scene';
+import { mergeChanges, reversing, type Change, type Swap } from './change';
 
-export const isEmptyChange = ({ before, after }: Change) => before.length === 0 && after.length === 0;
+type Board = {
+  apply(change: Change): Swap;
+  /** Whether the board is already as the change would leave it. */
+  matches(change: Change): boolean;
+};
 
-export function createHistory() {
+/** Each entry is the change that takes a step back. */
+export function createHistory({ apply, matches }: Board) {
   const done: Change[] = [];
   const undone: Change[] = [];
   let openRun: object | undefined;
 
-  function shift(from: Change[], to: Change[]): Change | null {
+  function travel(from: Change[], to: Change[]): Swap | null {
     const entry = from.pop();
-    if (entry) to.push(entry);
     openRun = undefined;
-    return entry ?? null;
+    if (!entry) return null;
+    const swap = apply(entry);
+    to.push(reversing(swap));
+    return swap;
   }
 
   return {
     canUndo: () => done.length > 0,
     canRedo: () => undone.length > 0,
+    undo: () => travel(done, undone),
+    redo: () => travel(undone, done),
 
-    /** Consecutive changes to one item that share a `run`, such as keystrokes, become one entry. */
-    record(change: Change, run?: object): void {
+    /** Consecutive steps that share a `run`, such as keystrokes, become one entry, or none if they cancel out. */
+    record(swap: Swap, run?: object): void {
       const earlier = run && run === openRun ? done.pop() : undefined;
-      const entry = earlier ? { before: earlier.before, after: change.after } : change;
+      const entry = earlier ? mergeChanges(reversing(swap), earlier) : reversing(swap);
+      const isVoid = !!earlier && matches(entry);
       undone.length = 0;
-      openRun = isEmptyChange(entry) ? undefined : run;
-      if (isEmptyChange(entry)) return;
+      openRun = isVoid ? undefined : run;
+      if (isVoid) return;
       done.push(entry);
       if (done.length > HISTORY_LIMIT) done.shift();
     },
-
-    /** The change that takes the last entry back. */
-    undo(): Change | null {
-      const entry = shift(done, undone);
-      return entry && { before: entry.after, after: entry.before };
-    },
-
-    redo: () => shift(undone, done),
   };
 }

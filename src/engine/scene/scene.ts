@@ -1,15 +1,13 @@
 import type { BoardItem } from '@/model';
 import type { Bounds } from '@/types';
 import { unionOf } from '@/utils/geometry';
+import type { Change, Swap } from './change';
 import { createSpatialGrid } from './spatialGrid';
-
-/** `before` leaves the scene and `after` enters it; an id in both is an update. */
-export type Change = { readonly before: readonly BoardItem[]; readonly after: readonly BoardItem[] };
 
 export type Scene = ReturnType<typeof createScene>;
 
 // A restored file may repeat a z; the id keeps the order the same in every tile.
-const byDepth = (a: BoardItem, b: BoardItem) => a.z - b.z || (a.id < b.id ? -1 : 1);
+export const byDepth = (a: BoardItem, b: BoardItem) => a.z - b.z || (a.id < b.id ? -1 : 1);
 
 export function createScene(initial: readonly BoardItem[]) {
   const byId = new Map<string, BoardItem>();
@@ -20,6 +18,11 @@ export function createScene(initial: readonly BoardItem[]) {
     byId.set(item.id, item);
     grid.insert(item);
     if (item.z >= nextZ) nextZ = item.z + 1;
+  }
+
+  function remove(item: BoardItem) {
+    byId.delete(item.id);
+    grid.remove(item);
   }
 
   initial.forEach(add);
@@ -44,12 +47,22 @@ export function createScene(initial: readonly BoardItem[]) {
       return found.sort(byDepth);
     },
 
-    apply({ before, after }: Change): void {
-      for (const item of before) {
-        grid.remove(item);
-        byId.delete(item.id);
-      }
-      after.forEach(add);
+    apply(change: Change): Swap {
+      const before: BoardItem[] = [];
+      const after: BoardItem[] = [];
+      change.forEach((item, id) => {
+        const held = byId.get(id) ?? null;
+        if (held === item) return;
+        if (held) {
+          remove(held);
+          before.push(held);
+        }
+        if (item) {
+          add(item);
+          after.push(item);
+        }
+      });
+      return { before, after };
     },
   };
 }

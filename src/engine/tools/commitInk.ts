@@ -1,5 +1,6 @@
 import { STROKE_POINT_LIMIT } from '@/constants';
 import { packPoints, packPressures, withBounds, type Polyline, type StrokeItem } from '@/model';
+import { putting } from '../scene/change';
 import type { InkStyle } from '../touch/liveInk';
 import type { ToolContext } from './toolContext';
 
@@ -20,5 +21,5 @@ export function commitInk({ document, stamp }: ToolContext, style: InkStyle, { p
       }),
     );
   }
-  document.commit({ before: [], after: parts });
+  document.commit(putting(parts));
 }

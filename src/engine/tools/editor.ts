@@ -1,18 +1,18 @@
-import { isText, type BoardItem, type MeasureText, type Restyle, type TextItem } from '@/model';
+import { isText, type BoardItem, type Restyle, type TextItem } from '@/model';
 import type { Point } from '@/types';
 import { inflate } from '@/utils/geometry';
 import { HANDLE_REACH, selectionBox } from '../geometry/handles';
 import { itemsAtTap } from '../geometry/hitTest';
-import type { Change } from '../scene/scene';
 import type { Gesture, TouchRole } from '../touch/routerState';
 import { commitInk } from './commitInk';
 import { startEraserDrag } from './eraserDrag';
 import { startLassoDrag } from './lassoDrag';
+import { createPending } from './pending';
 import { createSelection } from './selection';
 import { startSelectionDrag } from './selectionDrag';
 import { startShapeDrag } from './shapeDrag';
 import { nibOf, restyleTool, type Toolbox } from './toolbox';
-import type { Drag, ToolContext } from './toolContext';
+import type { Drag, EditorContext } from './toolContext';
 import { createTyping } from './typing';
 
 // In screen pixels.
@@ -28,10 +28,12 @@ export type EditorState = {
 };
 
 /** Hands gestures and commands to the chosen tool. `onChange` never fires in the middle of a drag. */
-export function createEditor(context: ToolContext, initial: Toolbox, measure: MeasureText, onChange: () => void) {
-  const { document, display } = context;
+export function createEditor(given: EditorContext, initial: Toolbox, onChange: () => void) {
+  const { document, display } = given;
+  const pending = createPending(document, display);
+  const context = { ...given, pending };
   const selection = createSelection(context, onChange);
-  const typing = createTyping(context, measure, onChange);
+  const typing = createTyping(context, onChange);
   let toolbox = initial;
   let drag: Drag | null = null;
   document.subscribe(onChange);
@@ -40,9 +42,8 @@ export function createEditor(context: ToolContext, initial: Toolbox, measure: Me
     const ended = drag;
     if (!ended) return;
     drag = null;
-    if (isKept) ended.finish();
-    display.preview(null);
-    display.reveal();
+    pending.end(isKept);
+    if (isKept) ended.finish?.();
   }
 
   /** Comes before every command, so that none acts on items that a drag or the keyboard still holds. */
@@ -106,8 +107,8 @@ export function createEditor(context: ToolContext, initial: Toolbox, measure: Me
     handle,
     setText: typing.setText,
     finishTyping: typing.finish,
-    undo: command<[], Change | null>(document.undo),
-    redo: command<[], Change | null>(document.redo),
+    undo: command(document.undo),
+    redo: command(document.redo),
     removeSelection: command(selection.remove),
     duplicateSelection: command(selection.duplicate),
     deselect: command(() => selection.set([])),

@@ -14,14 +14,19 @@ export function startLassoDrag(
   onClose: (caught: BoardItem[] | null) => void,
 ): Drag {
   const points = [start.x, start.y];
+  const show = () =>
+    display.mark([
+      { type: 'outline', points },
+      { type: 'handle', at: start },
+    ]);
   let last = start;
-  display.preview({ kind: 'lasso', points });
+  show();
   return {
     move(to) {
       if (distanceBetween(last, to) * zoom < POINT_SPACING) return;
       points.push(to.x, to.y);
       last = to;
-      display.preview({ kind: 'lasso', points });
+      show();
     },
     // Fewer than three points enclose nothing: that was a slow tap.
     finish: () => onClose(points.length < 6 ? null : itemsInLasso(document.scene, points)),

@@ -1,6 +1,7 @@
 import { kindOf, restyleItem, shiftBy, type BoardItem, type Restyle } from '@/model';
 import type { Bounds } from '@/types';
-import { extentOf } from '../geometry/handles';
+import { extentOf, selectionMarks } from '../geometry/handles';
+import { putting, removing } from '../scene/change';
 import type { ToolContext } from './toolContext';
 
 // In screen pixels.
@@ -15,7 +16,7 @@ export function createSelection({ document, display, stamp }: ToolContext, onCha
     if (items.length === 0 && next.length === 0) return;
     items = next;
     extent = extentOf(next);
-    display.select(next);
+    display.select(next, (zoom) => (extent ? selectionMarks(items, extent, zoom) : []));
     onChange();
   }
 
@@ -25,20 +26,16 @@ export function createSelection({ document, display, stamp }: ToolContext, onCha
     items: () => items,
     extent: () => extent,
     set,
-    remove: () => document.commit({ before: items, after: [] }),
+    remove: () => document.commit(removing(items)),
 
     duplicate(zoom: number): void {
       const offset = shiftBy(COPY_OFFSET / zoom, COPY_OFFSET / zoom);
       const { createdAt } = stamp();
       const copies = items.map((item, order) => ({ ...kindOf(item).place(item, offset), ...stamp(order), createdAt }));
-      document.commit({ before: [], after: copies });
+      document.commit(putting(copies));
       set(copies);
     },
 
-    restyle(style: Restyle): void {
-      const restyled = items.map((item) => restyleItem(item, style));
-      const differs = (_: BoardItem, index: number) => restyled[index] !== items[index];
-      document.commit({ before: items.filter(differs), after: restyled.filter(differs) });
-    },
+    restyle: (style: Restyle) => document.commit(putting(items.map((item) => restyleItem(item, style)))),
   };
 }

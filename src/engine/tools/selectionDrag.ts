@@ -1,7 +1,7 @@
 import {
   isClosedShape,
   isConnector,
-  kindOf,
+  placeBounds,
   shiftBy,
   snapToGrid,
   withBounds,
@@ -12,8 +12,9 @@ import {
 } from '@/model';
 import type { Bounds, Frame, Point } from '@/types';
 import { boundsOfFrame, clamp, containsPoint, distanceBetween } from '@/utils/geometry';
-import { cornersOf, endsOf, HANDLE_REACH, selectionBox } from '../geometry/handles';
+import { cornersOf, endsOf, HANDLE_REACH, selectionBox, selectionMarks } from '../geometry/handles';
 import { draggedFrame, snappedOffset } from '../geometry/snapping';
+import { NO_CHANGE, putting } from '../scene/change';
 import { SMALLEST_SHAPE } from './shapeDrag';
 import type { Drag, ToolContext } from './toolContext';
 
@@ -58,7 +59,7 @@ function scaling(extent: Bounds, handle: number, by: Point, zoom: number): Place
 
 /** Moves the selection, or resizes it when the drag starts on a handle. */
 export function startSelectionDrag(
-  { document, display }: ToolContext,
+  { display, pending }: ToolContext,
   items: readonly BoardItem[],
   extent: Bounds,
   start: Point,
@@ -67,24 +68,21 @@ export function startSelectionDrag(
   const handle = handleAt(items, extent, start, zoom);
   const [first] = items;
   const shape = items.length === 1 && (isClosedShape(first) || isConnector(first)) ? first : null;
-  let result: (() => BoardItem[]) | null = null;
 
   return {
     move(to) {
       const by = { x: to.x - start.x, y: to.y - start.y };
       if (!shape || handle === NO_HANDLE) {
         const placement = handle === NO_HANDLE ? shiftBy(by.x, by.y) : scaling(extent, handle, by, zoom);
-        result = () => items.map((item) => kindOf(item).place(item, placement));
-        return display.preview({ kind: 'carry', items, placement });
+        pending.float({ edits: NO_CHANGE, carried: { items, placement } });
+        return display.mark(
+          selectionMarks(items, placeBounds(extent, placement), zoom).filter(({ type }) => type === 'outline'),
+        );
       }
       const item = withBounds({ ...shape, ...reshapedFrame(shape, handle, by) });
       if (Math.hypot(item.w, item.h) * zoom < SMALLEST_SHAPE) return;
-      result = () => [item];
-      display.preview({ kind: 'shape', item });
-      display.conceal(items);
-    },
-    finish() {
-      if (result) document.commit({ before: items, after: result() });
+      pending.float({ edits: putting([item]) });
+      display.mark(selectionMarks([item], item, zoom));
     },
   };
 }

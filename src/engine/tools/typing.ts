@@ -1,38 +1,29 @@
 import { BOARD_TEXT_LIMIT, WIDTH_RANGE } from '@/constants';
-import {
-  isText,
-  restyleItem,
-  snapToGrid,
-  withText,
-  type MeasureText,
-  type Restyle,
-  type TextFields,
-  type TextItem,
-} from '@/model';
+import { isText, restyleItem, snapToGrid, withText, type Restyle, type TextFields, type TextItem } from '@/model';
 import type { Point } from '@/types';
 import { cutText } from '@/utils/text';
 import { itemsUnder } from '../geometry/hitTest';
+import { putting, removing } from '../scene/change';
 import type { ToolContext } from './toolContext';
 
 /**
  * The text being edited. Each keystroke goes to the board, so it is saved like any other edit, and the whole
  * sitting is one history entry. Blank text is never on the board.
  */
-export function createTyping({ document, display, stamp }: ToolContext, measure: MeasureText, onChange: () => void) {
+export function createTyping({ document, display, stamp, measure }: ToolContext, onChange: () => void) {
   let draft: TextItem | null = null;
   let sitting = {};
 
   function begin(item: TextItem) {
     draft = item;
     sitting = {};
-    display.conceal([item]);
+    display.pretend(removing([item]));
     onChange();
   }
 
   function update(next: TextItem) {
-    const stored = document.scene.get(next.id);
     draft = next;
-    document.commit({ before: stored ? [stored] : [], after: next.text.trim() ? [next] : [] }, sitting);
+    document.commit((next.text.trim() ? putting : removing)([next]), sitting);
     onChange();
   }
 
@@ -68,8 +59,7 @@ export function createTyping({ document, display, stamp }: ToolContext, measure:
     remeasure(id: string): void {
       if (draft?.id === id) return update(withText(draft, draft.text, measure));
       const item = document.scene.get(id);
-      if (item && isText(item))
-        document.commit({ before: [item], after: [withText(item, item.text, measure)] }, sitting);
+      if (item && isText(item)) document.commit(putting([withText(item, item.text, measure)]), sitting);
     },
 
     restyle(style: Restyle): void {
@@ -80,7 +70,7 @@ export function createTyping({ document, display, stamp }: ToolContext, measure:
     finish(): void {
       if (!draft) return;
       draft = null;
-      display.reveal();
+      display.restore();
       onChange();
     },
   };

@@ -43,3 +43,8 @@ export function fromItemFields(id: string, values: unknown): BoardItem | null {
   }
   return item as BoardItem;
 }
+
+/** Whether two states of an item would be stored alike. */
+export function isSameItem(a: BoardItem, b: BoardItem): boolean {
+  return a === b || JSON.stringify(toItemFields(a)) === JSON.stringify(toItemFields(b));
+}

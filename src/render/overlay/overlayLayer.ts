@@ -1,4 +1,4 @@
-import { extentOf, type Preview } from '@/engine';
+import type { Floating, Mark } from '@/engine';
 import type { BoardItem } from '@/model';
 import type { Job } from '../paint/paintInBatches';
 import { recordPicture, type Sheet } from '../paint/sheet';
@@ -8,11 +8,11 @@ import { paintSprite } from './sprite';
 
 /** Previews and selection marks. `onLifted` says that carried items can now be shown without their tiles. */
 export function createOverlayLayer(onLifted: (items: readonly BoardItem[]) => void) {
-  let overlay: Overlay = { preview: null, selected: [], extent: null, sprite: null };
+  let overlay: Overlay = { floating: null, sprite: null, dragMarks: null, selected: [], selectionMarks: () => [] };
   let lifting: Job | null = null;
   let hasNews = false;
 
-  const isEmpty = () => !overlay.preview && !overlay.extent;
+  const isEmpty = () => !overlay.floating && !overlay.dragMarks && overlay.selected.length === 0;
 
   function update(changes: Partial<Overlay>) {
     overlay = { ...overlay, ...changes };
@@ -34,19 +34,20 @@ export function createOverlayLayer(onLifted: (items: readonly BoardItem[]) => vo
   return {
     hasNews: () => hasNews,
     hasWork: () => lifting !== null,
-    isErasing: () => overlay.preview?.kind === 'eraser',
     dispose: dropSprite,
-    select: (selected: readonly BoardItem[]) => update({ selected, extent: extentOf(selected) }),
+    mark: (dragMarks: readonly Mark[] | null) => update({ dragMarks }),
+    select: (selected: readonly BoardItem[], selectionMarks: Overlay['selectionMarks']) =>
+      update({ selected, selectionMarks }),
 
     /** Marks keep their size on screen, so they are recorded again for each view. */
     look(): void {
       hasNews ||= !isEmpty();
     },
 
-    preview(preview: Preview | null, view: PaintView): void {
-      if (preview?.kind !== 'carry') dropSprite();
-      else if (overlay.preview?.kind !== 'carry') lifting = lift(preview.items, view);
-      update({ preview });
+    float(floating: Floating | null, view: PaintView): void {
+      if (!floating?.carried) dropSprite();
+      else if (!overlay.floating?.carried) lifting = lift(floating.carried.items, view);
+      update({ floating });
     },
 
     step(): boolean {

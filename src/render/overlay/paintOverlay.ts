@@ -8,9 +8,9 @@ import {
   type SkPaint,
 } from '@shopify/react-native-skia';
 import { MARK_COLORS, PAPER_COLORS } from '@/constants';
-import { cornersOf, endsOf, selectionBox, type Preview } from '@/engine';
+import { byDepth, type Floating, type Mark } from '@/engine';
 import { placeBounds, type BoardItem } from '@/model';
-import type { Bounds, Point } from '@/types';
+import type { Point } from '@/types';
 import { drawPath } from '../paint/drawPath';
 import { addCenterLine } from '../paint/linePaths';
 import { paintItems } from '../paint/paintItems';
@@ -19,10 +19,12 @@ import type { Sprite } from './sprite';
 
 /** Everything shown over the settled ink, but the live stroke. */
 export type Overlay = {
-  readonly preview: Preview | null;
-  readonly selected: readonly BoardItem[];
-  readonly extent: Bounds | null;
+  readonly floating: Floating | null;
+  /** The carried items, once they are painted. */
   readonly sprite: Sprite | null;
+  readonly dragMarks: readonly Mark[] | null;
+  readonly selected: readonly BoardItem[];
+  selectionMarks(zoom: number): readonly Mark[];
 };
 
 // In screen pixels.
@@ -35,34 +37,25 @@ function paintRing(canvas: SkCanvas, { x, y }: Point, radius: number, paints: Sk
   for (const paint of paints) canvas.drawCircle((x - area.minX) * scale, (y - area.minY) * scale, radius, paint);
 }
 
-function paintSelection(canvas: SkCanvas, { preview, selected, extent }: Overlay, pens: Pens, view: PaintView) {
-  if (!extent || preview?.kind === 'lasso') return;
-  const reshaped = preview?.kind === 'shape' ? preview.item : null;
-  const placed = preview?.kind === 'carry' ? placeBounds(extent, preview.placement) : (reshaped ?? extent);
-  const box = selectionBox(placed, view.scale / pens.pixelRatio);
-  const ends = endsOf(reshaped ? [reshaped] : selected);
-  if (!ends) canvas.drawRect(pixelRect(box, view), pens.line);
-  if (preview?.kind === 'carry') return;
-  for (const handle of ends ?? cornersOf(box)) {
-    paintRing(canvas, handle, HANDLE_RADIUS * pens.pixelRatio, [pens.fill, pens.line], view);
+function paintMark(canvas: SkCanvas, mark: Mark, pens: Pens, view: PaintView) {
+  switch (mark.type) {
+    case 'ring':
+      return paintRing(canvas, mark.at, mark.radius * view.scale, [pens.line], view);
+    case 'handle':
+      return paintRing(canvas, mark.at, HANDLE_RADIUS * pens.pixelRatio, [pens.fill, pens.line], view);
+    case 'outline':
+      return drawPath(canvas, pens.line, (pen) => addCenterLine(pen, { ...mark, pressures: null }, MARK_WIDTH, view));
   }
 }
 
-function paintPreview(canvas: SkCanvas, { preview, sprite }: Overlay, pens: Pens, view: PaintView) {
-  if (preview?.kind === 'shape') paintItems(canvas, [preview.item], view);
-  if (preview?.kind === 'eraser') paintRing(canvas, preview.at, preview.radius * view.scale, [pens.line], view);
-  if (preview?.kind === 'carry' && sprite) {
+function paintFloating(canvas: SkCanvas, { floating, sprite }: Overlay, view: PaintView) {
+  if (!floating) return;
+  if (floating.carried && sprite) {
     const whole = { x: 0, y: 0, width: sprite.image.width(), height: sprite.image.height() };
-    const target = pixelRect(placeBounds(sprite.area, preview.placement), view);
+    const target = pixelRect(placeBounds(sprite.area, floating.carried.placement), view);
     canvas.drawImageRectOptions(sprite.image, whole, target, FilterMode.Linear, MipmapMode.None);
   }
-  if (preview?.kind === 'lasso') {
-    const [x, y] = preview.points;
-    drawPath(canvas, pens.line, (pen) =>
-      addCenterLine(pen, { points: preview.points, pressures: null }, MARK_WIDTH, view),
-    );
-    paintRing(canvas, { x, y }, HANDLE_RADIUS * pens.pixelRatio, [pens.fill, pens.line], view);
-  }
+  paintItems(canvas, [...floating.edits.values()].filter((item) => item !== null).sort(byDepth), view);
 }
 
 export function paintOverlay(canvas: SkCanvas, overlay: Overlay, view: PaintView, pixelRatio: number): void {
@@ -72,8 +65,9 @@ export function paintOverlay(canvas: SkCanvas, overlay: Overlay, view: PaintView
   pens.line.setStyle(PaintStyle.Stroke);
   pens.line.setStrokeJoin(StrokeJoin.Round);
   pens.line.setStrokeWidth(MARK_WIDTH * pixelRatio);
-  paintPreview(canvas, overlay, pens, view);
-  paintSelection(canvas, overlay, pens, view);
+  paintFloating(canvas, overlay, view);
+  for (const mark of overlay.dragMarks ?? overlay.selectionMarks(view.scale / pixelRatio))
+    paintMark(canvas, mark, pens, view);
   pens.line.dispose();
   pens.fill.dispose();
 }

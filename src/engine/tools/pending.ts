@@ -1,0 +1,39 @@
+import type { BoardItem } from '@/model';
+import { mergeChanges, NO_CHANGE, placing, type Change } from '../scene/change';
+import type { BoardDocument } from '../scene/document';
+import type { Display, Floating } from './display';
+
+export type Pending = ReturnType<typeof createPending>;
+
+/** The change that a drag has made so far. It is both what is shown and what the lift commits, so they cannot differ. */
+export function createPending(document: BoardDocument, display: Display) {
+  let inPlace = new Map<string, BoardItem | null>();
+  let floating: Floating | null = null;
+
+  function whole(): Change {
+    if (!floating) return inPlace;
+    const moves = floating.carried ? placing(floating.carried) : NO_CHANGE;
+    return mergeChanges(mergeChanges(inPlace, moves), floating.edits);
+  }
+
+  return {
+    /** For edits that keep their depth among the other ink, as erasing does. */
+    add(change: Change): void {
+      change.forEach((item, id) => inPlace.set(id, item));
+      display.pretend(change);
+    },
+
+    /** Replaces whatever was floating before. */
+    float(next: Floating | null): void {
+      floating = next;
+      display.float(floating);
+    },
+
+    end(isKept: boolean): void {
+      if (isKept) document.commit(whole());
+      inPlace = new Map();
+      floating = null;
+      display.restore();
+    },
+  };
+}
