@@ -1,9 +1,17 @@
+import ArchiveRestoreSvg from 'lucide-static/icons/archive-restore.svg';
 import ArrowLeftSvg from 'lucide-static/icons/arrow-left.svg';
 import BoldSvg from 'lucide-static/icons/bold.svg';
+import BringToFrontSvg from 'lucide-static/icons/bring-to-front.svg';
 import CheckSvg from 'lucide-static/icons/check.svg';
+import ChevronDownSvg from 'lucide-static/icons/chevron-down.svg';
+import ChevronLeftSvg from 'lucide-static/icons/chevron-left.svg';
 import ChevronRightSvg from 'lucide-static/icons/chevron-right.svg';
+import ChevronUpSvg from 'lucide-static/icons/chevron-up.svg';
 import CircleSvg from 'lucide-static/icons/circle.svg';
+import ClipboardPasteSvg from 'lucide-static/icons/clipboard-paste.svg';
 import CopySvg from 'lucide-static/icons/copy.svg';
+import CopyPlusSvg from 'lucide-static/icons/copy-plus.svg';
+import DiamondSvg from 'lucide-static/icons/diamond.svg';
 import DownloadSvg from 'lucide-static/icons/download.svg';
 import EllipsisSvg from 'lucide-static/icons/ellipsis.svg';
 import EllipsisVerticalSvg from 'lucide-static/icons/ellipsis-vertical.svg';
@@ -12,17 +20,25 @@ import FileTextSvg from 'lucide-static/icons/file-text.svg';
 import FolderSvg from 'lucide-static/icons/folder.svg';
 import FolderInputSvg from 'lucide-static/icons/folder-input.svg';
 import FolderPlusSvg from 'lucide-static/icons/folder-plus.svg';
+import HandSvg from 'lucide-static/icons/hand.svg';
 import HardDriveSvg from 'lucide-static/icons/hard-drive.svg';
 import HighlighterSvg from 'lucide-static/icons/highlighter.svg';
+import HistorySvg from 'lucide-static/icons/history.svg';
 import ImageSvg from 'lucide-static/icons/image.svg';
 import ItalicSvg from 'lucide-static/icons/italic.svg';
+import LassoSelectSvg from 'lucide-static/icons/lasso-select.svg';
 import LineSquiggleSvg from 'lucide-static/icons/line-squiggle.svg';
 import ListChecksSvg from 'lucide-static/icons/list-checks.svg';
 import LocateFixedSvg from 'lucide-static/icons/locate-fixed.svg';
+import MapSvg from 'lucide-static/icons/map.svg';
+import MapPinSvg from 'lucide-static/icons/map-pin.svg';
+import MapPinPlusSvg from 'lucide-static/icons/map-pin-plus.svg';
 import MinusSvg from 'lucide-static/icons/minus.svg';
 import MousePointer2Svg from 'lucide-static/icons/mouse-pointer-2.svg';
 import MoveUpRightSvg from 'lucide-static/icons/move-up-right.svg';
+import Navigation2Svg from 'lucide-static/icons/navigation-2.svg';
 import NotebookTextSvg from 'lucide-static/icons/notebook-text.svg';
+import PaintBucketSvg from 'lucide-static/icons/paint-bucket.svg';
 import PaletteSvg from 'lucide-static/icons/palette.svg';
 import PenLineSvg from 'lucide-static/icons/pen-line.svg';
 import PencilSvg from 'lucide-static/icons/pencil.svg';
@@ -33,13 +49,17 @@ import PointerSvg from 'lucide-static/icons/pointer.svg';
 import PresentationSvg from 'lucide-static/icons/presentation.svg';
 import Redo2Svg from 'lucide-static/icons/redo-2.svg';
 import ScanSvg from 'lucide-static/icons/scan.svg';
+import ScissorsSvg from 'lucide-static/icons/scissors.svg';
 import SearchSvg from 'lucide-static/icons/search.svg';
+import SendToBackSvg from 'lucide-static/icons/send-to-back.svg';
 import SettingsSvg from 'lucide-static/icons/settings.svg';
+import ShapesSvg from 'lucide-static/icons/shapes.svg';
 import Share2Svg from 'lucide-static/icons/share-2.svg';
 import ShieldCheckSvg from 'lucide-static/icons/shield-check.svg';
 import SlashSvg from 'lucide-static/icons/slash.svg';
 import SquareSvg from 'lucide-static/icons/square.svg';
 import SquareCheckSvg from 'lucide-static/icons/square-check.svg';
+import SquareDashedSvg from 'lucide-static/icons/square-dashed.svg';
 import StickyNoteSvg from 'lucide-static/icons/sticky-note.svg';
 import SunMoonSvg from 'lucide-static/icons/sun-moon.svg';
 import TrashSvg from 'lucide-static/icons/trash.svg';
@@ -103,4 +123,24 @@ export const ICONS = {
   storage: HardDriveSvg,
   shield: ShieldCheckSvg,
   alert: TriangleAlertSvg,
+  diamond: DiamondSvg,
+  cut: ScissorsSvg,
+  paste: ClipboardPasteSvg,
+  duplicate: CopyPlusSvg,
+  fill: PaintBucketSvg,
+  front: BringToFrontSvg,
+  behind: SendToBackSvg,
+  overview: MapSvg,
+  place: MapPinSvg,
+  placeAdd: MapPinPlusSvg,
+  history: HistorySvg,
+  restore: ArchiveRestoreSvg,
+  gestures: HandSvg,
+  previous: ChevronLeftSvg,
+  up: ChevronUpSvg,
+  down: ChevronDownSvg,
+  pointer: Navigation2Svg,
+  lasso: LassoSelectSvg,
+  wholeItems: ShapesSvg,
+  selectAll: SquareDashedSvg,
 };

@@ -8,8 +8,8 @@ export const SWATCHES = [
   { name: 'Sepia', color: '#8C6443FF' },
   { name: 'Red', color: '#CC3430FF' },
   { name: 'Orange', color: '#E06917FF' },
+  { name: 'Yellow', color: '#FFD23FFF' },
   { name: 'Ochre', color: '#AF890CFF' },
-  { name: 'Olive', color: '#6C751CFF' },
   { name: 'Leaf', color: '#4DA03AFF' },
   { name: 'Pine', color: '#0D7D57FF' },
   { name: 'Teal', color: '#149E9EFF' },
@@ -21,9 +21,13 @@ export const SWATCHES = [
   { name: 'Rose', color: '#DE618AFF' },
 ] as const;
 
-export const DEFAULT_PEN = { color: SWATCHES[0].color, width: 2 } as const;
-export const DEFAULT_HIGHLIGHTER = { color: '#FFD23FFF', width: 18 } as const;
+/** Dark on light paper and light on dark. */
+export const PLAIN_INK = { color: SWATCHES[0].color, pickedOn: null } as const;
+export const DEFAULT_PEN = { ...PLAIN_INK, width: 2 } as const;
+export const DEFAULT_HIGHLIGHTER = { color: '#FFD23FFF', pickedOn: null, width: 18 } as const;
 export const HIGHLIGHTER_ALPHA = 0.35;
+export const FILL_ALPHA = 0.14;
+export const DEFAULT_FONT_SIZE = 20;
 
 /** Selection marks, the lasso and the eraser's ring. */
 export const MARK_COLORS: Record<Paper, string> = { light: '#8A4B14', dark: '#F2B872', white: '#8A4B14' };

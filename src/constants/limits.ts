@@ -1,6 +1,10 @@
 export const ZOOM_RANGE = { min: 0.1, max: 8 } as const;
 export const WIDTH_RANGE = { min: 1, max: 40 } as const;
 export const FONT_SIZE_RANGE = { min: 8, max: 96 } as const;
+/** How wide a text's lines may be set, in ems. */
+export const WRAP_RANGE = { min: 1, max: 200 } as const;
+/** Where a text wraps unless it says otherwise. */
+export const TEXT_WRAP_EMS = 24;
 
 /** Doubles still resolve a hundredth of a unit this far out, and no finger can pan there. */
 export const COORDINATE_LIMIT = 1e12;

@@ -44,7 +44,7 @@ export function pageShareOf({ size }: Framing) {
 function textLines(item: TextItem, { origin, scale }: Framing) {
   const em = item.fontSize * scale;
   const direction = isRightToLeft(item.text) ? 'rtl' : 'ltr';
-  return linesOf(item.text)
+  return linesOf({ ...item, isCentered: false })
     .filter((line) => line.text.trim() !== '')
     .map(({ text, left, width, baseline }) => {
       const x = (item.x - origin.x) * scale + (direction === 'rtl' ? left + width : left) * em;

@@ -1,4 +1,4 @@
-import { DEFAULT_PEN } from '@/constants';
+import { PLAIN_INK } from '@/constants';
 import { NOTE_FONT_SIZE, NOTE_LINE_HEIGHT, NOTE_WIDTH, type NoteContent } from '@/render/snapshot';
 import { isRightToLeft } from '@/render/text';
 import type { Paper, RichBlock, Span } from '@/types';
@@ -55,7 +55,7 @@ export function noteHtml(name: string, { title, body }: NoteContent, paper: Pape
     margin: NOTE_MARGIN,
     paper,
     text: title + body.map(textOf).join(''),
-    css: css(inkOnPaper(DEFAULT_PEN.color, paper)),
+    css: css(inkOnPaper(PLAIN_INK, paper)),
     body: heading + body.map(blockHtml).join('\n'),
   });
 }

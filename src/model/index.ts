@@ -1,14 +1,14 @@
+export type { Attachment } from './items/connector';
 export type { InkTool, Lettering, MeasureText, Restyle, TextBlock } from './items/ItemKind';
 export {
   isClosedShape,
   isConnector,
   isConnectorKind,
   kindOf,
+  plainShape,
   remeasured,
-  restyleItem,
   textsIn,
   withBounds,
-  withText,
 } from './items/kinds';
 export type {
   BoardItem,

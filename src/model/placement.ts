@@ -1,4 +1,5 @@
-import type { Bounds, Frame, Point } from '@/types';
+import type { Bounds, Frame, Point, Range } from '@/types';
+import { clamp } from '@/utils/geometry';
 import { snapToGrid } from './strokes/packing';
 
 /** Scales by `factor` about `pivot`, then moves by `shift`. */
@@ -19,4 +20,11 @@ export function placeBounds({ minX, minY, maxX, maxY }: Bounds, to: Placement): 
 
 export function placeFrame({ x, y, w, h }: Frame, to: Placement): Frame {
   return { x: placeX(x, to), y: placeY(y, to), w: snapToGrid(w * to.factor), h: snapToGrid(h * to.factor) };
+}
+
+export const factorsWithin = (size: number, { min, max }: Range): Range => ({ min: min / size, max: max / size });
+
+/** A width or text size after the placement. */
+export function scaleWithin(size: number, { factor }: Placement, { min, max }: Range): number {
+  return factor === 1 ? size : clamp(Math.round(size * factor * 1e4) / 1e4, min, max);
 }

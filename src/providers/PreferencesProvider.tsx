@@ -7,6 +7,7 @@ type PreferencesValue = {
   preferences: Preferences;
   setPreferences(changes: Partial<Preferences>): void;
   rememberColor(color: string): void;
+  remember(name: string, value: unknown): void;
 };
 
 const PreferencesContext = createContext<PreferencesValue | null>(null);
@@ -27,6 +28,11 @@ export function PreferencesProvider({ children }: PreferencesProviderProps) {
           const recents = earlier?.recentColors ?? stored?.recentColors ?? [];
           return { ...earlier, recentColors: [...new Set([color, ...recents])].slice(0, RECENT_COLOR_LIMIT) };
         }),
+      remember: (name: string, value: unknown) =>
+        setChanges((earlier) => ({
+          ...earlier,
+          remembered: { ...(earlier?.remembered ?? stored?.remembered), [name]: value },
+        })),
     }),
     [stored],
   );

@@ -85,8 +85,8 @@ export function createBoardRenderer(
     });
   }
 
-  const unsubscribe = document.subscribe(({ before, after }, isOnTop) => {
-    tiles.mark(shown.withoutReplaced(before.concat(after)), isOnTop);
+  const unsubscribe = document.subscribe(({ before, after }, cause) => {
+    tiles.mark(shown.withoutReplaced(before.concat(after)), cause === 'addition');
     isHandingOver = true;
     schedule();
   });

@@ -68,7 +68,7 @@ export function openBoardSession(opening: Opening, initial: Surroundings, onStat
     if (!hasNewState) return;
     hasNewState = false;
     const role = editor.touchRole(sight.camera.zoom);
-    const brush = role.kind === 'ink' ? brushFor(role.style.tool, role.style.color, around.screen.paper) : null;
+    const brush = role.kind === 'ink' ? brushFor(role.style.tool, role.style, around.screen.paper) : null;
     stage.setRules({ role, fingersDraw: around.fingersDraw }, brush);
     const isContentOutOfView = scene.size() > 0 && !scene.hasItemIn(visibleArea(sight.camera, around.screen.size));
     onState({ ...editor.state(), camera: sight.camera, isContentOutOfView });

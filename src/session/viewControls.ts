@@ -1,5 +1,5 @@
 import { cameraShowing, fitCamera, frameBounds, nudgeIntoClear, zoomAboutCenter, type Scene } from '@/engine';
-import type { TextItem } from '@/model';
+import type { TextBlock } from '@/model';
 import { caretRect } from '@/render/text';
 import type { Bounds, Camera } from '@/types';
 import { inflate } from '@/utils/geometry';
@@ -29,10 +29,11 @@ export function createViewControls(scene: Scene, viewer: Viewer) {
     },
 
     /** Moves at once: the text field cannot follow an animation. */
-    followCaret({ x, y, text, fontSize }: TextItem, offset: number): void {
+    followCaret(block: TextBlock, offset: number): void {
+      const { x, y, fontSize } = block;
       const current = viewer.camera();
       const legibleZoom = SMALLEST_TYPED_TEXT / fontSize;
-      const caret = caretRect(text, fontSize, offset);
+      const caret = caretRect(block, offset);
       const onBoard = { minX: x + caret.minX, minY: y + caret.minY, maxX: x + caret.maxX + 1, maxY: y + caret.maxY };
       const camera =
         current.zoom < legibleZoom

@@ -37,7 +37,7 @@ export function BoardEditor({ board, document, focusItemId, onUpdate, onBack }: 
     state?.draft ? session?.finishTyping() : session?.deselect(),
   );
 
-  const shown = state && shownStyle(state.toolbox, state.draft ? [state.draft] : state.selected);
+  const shown = state && shownStyle(state.toolbox, state.selected);
   const canvasLabel = state ? `Board canvas, ${state.itemCount} items` : 'Opening the board';
 
   function handleExport(format: 'png' | 'pdf') {

@@ -14,7 +14,7 @@ export function StyleButtons({ shown, onOpen }: StyleButtonsProps) {
   return (
     <>
       <IconButton label="Colour" onPress={() => onOpen('color')}>
-        <InkDot color={inkOnPaper(shown.color, scheme)} size={26} />
+        <InkDot color={inkOnPaper(shown, scheme)} size={26} />
       </IconButton>
       <IconButton label={shown.isText ? 'Text size' : 'Width'} onPress={() => onOpen('size')}>
         <View className="items-center gap-0.5">

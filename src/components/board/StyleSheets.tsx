@@ -24,8 +24,8 @@ export function StyleSheets({ open, shown, isHighlighting, onRestyle, onClose }:
         open={open === 'color'}
         color={shown.color}
         recents={recents}
-        shownAs={(color) => inkOnPaper(color, scheme)}
-        onPick={(color) => onRestyle({ color })}
+        shownAs={(color) => inkOnPaper({ color, pickedOn: null }, scheme)}
+        onPick={(color) => onRestyle({ color, pickedOn: null })}
         onSettle={rememberColor}
         onClose={onClose}
       />
@@ -33,7 +33,7 @@ export function StyleSheets({ open, shown, isHighlighting, onRestyle, onClose }:
         open={open === 'size'}
         kind={shown.isText ? 'text' : 'width'}
         value={Math.round(shown.size)}
-        color={inkOnPaper(shown.color, scheme)}
+        color={inkOnPaper(shown, scheme)}
         onCommit={(size) => onRestyle(shown.isText ? { fontSize: size } : { width: size })}
         onClose={onClose}
       />

@@ -1,8 +1,7 @@
 import { useEffect, useRef, useState, type ComponentRef } from 'react';
 import { TextInput, View } from 'react-native';
-import { toScreen } from '@/engine';
-import type { TextItem } from '@/model';
-import { isRightToLeft, loadFontsFor, TEXT_LINE_HEIGHT, TEXT_WRAP_EMS } from '@/render/text';
+import { toScreen, type Draft } from '@/engine';
+import { isRightToLeft, loadFontsFor, TEXT_LINE_HEIGHT } from '@/render/text';
 import type { BoardSession } from '@/session';
 import { TYPEFACES } from '@/theme';
 import type { Bounds, Camera, Paper } from '@/types';
@@ -10,7 +9,7 @@ import { inkOnPaper } from '@/model/ink';
 
 type TextOverlayProps = {
   session: BoardSession;
-  draft: TextItem;
+  draft: Draft;
   camera: Camera;
   clear: Bounds;
   paper: Paper;
@@ -42,14 +41,14 @@ export function TextOverlay({ session, draft, camera, clear, paper, isPaused }: 
   const isReversed = isRightToLeft(draft.text);
   const width = draft.w * camera.zoom + SPARE_WIDTH * em;
   const height = draft.h * camera.zoom;
-  const color = inkOnPaper(draft.color, paper);
+  const color = inkOnPaper(draft, paper);
 
   function handleChange(text: string) {
     setInitialSelection(undefined);
     session.setText(text);
     // A font that cannot be read leaves boxes until the next keystroke tries again; the text itself is saved.
     loadFontsFor([text]).then(
-      (isNew) => isNew && session.remeasure(draft.id),
+      (isNew) => isNew && session.remeasure(),
       () => {},
     );
   }
@@ -83,7 +82,7 @@ export function TextOverlay({ session, draft, camera, clear, paper, isPaused }: 
         cursorColor={color}
         className="p-0 web:overflow-hidden web:outline-none"
         style={{
-          width: TEXT_WRAP_EMS * em,
+          width: draft.wrap * em,
           minHeight: height + TEXT_LINE_HEIGHT * em,
           flexShrink: 0,
           color,

@@ -8,7 +8,7 @@ export function PenColorSetting() {
   const { preferences, setPreferences, rememberColor } = usePreferences();
   const { scheme } = usePalette();
   const [isOpen, setIsOpen] = useState(false);
-  const shownAs = (color: string) => inkOnPaper(color, scheme);
+  const shownAs = (color: string) => inkOnPaper({ color, pickedOn: null }, scheme);
   const shown = shownAs(preferences.penColor);
 
   return (

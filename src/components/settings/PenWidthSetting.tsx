@@ -21,7 +21,7 @@ export function PenWidthSetting() {
         open={isOpen}
         kind="width"
         value={preferences.penWidth}
-        color={inkOnPaper(preferences.penColor, scheme)}
+        color={inkOnPaper({ color: preferences.penColor, pickedOn: null }, scheme)}
         onCommit={(penWidth) => setPreferences({ penWidth })}
         onClose={() => setIsOpen(false)}
       />

@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
-import { withBounds } from '@/model';
+import { makeItem } from '@/model/__tests__/makeItem';
 import { overlaps } from '@/utils/geometry';
 import { cameraShowing, createDocument, createScene, fitCamera, toScreen, writesFor } from '..';
 import { createHand } from './hand';
 import { play, randomEdits } from './randomEdits';
 
 const box = (z, x, y, w = 20, h = 20) =>
-  withBounds({ id: `box-${z}`, z, kind: 'rect', x, y, w, h, color: '#000000FF', width: 2, createdAt: z });
+  makeItem({ id: `box-${z}`, z, kind: 'rect', x, y, w, h, color: '#000000FF', width: 2, createdAt: z });
 
 describe('history', () => {
   test('holds the last 100 entries', () => {

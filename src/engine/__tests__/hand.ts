@@ -25,7 +25,7 @@ export function createHand({
   const stamp = (order = 0) => ({ id: `new-${ids++}`, z: document.scene.nextZ() + order, createdAt: time });
   const editor = createEditor(
     { document, display, stamp, measure },
-    createToolbox({ color: '#26201AFF', width: 2 }),
+    createToolbox({ color: '#26201AFF', pickedOn: null, width: 2 }),
     () => {},
   );
 

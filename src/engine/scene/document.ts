@@ -1,10 +1,10 @@
-import { isSameItem, type BoardItem } from '@/model';
-import type { Change, Swap } from './change';
+import { isSameItem, kindOf, remeasured, type BoardItem, type MeasureText } from '@/model';
+import { mergeChanges, putting, type Change, type Swap } from './change';
 import { createHistory } from './history';
 import { createScene } from './scene';
 
-/** `isOnTop` says that items were only added, above everything else. */
-type SwapListener = (swap: Swap, isOnTop: boolean) => void;
+/** `addition` only puts items above everything else. `measuring` is no edit, and is neither saved nor undone. */
+type SwapListener = (swap: Swap, cause: 'addition' | 'edit' | 'measuring') => void;
 
 export type BoardDocument = ReturnType<typeof createDocument>;
 
@@ -15,11 +15,11 @@ export function createDocument(items: readonly BoardItem[]) {
   const scene = createScene(items);
   const listeners = new Set<SwapListener>();
 
-  function apply(change: Change): Swap {
+  function apply(change: Change, cause: 'edit' | 'measuring' = 'edit'): Swap {
     const top = scene.nextZ();
     const swap = scene.apply(change);
     const isOnTop = swap.before.length === 0 && swap.after.every((item) => item.z >= top);
-    if (!isEmpty(swap)) listeners.forEach((listener) => listener(swap, isOnTop));
+    if (!isEmpty(swap)) listeners.forEach((listener) => listener(swap, isOnTop ? 'addition' : cause));
     return swap;
   }
 
@@ -30,7 +30,7 @@ export function createDocument(items: readonly BoardItem[]) {
     });
   }
 
-  const { record, ...history } = createHistory({ apply, matches });
+  const { record, revise, ...history } = createHistory({ apply, matches });
 
   return {
     ...history,
@@ -39,6 +39,14 @@ export function createDocument(items: readonly BoardItem[]) {
     commit(change: Change, run?: object): void {
       const swap = apply(change);
       if (!isEmpty(swap)) record(swap, run);
+    },
+
+    /** Measures every text again, those that undo and redo could bring back too, once a font has arrived. */
+    remeasure(measure: MeasureText): void {
+      const measuredAmong = (all: readonly (BoardItem | null)[]) =>
+        putting(all.flatMap((item) => (item && kindOf(item).text(item) ? remeasured(item, measure) : [])));
+      revise((entry) => mergeChanges(entry, measuredAmong([...entry.values()])));
+      apply(measuredAmong(scene.items()), 'measuring');
     },
 
     subscribe(listener: SwapListener): () => void {

@@ -28,6 +28,11 @@ export function createHistory({ apply, matches }: Board) {
     undo: () => travel(done, undone),
     redo: () => travel(undone, done),
 
+    /** Corrects what the entries hold, where that is no edit. */
+    revise(correct: (entry: Change) => Change): void {
+      for (const entries of [done, undone]) entries.splice(0, entries.length, ...entries.map(correct));
+    },
+
     /** Consecutive steps that share a `run`, such as keystrokes, become one entry, or none if they cancel out. */
     record(swap: Swap, run?: object): void {
       const earlier = run && run === openRun ? done.pop() : undefined;

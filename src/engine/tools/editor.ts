@@ -1,8 +1,8 @@
-import { isText, type BoardItem, type Restyle, type TextItem } from '@/model';
+import { isText, type BoardItem, type Restyle } from '@/model';
 import type { Point } from '@/types';
 import { inflate } from '@/utils/geometry';
 import { HANDLE_REACH, selectionBox } from '../geometry/handles';
-import { itemsAtTap } from '../geometry/hitTest';
+import { itemsAtTap, itemsUnder } from '../geometry/hitTest';
 import type { Gesture, TouchRole } from '../touch/routerState';
 import { commitInk } from './commitInk';
 import { startEraserDrag } from './eraserDrag';
@@ -13,7 +13,7 @@ import { startSelectionDrag } from './selectionDrag';
 import { startShapeDrag } from './shapeDrag';
 import { nibOf, restyleTool, type Toolbox } from './toolbox';
 import type { Drag, EditorContext } from './toolContext';
-import { createTyping } from './typing';
+import { createTyping, type Draft } from './typing';
 
 // In screen pixels.
 const TAP_REACH = 14;
@@ -24,7 +24,7 @@ export type EditorState = {
   readonly canUndo: boolean;
   readonly canRedo: boolean;
   readonly selected: readonly BoardItem[];
-  readonly draft: TextItem | null;
+  readonly draft: Draft | null;
 };
 
 /** Hands gestures and commands to the chosen tool. `onChange` never fires in the middle of a drag. */
@@ -57,7 +57,7 @@ export function createEditor(given: EditorContext, initial: Toolbox, onChange: (
     const current = selection.items();
     const isSame = tapped.length === current.length && tapped.every((item, index) => item === current[index]);
     selection.set(isSame ? [] : tapped);
-    if (isSame && tapped.length === 1 && isText(tapped[0])) typing.begin(tapped[0]);
+    if (isSame && tapped.length === 1 && isText(tapped[0])) typing.begin(tapped[0], toolbox.fontSize);
   }
 
   function startDrag(at: Point, zoom: number): Drag | null {
@@ -76,7 +76,10 @@ export function createEditor(given: EditorContext, initial: Toolbox, onChange: (
         if (typing.draft()) return typing.finish();
         const { at, zoom } = gesture;
         if (toolbox.tool === 'select') return selectAt(at, zoom);
-        return typing.beginAt(at, TAP_REACH / zoom, { color: toolbox.pen.color, fontSize: toolbox.fontSize });
+        const text = itemsUnder(document.scene, { from: at, to: at, radius: TAP_REACH / zoom })
+          .filter(isText)
+          .pop();
+        return text ? typing.begin(text, toolbox.fontSize) : typing.beginAt(at, toolbox.pen, toolbox.fontSize);
       }
       case 'hold': {
         const { at, zoom } = gesture;
@@ -113,23 +116,24 @@ export function createEditor(given: EditorContext, initial: Toolbox, onChange: (
     duplicateSelection: command(selection.duplicate),
     deselect: command(() => selection.set([])),
 
-    choose: command((choice: Partial<Pick<Toolbox, 'tool' | 'shape'>>) => {
+    choose: command((choice: Partial<Pick<Toolbox, 'tool' | 'shape' | 'eraserWay'>>) => {
       toolbox = { ...toolbox, ...choice };
       if (toolbox.tool !== 'select') selection.set([]);
       onChange();
     }),
 
-    remeasure(id: string): void {
-      endDrag(false);
-      typing.remeasure(id);
+    /** After a font has arrived. */
+    remeasure(): void {
+      document.remeasure(context.measure);
+      typing.remeasure();
     },
 
-    /** Goes to the selection when there is one; otherwise to the tool, and to any text being typed. */
+    /** Goes to the text being typed, else to the selection, else to the tool. */
     restyle(style: Restyle): void {
       endDrag(false);
+      if (typing.draft()) return typing.restyle(style);
       if (selection.extent()) return selection.restyle(style);
       toolbox = restyleTool(toolbox, style);
-      typing.restyle(style);
       onChange();
     },
 

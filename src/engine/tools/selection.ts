@@ -1,4 +1,4 @@
-import { kindOf, restyleItem, shiftBy, type BoardItem, type Restyle } from '@/model';
+import { kindOf, isSameItem, shiftBy, type BoardItem, type Restyle } from '@/model';
 import type { Bounds } from '@/types';
 import { extentOf, selectionMarks } from '../geometry/handles';
 import { putting, removing } from '../scene/change';
@@ -8,7 +8,7 @@ import type { ToolContext } from './toolContext';
 const COPY_OFFSET = 24;
 
 /** The selected items, bottom first, kept current through edits, undo and redo. */
-export function createSelection({ document, display, stamp }: ToolContext, onChange: () => void) {
+export function createSelection({ document, display, stamp, measure }: ToolContext, onChange: () => void) {
   let items: readonly BoardItem[] = [];
   let extent: Bounds | null = null;
 
@@ -36,6 +36,9 @@ export function createSelection({ document, display, stamp }: ToolContext, onCha
       set(copies);
     },
 
-    restyle: (style: Restyle) => document.commit(putting(items.map((item) => restyleItem(item, style)))),
+    restyle(style: Restyle): void {
+      const restyled = items.map((item) => kindOf(item).restyle(item, style, measure));
+      document.commit(putting(restyled.filter((item, index) => !isSameItem(item, items[index]))));
+    },
   };
 }

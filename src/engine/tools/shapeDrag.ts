@@ -1,5 +1,5 @@
-import { withBounds, type ShapeKind } from '@/model';
-import type { Point } from '@/types';
+import { plainShape, type ShapeKind } from '@/model';
+import type { Ink, Point } from '@/types';
 import { distanceBetween } from '@/utils/geometry';
 import { draggedFrame } from '../geometry/snapping';
 import { putting } from '../scene/change';
@@ -10,7 +10,7 @@ export const SMALLEST_SHAPE = 6;
 
 export function startShapeDrag(
   { pending, stamp }: ToolContext,
-  style: { kind: ShapeKind; color: string; width: number },
+  style: Ink & { kind: ShapeKind; width: number },
   start: Point,
   zoom: number,
 ): Drag {
@@ -18,7 +18,7 @@ export function startShapeDrag(
   return {
     move(to) {
       const hasSize = distanceBetween(start, to) * zoom >= SMALLEST_SHAPE;
-      const item = withBounds({ ...fields, ...draggedFrame(style.kind, start, to) });
+      const item = plainShape({ ...fields, ...draggedFrame(style.kind, start, to) });
       pending.float(hasSize ? { edits: putting([item]) } : null);
     },
   };

@@ -1,8 +1,8 @@
 import { snapToGrid, type InkTool } from '@/model';
-import type { Point } from '@/types';
+import type { Ink, Point } from '@/types';
 import { distanceBetween, squaredDistanceToSegment } from '@/utils/geometry';
 
-export type InkStyle = { readonly tool: InkTool; readonly color: string; readonly width: number };
+export type InkStyle = Ink & { readonly tool: InkTool; readonly width: number };
 
 /** A stroke being drawn. At every moment `points` is exactly what lifting would commit. */
 export type LiveInk = {

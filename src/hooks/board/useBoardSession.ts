@@ -38,7 +38,11 @@ export function useBoardSession({ board, document, surface, clear, paper, finger
   const open = useEffectEvent((opened: BoardDocument) => {
     if (!around || !surface) return null;
     const camera = { x: board.viewX, y: board.viewY, zoom: board.zoom };
-    const toolbox = createToolbox({ color: preferences.penColor, width: preferences.penWidth });
+    const toolbox = createToolbox({
+      color: preferences.penColor,
+      pickedOn: preferences.penPickedOn,
+      width: preferences.penWidth,
+    });
     const opening = { document: opened, loop, viewId: surface.viewId, camera, toolbox };
     const session: BoardSession = openBoardSession(opening, around, (state) => setLive({ session, state }));
     session.start();

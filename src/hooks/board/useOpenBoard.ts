@@ -30,7 +30,7 @@ export function useOpenBoard(id: string) {
       if (!isOpen) return;
       const document = createDocument(items);
       // Never unsubscribed: the last stroke can arrive after the screen has gone.
-      document.subscribe((change) => notebook.saveItems(id, writesFor(change)));
+      document.subscribe((swap, cause) => cause !== 'measuring' && notebook.saveItems(id, writesFor(swap)));
       show({ document });
       if (unreadable > 0) toast(`${countOf(unreadable, 'item')} couldn't be read and will be left as stored`);
     }

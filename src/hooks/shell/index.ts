@@ -1,3 +1,4 @@
 export { useBoardActions } from './useBoardActions';
 export { useGoBack } from './useGoBack';
 export { useOpenOnce } from './useOpenOnce';
+export { useRemembered } from './useRemembered';

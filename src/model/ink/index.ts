@@ -1,2 +1,4 @@
-export { inkOnPaper, paperFor } from './inkOnPaper';
+export { coatOf } from './coat';
+export type { Coat, Medium } from './coat';
+export { inkOnPaper, paperFor, pickInk } from './inkOnPaper';
 export { colorName, parseColor, shortColor, toStoredColor } from './storedColor';

@@ -1,14 +1,15 @@
-import type { Bounds } from '@/types';
+import type { Bounds, Frame } from '@/types';
 import { arrow } from './arrow';
 import { line } from './connector';
+import { diamond } from './diamond';
 import { ellipse } from './ellipse';
-import type { ItemKind, MeasureText, Restyle } from './ItemKind';
+import type { CommonFields, ItemKind, MeasureText } from './ItemKind';
 import { boundedBy } from './paintedBounds';
 import { rect } from './rect';
 import { stroke } from './stroke';
 import { text } from './text';
 
-const CLOSED_SHAPES = { rect, ellipse };
+const CLOSED_SHAPES = { rect, ellipse, diamond };
 const CONNECTORS = { line, arrow };
 export const KINDS = { stroke, ...CLOSED_SHAPES, ...CONNECTORS, text };
 
@@ -32,21 +33,19 @@ export const kindOf = <Fields extends UnboundedItem>(item: Fields) => KINDS[item
 
 export const withBounds = <Fields extends UnboundedItem>(item: Fields) => boundedBy(item, kindOf(item).bounds(item));
 
-/** The same item when the style changes nothing in it. */
-export function restyleItem(item: BoardItem, style: Restyle): BoardItem {
-  const hasStyle = Object.entries(style).every(([field, value]) => Reflect.get(item, field) === value);
-  return hasStyle ? item : kindOf(item).restyle(item, style);
-}
-
-/** The item with this as its text or label, laid out afresh. */
-export function withText<Fields extends UnboundedItem>(item: Fields, written: string, measure: MeasureText) {
-  return kindOf(item).write?.(item, written, measure) ?? withBounds(item);
-}
-
 /** For when the fonts at hand are not those that it was measured with. */
 export function remeasured(item: BoardItem, measure: MeasureText): BoardItem {
-  const block = kindOf(item).text(item);
-  return block ? withText(item, block.text, measure) : item;
+  const { text: textOf, writing } = kindOf(item);
+  const block = textOf(item);
+  return block && writing ? writing.measured(item, measure(block)) : item;
+}
+
+/** A shape or line with no label, fill or attachment. */
+export function plainShape(fields: CommonFields & Frame & { readonly kind: ShapeKind }): ClosedShape | Connector {
+  const { kind } = fields;
+  return isConnectorKind(kind)
+    ? withBounds({ ...fields, kind, label: null, from: null, to: null })
+    : withBounds({ ...fields, kind, label: null, isFilled: false });
 }
 
 /** What the items say, for search and for the choice of fonts. */

@@ -1,4 +1,5 @@
-import type { z } from 'zod';
+import { z } from 'zod';
+import type { PaperTone } from '@/types';
 import { coordinateSchema } from '../schemas';
 
 /** How one field of an item is kept in the database and in a backup. */
@@ -16,3 +17,14 @@ export type StoredField<Value, Item = unknown> = {
 const coordinate: StoredField<number> = { isValid: Number.isFinite, schema: coordinateSchema };
 
 export const FRAME_FIELDS = { x: coordinate, y: coordinate, w: coordinate, h: coordinate };
+
+/** A field that most items leave unstated, so that its schema is quick enough for the database too. */
+export function rareField<Value>(schema: z.ZodType<Value>, unstated: Value): StoredField<Value> {
+  return { schema, unstated, isValid: (value) => schema.safeParse(value).success };
+}
+
+export const PICKED_ON_FIELD: StoredField<PaperTone | null> = {
+  isValid: (tone) => tone === 'light' || tone === 'dark',
+  schema: z.enum(['light', 'dark']),
+  unstated: null,
+};

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { COORDINATE_LIMIT, STROKE_POINT_LIMIT } from '@/constants';
+import { COORDINATE_LIMIT, STROKE_POINT_LIMIT, WIDTH_RANGE } from '@/constants';
 import type { Bounds } from '@/types';
-import { placeBounds, placeX, placeY } from '../placement';
+import { factorsWithin, placeBounds, placeX, placeY, scaleWithin } from '../placement';
 import { numbersFrom } from '../schemas';
 import {
   countPacked,
@@ -17,6 +17,7 @@ import { radiusAt, traceCurve, type Polyline } from '../strokes/strokeCurve';
 import { lineMeets, toleranceFor } from '../sweep';
 import type { CommonFields, InkTool, ItemKind } from './ItemKind';
 import { boundedBy, BOUNDS_TOLERANCE, boundsOfLine } from './paintedBounds';
+import { PICKED_ON_FIELD } from './storedFields';
 
 /** Points and pressures stay packed as text until something needs them. */
 export type StrokeFields = CommonFields & {
@@ -71,6 +72,7 @@ export const stroke: ItemKind<StrokeFields> = {
       toRecord: (item) => unpackStroke(item).pressures,
       unstated: null,
     },
+    pickedOn: PICKED_ON_FIELD,
   },
   flaw: (item) =>
     hasStrayPressures(item) ? { field: 'pressures', message: 'must hold one value for each point' } : null,
@@ -80,19 +82,23 @@ export const stroke: ItemKind<StrokeFields> = {
   outline: (item, tolerance) => [curveOf(item, tolerance)],
   inkTool: (item) => item.tool,
   body: () => null,
+  fill: () => null,
   text: () => null,
   isHit: (item, sweep) => lineMeets(curveOf(item, toleranceFor(sweep)), item.width, sweep),
+
+  writing: null,
+  scaleRange: (item) => factorsWithin(item.width, WIDTH_RANGE),
 
   place(item, to) {
     if (to.factor === 1) {
       return { ...item, ...placeBounds(item, to), points: shiftPackedPoints(item.points, to.shift.x, to.shift.y) };
     }
     const points = unpackPoints(item.points).map((value, i) => (i % 2 ? placeY : placeX)(value, to));
-    return rebound({ ...item, points: packPoints(points) });
+    return rebound({ ...item, points: packPoints(points), width: scaleWithin(item.width, to, WIDTH_RANGE) });
   },
 
   restyle(item, style) {
-    if ('fontSize' in style) return item;
-    return 'width' in style ? rebound({ ...item, ...style }) : { ...item, ...style };
+    if ('color' in style) return { ...item, ...style };
+    return 'width' in style ? rebound({ ...item, ...style }) : item;
   },
 };

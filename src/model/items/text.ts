@@ -1,29 +1,38 @@
-import { BOARD_TEXT_LIMIT, FONT_SIZE_RANGE } from '@/constants';
-import type { Bounds, Frame } from '@/types';
-import { boundsOfFrame, clamp, loopAround } from '@/utils/geometry';
-import { placeX, placeY } from '../placement';
+import { BOARD_TEXT_LIMIT, FONT_SIZE_RANGE, TEXT_WRAP_EMS, WRAP_RANGE } from '@/constants';
+import type { Bounds, Frame, Size } from '@/types';
+import { boundsOfFrame, loopAround } from '@/utils/geometry';
+import { factorsWithin, placeX, placeY, scaleWithin } from '../placement';
 import { numberWithin, textOfLength } from '../schemas';
-import { snapToGrid } from '../strokes/packing';
 import { frameMeets } from '../sweep';
 import type { CommonFields, ItemKind, TextBlock } from './ItemKind';
 import { boundedBy, boundsOfGlyphs } from './paintedBounds';
-import { FRAME_FIELDS } from './storedFields';
+import { FRAME_FIELDS, PICKED_ON_FIELD, rareField } from './storedFields';
 
-/** `w` and `h` are measured from the text. */
+/** `w` and `h` are measured from the text, whose lines wrap at `wrap` times its size. */
 export type TextFields = CommonFields &
-  Frame & { readonly kind: 'text'; readonly text: string; readonly fontSize: number };
+  Frame & { readonly kind: 'text'; readonly text: string; readonly fontSize: number; readonly wrap: number };
 
 export type TextItem = TextFields & Bounds;
 
 export const isText = (item: CommonFields & { readonly kind: string }): item is TextFields => item.kind === 'text';
 
-const blockOf = ({ text, fontSize, x, y, w, h }: TextFields): TextBlock => ({ text, fontSize, x, y, w, h });
+const blockOf = ({ text, fontSize, wrap, x, y, w, h }: TextFields): TextBlock => ({
+  text,
+  fontSize,
+  wrap,
+  isCentered: false,
+  x,
+  y,
+  w,
+  h,
+});
 const bounds = (item: TextFields) => boundsOfGlyphs(blockOf(item));
 const rebound = (item: TextFields) => boundedBy(item, bounds(item));
 
+const measured = (item: TextFields, { width, height }: Size) => rebound({ ...item, w: width, h: height });
+
 /** Text is laid out once and scaled, so its box grows with its size. */
-function withFontSize(item: TextFields, wanted: number): TextItem {
-  const fontSize = clamp(wanted, FONT_SIZE_RANGE.min, FONT_SIZE_RANGE.max);
+function withFontSize(item: TextFields, fontSize: number): TextItem {
   const growth = fontSize / item.fontSize;
   return rebound({ ...item, fontSize, w: item.w * growth, h: item.h * growth });
 }
@@ -33,6 +42,8 @@ export const text: ItemKind<TextFields> = {
     ...FRAME_FIELDS,
     text: { isValid: (value) => typeof value === 'string', schema: textOfLength(0, BOARD_TEXT_LIMIT) },
     fontSize: { isValid: (size) => typeof size === 'number' && size > 0, schema: numberWithin(FONT_SIZE_RANGE) },
+    pickedOn: PICKED_ON_FIELD,
+    wrap: rareField(numberWithin(WRAP_RANGE), TEXT_WRAP_EMS),
   },
 
   bounds,
@@ -40,19 +51,28 @@ export const text: ItemKind<TextFields> = {
   outline: () => [],
   inkTool: () => 'pen',
   body: (item) => loopAround(boundsOfFrame(item)),
+  fill: () => null,
   text: blockOf,
   isHit: frameMeets,
 
+  scaleRange: (item) => factorsWithin(item.fontSize, FONT_SIZE_RANGE),
   place: (item, to) =>
-    withFontSize({ ...item, x: placeX(item.x, to), y: placeY(item.y, to) }, snapToGrid(item.fontSize * to.factor)),
+    withFontSize(
+      { ...item, x: placeX(item.x, to), y: placeY(item.y, to) },
+      scaleWithin(item.fontSize, to, FONT_SIZE_RANGE),
+    ),
 
   restyle(item, style) {
-    if ('width' in style) return item;
-    return 'fontSize' in style ? withFontSize(item, style.fontSize) : { ...item, ...style };
+    if ('color' in style) return { ...item, ...style };
+    return 'fontSize' in style ? withFontSize(item, style.fontSize) : item;
   },
 
-  write(item, written, measure) {
-    const { width, height } = measure({ ...blockOf(item), text: written });
-    return rebound({ ...item, text: written, w: width, h: height });
+  writing: {
+    opened: (item) => item,
+    write: (item, written, measure) =>
+      measured({ ...item, text: written }, measure({ ...blockOf(item), text: written })),
+    measured,
+    underField: () => null,
+    emptied: () => null,
   },
 };

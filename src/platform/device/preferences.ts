@@ -9,9 +9,11 @@ const color = z.string().regex(/^#[\dA-F]{8}$/);
 const schema = z.object({
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
   penColor: color.catch(DEFAULT_PEN.color),
+  penPickedOn: z.enum(['light', 'dark']).nullable().catch(null),
   penWidth: z.number().min(WIDTH_RANGE.min).max(WIDTH_RANGE.max).catch(DEFAULT_PEN.width),
   recentColors: z.array(color).max(RECENT_COLOR_LIMIT).catch([]),
   undoByTouch: z.boolean().catch(true),
+  remembered: z.record(z.string(), z.unknown()).catch({}),
 });
 
 /** Whatever cannot be read takes its default. */

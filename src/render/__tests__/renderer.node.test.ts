@@ -75,7 +75,7 @@ describe.each([
     hand.editor.choose({ tool });
     const role = hand.editor.touchRole(1);
     stage.router.rules = { role, fingersDraw: true };
-    stage.brush = brushFor(tool, role.style.color, 'white');
+    stage.brush = brushFor(tool, role.style, 'white');
     const spot = (i) => ({ x: 150 + 100 * Math.sin(i / 14), y: 150 + 90 * Math.sin(i / 9) });
 
     feedStage(stage, { type: 'down', id: 0, at: spot(0), isStylus: false }, 0);

@@ -2,7 +2,8 @@ import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { PAPER_COLORS } from '@/constants';
 import { createDocument } from '@/engine';
 import { createHand } from '@/engine/__tests__/hand';
-import { packPoints, packPressures, withBounds } from '@/model';
+import { packPoints, packPressures } from '@/model';
+import { makeItem } from '@/model/__tests__/makeItem';
 import { createBoardRenderer, createStage, createSurface, paintItems, receiveDelivery, recordFrame, sightOf } from '..';
 import { measureText } from '../text';
 
@@ -19,7 +20,7 @@ export function stroke(points, fields = {}) {
     color: '#26201AFF',
     width: 2,
   };
-  return withBounds({
+  return makeItem({
     ...common,
     points: packPoints(points),
     pressures: pressures ? packPressures(pressures) : null,

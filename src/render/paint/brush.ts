@@ -7,10 +7,9 @@ import {
   type SkCanvas,
   type SkPaint,
 } from '@shopify/react-native-skia';
-import { HIGHLIGHTER_ALPHA } from '@/constants';
-import { radiusAt, type InkTool, type Polyline } from '@/model';
-import type { Paper } from '@/types';
-import { inkOnPaper } from '@/model/ink';
+import { radiusAt, type Polyline } from '@/model';
+import type { Ink, Paper } from '@/types';
+import { coatOf, type Medium } from '@/model/ink';
 import { drawPath } from './drawPath';
 import { addCenterLine, addOutline } from './linePaths';
 import type { PaintView } from './view';
@@ -18,12 +17,11 @@ import type { PaintView } from './view';
 /** How an ink goes onto one paper. `color` is opaque. */
 export type Brush = { readonly color: string; readonly alpha: number; readonly blend: BlendMode };
 
-export function brushFor(tool: InkTool, color: string, paper: Paper): Brush {
-  const shown = inkOnPaper(color, paper);
-  const opaque = shown.slice(0, 7);
-  if (tool === 'pen') return { color: opaque, alpha: parseInt(shown.slice(7), 16) / 255, blend: BlendMode.SrcOver };
-  // Multiplying leaves nothing to see on dark paper; screening is its mirror.
-  return { color: opaque, alpha: HIGHLIGHTER_ALPHA, blend: paper === 'dark' ? BlendMode.Screen : BlendMode.Multiply };
+const BLEND_MODES = { normal: BlendMode.SrcOver, multiply: BlendMode.Multiply, screen: BlendMode.Screen };
+
+export function brushFor(medium: Medium, ink: Ink, paper: Paper): Brush {
+  const coat = coatOf(medium, ink, paper);
+  return { ...coat, blend: BLEND_MODES[coat.blend] };
 }
 
 export function createPaint(brush: Brush): SkPaint {

@@ -1,10 +1,11 @@
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
-import { isStroke, kindOf, type BoardItem, type InkTool, type TextBlock } from '@/model';
-import type { Paper } from '@/types';
-import { inkOnPaper } from '@/model/ink';
+import { isStroke, kindOf, type BoardItem, type TextBlock } from '@/model';
+import type { Ink, Paper } from '@/types';
+import { inkOnPaper, type Medium } from '@/model/ink';
 import { paintText } from '../text';
 import { continuesStroke } from './batches';
 import { brushFor, createPaint, isHairline, paintLines } from './brush';
+import { drawPath } from './drawPath';
 import { CURVE_TOLERANCE, type PaintView } from './view';
 
 const toolOf = (item: BoardItem) => kindOf(item).inkTool(item);
@@ -12,7 +13,7 @@ const hasPressure = (item: BoardItem) => isStroke(item) && item.pressures !== nu
 
 // Hairlines blend one segment at a time, so sharing a path changes no pixel and saves most of their cost.
 function sharesPath(item: BoardItem, next: BoardItem | undefined, scale: number): boolean {
-  if (!next || kindOf(next).text(next)) return false;
+  if (!next || !isStroke(next) || item.pickedOn !== next.pickedOn) return false;
   if (item.color !== next.color || item.width !== next.width || toolOf(item) !== toolOf(next)) return false;
   return (isHairline(item.width, scale) && !hasPressure(item) && !hasPressure(next)) || continuesStroke(item, next);
 }
@@ -21,24 +22,32 @@ function sharesPath(item: BoardItem, next: BoardItem | undefined, scale: number)
 const paints = new Map<string, SkPaint>();
 const MOST_PAINTS = 256;
 
-function paintFor(tool: InkTool, color: string, paper: Paper): SkPaint {
-  const key = tool + color + paper;
+function paintFor(medium: Medium, ink: Ink, paper: Paper): SkPaint {
+  const key = medium + ink.color + ink.pickedOn + paper;
   const known = paints.get(key);
   if (known) return known;
   if (paints.size >= MOST_PAINTS) {
     paints.forEach((paint) => paint.dispose());
     paints.clear();
   }
-  const paint = createPaint(brushFor(tool, color, paper));
+  const paint = createPaint(brushFor(medium, ink, paper));
   paints.set(key, paint);
   return paint;
+}
+
+function paintFill(canvas: SkCanvas, loop: readonly number[], paint: SkPaint, { area, scale }: PaintView) {
+  drawPath(canvas, paint, (pen) => {
+    pen.moveTo((loop[0] - area.minX) * scale, (loop[1] - area.minY) * scale);
+    for (let i = 2; i < loop.length; i += 2)
+      pen.lineTo((loop[i] - area.minX) * scale, (loop[i + 1] - area.minY) * scale);
+  });
 }
 
 function paintBlock(canvas: SkCanvas, block: TextBlock, color: string, { area, scale }: PaintView) {
   canvas.save();
   canvas.translate((block.x - area.minX) * scale, (block.y - area.minY) * scale);
   canvas.scale(scale, scale);
-  paintText(canvas, block.text, block.fontSize, color);
+  paintText(canvas, block, color);
   canvas.restore();
 }
 
@@ -49,12 +58,14 @@ export function paintItems(canvas: SkCanvas, items: readonly BoardItem[], view: 
     const first = items[i];
     const lines = kindOf(first).outline(first, tolerance);
     const block = kindOf(first).text(first);
-    if (block) paintBlock(canvas, block, inkOnPaper(first.color, view.paper), view);
+    const fill = kindOf(first).fill(first, tolerance);
+    if (fill) paintFill(canvas, fill, paintFor('fill', first, view.paper), view);
+    if (block) paintBlock(canvas, block, inkOnPaper(first, view.paper), view);
     if (lines.length === 0) continue;
     for (let item = first; sharesPath(item, items[i + 1], view.scale);) {
       item = items[++i];
       lines.push(...kindOf(item).outline(item, tolerance));
     }
-    paintLines(canvas, lines, first.width, paintFor(toolOf(first), first.color, view.paper), view);
+    paintLines(canvas, lines, first.width, paintFor(toolOf(first), first, view.paper), view);
   }
 }

@@ -1,5 +1,5 @@
 import { PaintStyle, Skia, StrokeCap, type SkCanvas } from '@shopify/react-native-skia';
-import { DEFAULT_PEN, PAPER_COLORS } from '@/constants';
+import { PLAIN_INK, PAPER_COLORS } from '@/constants';
 import type { Paper } from '@/types';
 import { inkOnPaper } from '@/model/ink';
 import { layOut, paintLayout } from '../text';
@@ -36,7 +36,7 @@ function paintRow(canvas: SkCanvas, { runs, style, fontSize, check, box }: NoteR
 
 export function noteDrawing({ rows }: NoteLayout, framing: Framing, paper: Paper): Drawing {
   const { origin, scale, size } = framing;
-  const ink = inkOnPaper(DEFAULT_PEN.color, paper);
+  const ink = inkOnPaper(PLAIN_INK, paper);
   return {
     size,
     background: PAPER_COLORS[paper],

@@ -3,16 +3,15 @@ import { graphemeSegments } from 'unicode-segmenter/grapheme';
 import type { Lettering } from '@/model';
 import type { Bounds, Size } from '@/types';
 import { loadedFontCount } from './fonts';
-import { LAYOUT_EM, layOut, paintLayout, type BlockStyle, type TextLayout } from './layout';
+import { LAYOUT_EM, layOut, paintLayout, type TextLayout } from './layout';
 
 export const TEXT_LINE_HEIGHT = 1.4;
-export const TEXT_WRAP_EMS = 24;
 
 /** An item's bounds allow this much, in ems, for glyphs that reach past their box. */
 const OVERHANG = 0.5;
 /** Where a text field puts Kalam's baseline: half its ascent less its descent, below the middle of the line. */
 const BASELINE = TEXT_LINE_HEIGHT / 2 + 0.266;
-const BOARD_STYLE: BlockStyle = { lineHeight: TEXT_LINE_HEIGHT, baseline: BASELINE, wrap: TEXT_WRAP_EMS };
+const BOARD_STYLE = { lineHeight: TEXT_LINE_HEIGHT, baseline: BASELINE };
 const MEASURING_COLOR = '#000000';
 
 /** A paragraph's memory grows with its text; each also counts as this many characters for its fixed cost. */
@@ -22,10 +21,10 @@ const PARAGRAPH_COST = 60;
 const layouts = new Map<string, TextLayout>();
 let cachedCharacters = 0;
 
-function boardLayout(text: string, color: string) {
-  const key = `${loadedFontCount()}${color} ${text}`;
+function boardLayout({ text, wrap, isCentered }: Lettering, color: string) {
+  const key = `${loadedFontCount()}${color}${isCentered}${wrap} ${text}`;
   const cached = layouts.get(key);
-  const layout = cached ?? layOut([{ text, face: 'hand' }], BOARD_STYLE, color);
+  const layout = cached ?? layOut([{ text, face: 'hand' }], { ...BOARD_STYLE, wrap, isCentered }, color);
   if (!cached) cachedCharacters += key.length + PARAGRAPH_COST;
   layouts.delete(key);
   for (const [oldKey, old] of layouts) {
@@ -38,14 +37,16 @@ function boardLayout(text: string, color: string) {
   return layout;
 }
 
-export function measureText({ text, fontSize }: Lettering): Size {
-  const { width, height } = boardLayout(text, MEASURING_COLOR);
+export function measureText(lettering: Lettering): Size {
+  const { fontSize } = lettering;
+  const { width, height } = boardLayout(lettering, MEASURING_COLOR);
   return { width: width * fontSize, height: height * fontSize };
 }
 
 /** Draws with the measured box's top left at the canvas origin. */
-export function paintText(canvas: SkCanvas, text: string, fontSize: number, color: string) {
-  const layout = boardLayout(text, color);
+export function paintText(canvas: SkCanvas, lettering: Lettering, color: string) {
+  const { fontSize } = lettering;
+  const layout = boardLayout(lettering, color);
   const reach = {
     x: -OVERHANG,
     y: -OVERHANG,
@@ -68,8 +69,9 @@ export type TextLine = {
   readonly baseline: number;
 };
 
-export function linesOf(text: string): TextLine[] {
-  const { paragraph, left } = boardLayout(text, MEASURING_COLOR);
+export function linesOf(lettering: Lettering): TextLine[] {
+  const { text } = lettering;
+  const { paragraph, left } = boardLayout(lettering, MEASURING_COLOR);
   return paragraph.getLineMetrics().map((line, index) => ({
     text: text.slice(line.startIndex, line.endExcludingWhitespaces),
     left: line.left / LAYOUT_EM - left,
@@ -87,13 +89,14 @@ function characterBox({ paragraph, left }: TextLayout, start: number, end: numbe
 }
 
 /** The caret before UTF-16 `offset`, as a line-high box of no width, relative to the measured box. */
-export function caretRect(text: string, fontSize: number, offset: number): Bounds {
+export function caretRect(lettering: Lettering, offset: number): Bounds {
+  const { text, fontSize } = lettering;
   const before = text.slice(0, offset);
   const previous = [...graphemeSegments(before.slice(before.lastIndexOf('\n') + 1))].at(-1)?.segment;
   const linesAbove = previous
     ? 0
-    : Math.round(measureText({ text: before, fontSize: 1 }).height / TEXT_LINE_HEIGHT) - 1;
-  const layout = boardLayout(text, MEASURING_COLOR);
+    : Math.round(measureText({ ...lettering, text: before, fontSize: 1 }).height / TEXT_LINE_HEIGHT) - 1;
+  const layout = boardLayout(lettering, MEASURING_COLOR);
   const box = previous ? characterBox(layout, before.length - previous.length, before.length) : null;
 
   const lineStart = layout.rightToLeft ? layout.width : 0;

@@ -1,4 +1,4 @@
-export { caretRect, linesOf, measureText, paintText, TEXT_LINE_HEIGHT, TEXT_WRAP_EMS } from './boardText';
+export { caretRect, linesOf, measureText, paintText, TEXT_LINE_HEIGHT } from './boardText';
 export { isRightToLeft } from './direction';
 export { fallbacks } from './fallbacks';
 export { loadFontsFor } from './fonts';

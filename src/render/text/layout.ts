@@ -19,7 +19,12 @@ export const LAYOUT_EM = 100;
 export type TextRun = { readonly text: string; readonly face: Face; readonly underline?: boolean };
 
 /** In ems. `baseline` is how far the first baseline lies below the top. */
-export type BlockStyle = { readonly lineHeight: number; readonly baseline: number; readonly wrap: number };
+export type BlockStyle = {
+  readonly lineHeight: number;
+  readonly baseline: number;
+  readonly wrap: number;
+  readonly isCentered?: boolean;
+};
 
 /** The box around the longest line, in ems within the paragraph. */
 export type TextLayout = {
@@ -34,14 +39,14 @@ export type TextLayout = {
 // On the web each new builder leaks its font collection, so builders are kept and reset.
 const builders = new Map<string, SkParagraphBuilder>();
 
-function builderFor(lineHeight: number, rightToLeft: boolean) {
-  const key = `${lineHeight} ${rightToLeft}`;
+function builderFor({ lineHeight, isCentered = false }: BlockStyle, rightToLeft: boolean) {
+  const key = `${lineHeight} ${rightToLeft} ${isCentered}`;
   const builder =
     builders.get(key) ??
     Skia.ParagraphBuilder.Make(
       {
         textDirection: rightToLeft ? TextDirection.RTL : TextDirection.LTR,
-        textAlign: TextAlign.Start,
+        textAlign: isCentered ? TextAlign.Center : TextAlign.Start,
         textStyle: { fontFamilies: ['sans'], fontSize: LAYOUT_EM },
         // Fallback fonts have other metrics; the strut keeps every line the same height.
         strutStyle: {
@@ -68,7 +73,7 @@ function drawable(text: string) {
 /** The caller disposes the paragraph. */
 export function layOut(runs: readonly TextRun[], style: BlockStyle, color: string): TextLayout {
   const rightToLeft = isRightToLeft(runs.map((run) => run.text).join(''));
-  const builder = builderFor(style.lineHeight, rightToLeft);
+  const builder = builderFor(style, rightToLeft);
   const pieces = runs.flatMap((run) =>
     splitByFamilies(run.face, drawable(run.text)).map((piece) => ({ ...run, ...piece })),
   );
@@ -97,7 +102,7 @@ export function layOut(runs: readonly TextRun[], style: BlockStyle, color: strin
   return {
     paragraph,
     rightToLeft,
-    left: rightToLeft ? style.wrap - width : 0,
+    left: (style.wrap - width) * (style.isCentered ? 0.5 : Number(rightToLeft)),
     top,
     width,
     height: lines * style.lineHeight,

@@ -26,6 +26,15 @@ export function intersectionOf(a: Bounds, b: Bounds): Bounds {
   };
 }
 
+export function joinBounds(a: Bounds, b: Bounds): Bounds {
+  return {
+    minX: Math.min(a.minX, b.minX),
+    minY: Math.min(a.minY, b.minY),
+    maxX: Math.max(a.maxX, b.maxX),
+    maxY: Math.max(a.maxY, b.maxY),
+  };
+}
+
 /** Null when there is nothing to enclose. */
 export function unionOf(all: Iterable<Bounds>): Bounds | null {
   let minX = Infinity;

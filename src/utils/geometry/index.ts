@@ -6,6 +6,7 @@ export {
   containsPoint,
   inflate,
   intersectionOf,
+  joinBounds,
   overlaps,
   unionOf,
 } from './bounds';

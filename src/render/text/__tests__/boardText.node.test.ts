@@ -1,27 +1,20 @@
+import { TEXT_WRAP_EMS } from '@/constants';
 import { Skia } from '@shopify/react-native-skia';
 import { PNG } from 'pngjs';
-import {
-  caretRect,
-  isRightToLeft,
-  layOut,
-  linesOf,
-  loadFontsFor,
-  measureText,
-  paintText,
-  TEXT_LINE_HEIGHT,
-  TEXT_WRAP_EMS,
-} from '..';
+import { caretRect, isRightToLeft, layOut, linesOf, loadFontsFor, measureText, paintText, TEXT_LINE_HEIGHT } from '..';
 import { loadTestFonts } from './loadTestFonts';
 import { JOINED_EMOJI, SCRIPT_SAMPLES } from './samples';
+
+const lettering = (text, fontSize) => ({ text, fontSize, wrap: TEXT_WRAP_EMS, isCentered: false });
 
 const MARGIN = 120;
 
 function paint(text, fontSize) {
-  const box = measureText({ text, fontSize });
+  const box = measureText(lettering(text, fontSize));
   const surface = Skia.Surface.Make(Math.ceil(box.width) + 2 * MARGIN, Math.ceil(box.height) + 2 * MARGIN);
   surface.getCanvas().clear(Skia.Color('transparent'));
   surface.getCanvas().translate(MARGIN, MARGIN);
-  paintText(surface.getCanvas(), text, fontSize, '#000000FF');
+  paintText(surface.getCanvas(), lettering(text, fontSize), '#000000FF');
   const { width, data } = PNG.sync.read(Buffer.from(surface.makeImageSnapshot().encodeToBytes()));
   surface.dispose();
   const ink = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity, coloured: 0 };
@@ -62,11 +55,11 @@ test.each(JOINED_EMOJI)('E6: %s is one coloured glyph', (emoji) => {
 
 test('a font is fetched when its script first appears, and text measured before then is measured again', async () => {
   const georgian = 'გამარჯობა';
-  const before = measureText({ text: georgian, fontSize: 20 });
+  const before = measureText(lettering(georgian, 20));
   expect(missingGlyphs(georgian)).not.toEqual([]);
   expect(await loadFontsFor([georgian])).toBe(true);
   expect(missingGlyphs(georgian)).toEqual([]);
-  expect(measureText({ text: georgian, fontSize: 20 }).width).not.toBe(before.width);
+  expect(measureText(lettering(georgian, 20)).width).not.toBe(before.width);
   expect(await loadFontsFor([georgian])).toBe(false);
 });
 
@@ -93,29 +86,29 @@ test('stacked accents stay within the bounds that an item is given', async () =>
 
 test('long text wraps, and its lines hold all of it', () => {
   const text = 'План 👍🏽 for the coming week '.repeat(8).trim();
-  const lines = linesOf(text);
+  const lines = linesOf(lettering(text, 1));
   expect(lines.length).toBeGreaterThan(3);
   expect(lines.map((line) => line.text).join(' ')).toBe(text);
-  expect(measureText({ text, fontSize: 8 }).width).toBeLessThanOrEqual(8 * TEXT_WRAP_EMS);
-  expect(measureText({ text, fontSize: 8 }).height).toBeCloseTo(lines.length * 8 * TEXT_LINE_HEIGHT);
+  expect(measureText(lettering(text, 8)).width).toBeLessThanOrEqual(8 * TEXT_WRAP_EMS);
+  expect(measureText(lettering(text, 8)).height).toBeCloseTo(lines.length * 8 * TEXT_LINE_HEIGHT);
 });
 
 test('right-to-left lines end at the right of their box', () => {
   const text = 'תוכנית לשבוע הבא\nהבא';
   expect(['12 שבוע', 'week שבוע', '…'].map(isRightToLeft)).toEqual([true, false, false]);
-  expect(linesOf(text).map((line) => line.text)).toEqual(text.split('\n'));
-  for (const line of linesOf(text))
-    expect(line.left + line.width).toBeCloseTo(measureText({ text, fontSize: 1 }).width, 2);
+  expect(linesOf(lettering(text, 1)).map((line) => line.text)).toEqual(text.split('\n'));
+  for (const line of linesOf(lettering(text, 1)))
+    expect(line.left + line.width).toBeCloseTo(measureText(lettering(text, 1)).width, 2);
 });
 
 test('the caret follows the text, also onto an empty last line', () => {
-  expect(caretRect('ab👍🏽c', 10, 6).minX).toBeCloseTo(measureText({ text: 'ab👍🏽', fontSize: 10 }).width, 1);
-  expect(caretRect('ab\n\n', 10, 4)).toMatchObject({ minX: 0, minY: expect.closeTo(20 * TEXT_LINE_HEIGHT) });
-  expect(caretRect('הבא', 10, 3).minX).toBeCloseTo(0, 1);
+  expect(caretRect(lettering('ab👍🏽c', 10), 6).minX).toBeCloseTo(measureText(lettering('ab👍🏽', 10)).width, 1);
+  expect(caretRect(lettering('ab\n\n', 10), 4)).toMatchObject({ minX: 0, minY: expect.closeTo(20 * TEXT_LINE_HEIGHT) });
+  expect(caretRect(lettering('הבא', 10), 3).minX).toBeCloseTo(0, 1);
 });
 
 test('text still paints after more labels than the cache holds', () => {
   const before = paint('first', 20);
-  for (let i = 0; i < 4000; i++) measureText({ text: `label ${i}`, fontSize: 20 });
+  for (let i = 0; i < 4000; i++) measureText(lettering(`label ${i}`, 20));
   expect(paint('first', 20)).toEqual(before);
 });

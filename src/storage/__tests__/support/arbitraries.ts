@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { packPoints, packPressures, withBounds } from '@/model';
+import { packPoints, packPressures } from '@/model';
+import { makeItem } from '@/model/__tests__/makeItem';
 
 const PIECES = ['a', 'É', ' ', '\n', '\0', '\ud83d', '\udc00', '😀', 'я', '"', "'", '\\', '%', '_', '\u2028', '\ufeff'];
 export const anyText = fc.string({ unit: fc.constantFrom(...PIECES), maxLength: 8 });
@@ -69,4 +70,4 @@ export const anyItem = fc
     record({ ...ink, ...frame, kind: fc.constantFrom('rect', 'ellipse', 'line', 'arrow') }),
     record({ ...ink, ...frame, kind: fc.constant('text'), text: anyText, fontSize: between(8, 96) }),
   )
-  .map((item) => JSON.parse(JSON.stringify(withBounds(item))));
+  .map((item) => JSON.parse(JSON.stringify(makeItem(item))));

@@ -1,4 +1,5 @@
-import { packPoints, withBounds } from '@/model';
+import { packPoints } from '@/model';
+import { makeItem } from '@/model/__tests__/makeItem';
 import type { Board, Folder, NoteDraft, RichBlock } from '@/types';
 
 const DATES = { createdAt: 1000, updatedAt: 1000 };
@@ -26,10 +27,10 @@ export const board = (id: string, fields = {}): Board => ({
 });
 
 export const stroke = (id: string, points = [0, 0, 5, 5.25], fields = {}) =>
-  withBounds({ id, ...INK, kind: 'stroke', tool: 'pen', points: packPoints(points), pressures: null, ...fields });
+  makeItem({ id, ...INK, kind: 'stroke', tool: 'pen', points: packPoints(points), pressures: null, ...fields });
 
 export const label = (id: string, text: string) =>
-  withBounds({ id, ...INK, kind: 'text', x: 0, y: 0, w: 80, h: 28, text, fontSize: 20 });
+  makeItem({ id, ...INK, kind: 'text', x: 0, y: 0, w: 80, h: 28, text, fontSize: 20 });
 
 export const strokes = (count: number) =>
   Array.from({ length: count }, (_, z) => stroke(`s${z}`, [z, 0, z + 3.5, 4, z + 9, -2.25], { z }));

@@ -1,0 +1,6 @@
+export { keepCenter, toScreen, visibleArea } from './camera';
+export { UNSETTLED_POINTS } from './liveInk';
+export type { LiveInk } from './liveInk';
+export { createRouter } from './routerState';
+export type { Gesture, Router, TouchInput, TouchRules, Waypoint } from './routerState';
+export { needsTicks, routeTouch } from './routeTouch';

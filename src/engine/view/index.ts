@@ -1,0 +1,1 @@
+export { cameraShowing, fitCamera, frameBounds, nudgeIntoClear, zoomAboutCenter } from './framing';
