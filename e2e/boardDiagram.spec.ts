@@ -56,7 +56,7 @@ test('text is saved while it is still being typed', async ({ page, touch }) => {
   await expect(field(page)).toHaveValue('ω ≈ 世界 🌱');
 });
 
-test('D14: the caret stays above the keyboard and the text keeps its place on the board', async ({ page, touch }) => {
+test('the caret stays above the keyboard and the text keeps its place on the board', async ({ page, touch }) => {
   await openBoardWith(page, [{ color: '#CC3430FF', width: 8, points: [30, 690, 30, 690] }]);
   await control(page, 'Text').tap();
   await touch.tap({ x: 36, y: 760 });

@@ -23,7 +23,7 @@ const inkedRows = async (page, ...ys) => {
   return ys.map((y) => screen.count(INK, around({ x: 180, y }, 3)) > 0);
 };
 
-test('Acceptance 8: Undo and redo', async ({ page, touch }) => {
+test('undo and redo step through strokes, and a new stroke ends redo', async ({ page, touch }) => {
   await openNewBoard(page);
   await expect(control(page, 'Undo')).toBeDisabled();
   for (const y of [200, 300, 400]) await touch.stroke(row(y));
@@ -36,7 +36,7 @@ test('Acceptance 8: Undo and redo', async ({ page, touch }) => {
   await expect(control(page, 'Redo')).toBeDisabled();
 });
 
-test('Acceptance 9: Eraser and highlighter', async ({ page, touch }) => {
+test('the eraser takes only what it crosses, and writing shows through a highlight', async ({ page, touch }) => {
   await openNewBoard(page);
   await touch.stroke(row(200));
   await control(page, 'Shape').tap();
@@ -68,7 +68,7 @@ test('ink shows from touch-down, ends at lift and does not shift when committed'
   expect((await readScreen(page)).differences(live, OPEN_CANVAS, 130)).toBe(0);
 });
 
-test('D1: a pinch leaves no dot and keeps redo', async ({ page, touch }) => {
+test('a pinch leaves no dot and keeps redo', async ({ page, touch }) => {
   await openNewBoard(page);
   await touch.stroke(row(200));
   await control(page, 'Undo').tap();
@@ -86,7 +86,7 @@ test('D1: a pinch leaves no dot and keeps redo', async ({ page, touch }) => {
   expect(await inkIn(page)).toBe(0);
 });
 
-test('D3: taps are dots, also after reopening', async ({ page, touch }) => {
+test('taps are dots, also after reopening', async ({ page, touch }) => {
   const spots = Array.from({ length: 20 }, (_, i) => ({ x: 70 + 60 * (i % 5), y: 200 + 60 * Math.floor(i / 5) }));
   const dots = async () => {
     const screen = await readScreen(page);
@@ -99,7 +99,7 @@ test('D3: taps are dots, also after reopening', async ({ page, touch }) => {
   await expect.poll(dots).toBe(20);
 });
 
-test('D4: a 6 px dash is a dash, and a small loop stays open', async ({ page, touch }) => {
+test('a 6 px dash is a dash, and a small loop stays open', async ({ page, touch }) => {
   await openNewBoard(page);
   await touch.stroke(line({ x: 100, y: 200 }, { x: 106, y: 200 }, 3));
   await expect.poll(() => inkBounds(page)).toEqual(near({ x: 99, y: 199, width: 8, height: 2 }, 0.6));
@@ -129,7 +129,7 @@ for (const pointer of ['touch', 'stylus']) {
   });
 }
 
-test('D6: a ring shows the reach of the eraser, which spares a neighbour', async ({ page, touch }) => {
+test('a ring shows the reach of the eraser, which spares a neighbour', async ({ page, touch }) => {
   await openBoardWith(
     page,
     [20, 26].map((x) => ({ width: 1, points: [x, 20, x, 70] })),
@@ -144,7 +144,7 @@ test('D6: a ring shows the reach of the eraser, which spares a neighbour', async
   await expect.poll(() => inkBounds(page)).toEqual(near({ x: 204, y: 156, width: 8, height: 408 }));
 });
 
-test('D7: an erased stroke comes back between its neighbours', async ({ page, touch }) => {
+test('an erased stroke comes back between its neighbours', async ({ page, touch }) => {
   const bar = (color, points) => ({ color, width: 30, points });
   await openBoardWith(page, [
     bar('#CC3430FF', [100, 200, 100, 400]),

@@ -14,7 +14,7 @@ test('pressure varies the width', async ({ page, stylus }) => {
   expect([await heightAt(100), await heightAt(270)]).toEqual([expect.closeTo(8.3, -0.3), expect.closeTo(23.7, -0.3)]);
 });
 
-test('D10: the wrist draws nothing; fingers then pan until the toggle gives drawing back', async ({
+test('the wrist draws nothing; fingers then pan until the toggle gives drawing back', async ({
   page,
   touch,
   stylus,
@@ -34,7 +34,7 @@ test('D10: the wrist draws nothing; fingers then pan until the toggle gives draw
   await expectItems(page, 2);
 });
 
-test('D11: a hand that spreads while the stylus is down moves nothing', async ({ page, touch, stylus }) => {
+test('a hand that spreads while the stylus is down moves nothing', async ({ page, touch, stylus }) => {
   await openNewBoard(page);
   await stylus.down(WRITING[0]);
   await touch.pinch({ x: 200, y: 500 }, 60, 200, { holdMs: 0 });

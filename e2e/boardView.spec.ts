@@ -21,7 +21,7 @@ const middleOf = (area) =>
 // In steps of 30 px: between the zoom pill and the tray.
 const MIDDLE = { x: expect.closeTo(6.5, -0.1), y: 14 };
 
-test('Acceptance 10: Zoom and pan', async ({ page, touch }) => {
+test('zoom stops at 800%, and Fit brings the content back', async ({ page, touch }) => {
   await openBoardWith(page, [BOX]);
   await touch.pinch({ x: 195, y: 330 }, 24, 360);
   await expect(control(page, '800%')).toBeVisible();
@@ -57,7 +57,7 @@ test('the wheel pans, and zooms with Ctrl', async ({ page }) => {
   await expect(control(page, '128%')).toBeVisible();
 });
 
-test('D13: far from the content, a way back is offered', async ({ page }) => {
+test('far from the content, a way back is offered', async ({ page }) => {
   await openBoardWith(page, [BOX], { viewX: 50_000 });
   await control(page, 'Back to content').tap();
   await expect.poll(async () => middleOf(await inkBounds(page))).toEqual(MIDDLE);
@@ -90,7 +90,7 @@ test('undo brings a change that is out of view into view', async ({ page, touch 
   await expect.poll(async () => middleOf(await inkBounds(page))).toEqual(MIDDLE);
 });
 
-test('D12: two fingers undo and three redo, but not a pinch, nor once it is turned off', async ({ page, touch }) => {
+test('two fingers undo and three redo, but not a pinch, nor once it is turned off', async ({ page, touch }) => {
   const fingers = [100, 170, 240].map((x) => ({ x, y: 450 }));
   await openNewBoard(page);
   await touch.stroke(line({ x: 60, y: 200 }, { x: 300, y: 200 }));

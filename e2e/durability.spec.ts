@@ -24,7 +24,7 @@ async function prepare(device: Device, records: Seed) {
   await device.quit();
 }
 
-test('R2: a stroke every 300 ms for 10 s, then a kill, loses at most the last second', async ({ device }) => {
+test('a stroke every 300 ms for 10 s, then a kill, loses at most the last second', async ({ device }) => {
   await prepare(device, { boards: [{}] });
   const page = await device.launch('/board/board-0');
   await expectItems(page, 0);
@@ -45,7 +45,7 @@ test('R2: a stroke every 300 ms for 10 s, then a kill, loses at most the last se
   await expectItems(await device.launch('/board/board-0'), kept);
 });
 
-test('R1: a database that will not open gets an error with Retry, and is left alone', async ({ device }) => {
+test('a database that will not open gets an error with Retry, and is left alone', async ({ device }) => {
   await prepare(device, { notes: [{ title: 'Thesis' }] });
   const sound = readDatabaseBytes(device);
   const damaged = Buffer.from(sound).fill('x', 0, 100);

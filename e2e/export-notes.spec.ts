@@ -7,7 +7,7 @@ const span = (text: string, marks = {}) => ({ text, bold: false, italic: false, 
 const paragraph = (...spans: object[]) => ({ type: 'paragraph', checked: false, spans });
 const check = (text: string, checked: boolean) => ({ type: 'check', checked, spans: [span(text)] });
 
-test('E7: a note prints as real text with its formatting and checklist', async ({ page }) => {
+test('a note prints as real text with its formatting and checklist', async ({ page }) => {
   const body = [
     paragraph(span('Light drives '), span('photosynthesis', { bold: true, italic: true, underline: true })),
     paragraph(span('<script>alert(1)</script> & more')),

@@ -37,7 +37,7 @@ async function exportFromList(page: Page, row: 'Export PNG' | 'Export PDF') {
   await page.getByRole('menuitem', { name: row }).click();
 }
 
-test('Acceptance 11: PNG export', async ({ page, touch }) => {
+test('a PNG is cropped to the content, and an empty board has nothing to export', async ({ page, touch }) => {
   await openBoard(page, []);
   await openExport(page, 'Export PNG');
   await expect(page.getByText('Nothing to export')).toBeVisible();
@@ -92,7 +92,7 @@ test('only the selection is exported when there is one, without its marks', asyn
   expect((await savePng(page)).count(like(BLUE))).toBeGreaterThan(1000);
 });
 
-test('E1: default and white ink are readable on every background', async ({ page }) => {
+test('default and white ink are readable on every background', async ({ page }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
   await openBoard(page, [mark(0, 0, '#26201A'), mark(200, 0, '#FFFFFF')]);
 
@@ -109,7 +109,7 @@ test('E1: default and white ink are readable on every background', async ({ page
   await expectReadable('Theme', PAPER_COLORS.light);
 });
 
-test('E2: ink at negative coordinates is in the PNG and the PDF', async ({ page }) => {
+test('ink at negative coordinates is in the PNG and the PDF', async ({ page }) => {
   await openBoard(page, [mark(-3000, -2500, RED), mark(500, 500, BLUE)]);
   await openExport(page, 'Export PNG');
   await choose(page, '1×');
@@ -123,7 +123,7 @@ test('E2: ink at negative coordinates is in the PNG and the PDF', async ({ page 
   expect(second.count(like(BLUE))).toBeGreaterThan(1000);
 });
 
-test('E3: every inked tile is a page, whatever is in view', async ({ page }) => {
+test('every inked tile is a page, whatever is in view', async ({ page }) => {
   const colors = [RED, BLUE, GREEN];
   const tiles = colors.map((color, index) => ({
     kind: 'ellipse',
@@ -152,7 +152,7 @@ test('E3: every inked tile is a page, whatever is in view', async ({ page }) => 
   }
 });
 
-test('E4: a very large board is capped at 8,192 px with all its corners', async ({ page }) => {
+test('a very large board is capped at 8,192 px with all its corners', async ({ page }) => {
   await openBoard(page, [mark(0, 0, RED), mark(10_880, 0, BLUE), mark(0, 20_920, GREEN), mark(10_880, 20_920, VIOLET)]);
   await openExport(page, 'Export PNG');
   await choose(page, '3×');
@@ -169,7 +169,7 @@ test('E4: a very large board is capped at 8,192 px with all its corners', async 
   expect(Math.min(...found)).toBeGreaterThan(100);
 });
 
-test('E5: no PDF page is blank', async ({ page }) => {
+test('no PDF page is blank', async ({ page }) => {
   const boards = [
     { items: [mark(0, 0, RED), mark(20_000, 20_000, RED)], pages: 2 },
     { items: [{ kind: 'rect', x: -900, y: -300, w: 1800, h: 600, color: `${RED}FF`, width: 6 }], pages: 1 },
@@ -185,7 +185,7 @@ test('E5: no PDF page is blank', async ({ page }) => {
   }
 });
 
-test('E6: other scripts and joined emoji reach the PNG and the PDF whole', async ({ page }) => {
+test('other scripts and joined emoji reach the PNG and the PDF whole', async ({ page }) => {
   // Missing glyphs are all the same box, so each pair would look alike.
   const pairs = [
     ['αβγ', 'δεζ'],
@@ -235,7 +235,7 @@ test('E6: other scripts and joined emoji reach the PNG and the PDF whole', async
   for (const word of ['αβγ', '한국어', 'กขค']) expect(pdf.texts[0]).toContain(word);
 });
 
-test('E7: board text can be copied from the PDF, and stays text', async ({ page }) => {
+test('board text can be copied from the PDF, and stays text', async ({ page }) => {
   await openBoard(page, [label('Light drives photosynthesis', 0, 0), label('</svg><script>a & b', 0, 80)]);
   await openExport(page, 'Export PDF');
   const { texts } = await savePdf(page);

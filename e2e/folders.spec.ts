@@ -25,7 +25,7 @@ async function deleteWork(page: Page, choice: string) {
   await control(page, 'Back').tap();
 }
 
-test('Acceptance 5: Folder delete', async ({ page }) => {
+test('deleting a folder can move its notes to Unfiled', async ({ page }) => {
   await seed(page, WORK);
   await expect(card(page, 'Agenda')).toContainText('Work');
   await deleteWork(page, 'Move to Unfiled');
@@ -44,7 +44,7 @@ test('a folder can be deleted together with its notes', async ({ page }) => {
   await expect(card(page, '.*')).toHaveCount(1);
 });
 
-test('N2: a blank name, or one that differs only in case and spaces, is refused inline', async ({ page }) => {
+test('a blank name, or one that differs only in case and spaces, is refused inline', async ({ page }) => {
   await page.goto('/folders');
   await control(page, 'New folder').tap();
   await submitName(page, 'Ärzte');

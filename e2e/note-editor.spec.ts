@@ -131,7 +131,7 @@ test("undo and redo step through the model, and the browser's own commands canno
   await expectSaved(page, ['keep this!']);
 });
 
-test('N3: rotating mid-sentence keeps the caret and the unsaved text', async ({ page }) => {
+test('rotating mid-sentence keeps the caret and the unsaved text', async ({ page }) => {
   await startBody(page);
   await page.keyboard.type('The fox');
   await press(page, 'ArrowLeft', 'ArrowLeft', 'ArrowLeft');

@@ -13,7 +13,7 @@ import { checkItem, paragraph } from './support/richText';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';
 
-test('Acceptance 1: Clean install', async ({ page }) => {
+test('a clean install shows no notes and asks for no sign-in', async ({ page }) => {
   await page.goto('/');
   await expect(page.getByText('No notes yet')).toBeVisible();
   await expect(control(page, 'New note')).toBeVisible();
@@ -21,7 +21,7 @@ test('Acceptance 1: Clean install', async ({ page }) => {
   await expect(page.getByRole('textbox')).toHaveCount(0);
 });
 
-test('Acceptance 2: Autosave', async ({ device }) => {
+test('a bold word survives a kill two seconds later', async ({ device }) => {
   let page = await device.launch();
   await startNote(page);
   await page.keyboard.type('Lab\nheat the flask');
@@ -36,7 +36,7 @@ test('Acceptance 2: Autosave', async ({ device }) => {
   await expectLines(page, ['heat the *flask*']);
 });
 
-test('Acceptance 3: Empty note discarded', async ({ page }) => {
+test('an empty note is discarded', async ({ page }) => {
   await page.goto('/');
   await writeNote(page, 'Kept');
   await startNote(page);
@@ -48,7 +48,7 @@ test('Acceptance 3: Empty note discarded', async ({ page }) => {
   await expect(card(page, '.*')).toHaveCount(1);
 });
 
-test('Acceptance 4: Pinning', async ({ page, touch }) => {
+test('a pinned note is listed first, with a pin', async ({ page, touch }) => {
   await page.goto('/');
   await writeNote(page, 'A');
   await writeNote(page, 'B');
@@ -64,7 +64,7 @@ test('Acceptance 4: Pinning', async ({ page, touch }) => {
   await expect.poll(isAAbove).toBe(false);
 });
 
-test('Acceptance 6: Checklist progress', async ({ page }) => {
+test('a row shows how many items are ticked', async ({ page }) => {
   await page.goto('/');
   await startNote(page);
   await page.keyboard.type('Shopping\n');

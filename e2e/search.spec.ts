@@ -18,7 +18,7 @@ const highlights = (page: Page) =>
         .map((span) => span.textContent),
     );
 
-test('Acceptance 7: Search', async ({ page }) => {
+test('a search finds a note and a board text, and opens each', async ({ page }) => {
   const text = { kind: 'text', text: 'Roadmap', x: 40, y: 200, w: 120, h: 34, fontSize: 24 };
   const notes = [{ title: 'Biology', body: [paragraph('Leaves run photosynthesis all day')] }];
   await seed(page, { notes, boards: [{ title: 'Planning', items: [text] }] }, '/search');
@@ -42,7 +42,7 @@ test('Acceptance 7: Search', async ({ page }) => {
   await expect(page).toHaveURL(/board-0\?item=item-0/);
 });
 
-test('N1: search ignores case and accents in any script, and takes wildcards literally', async ({ page }) => {
+test('search ignores case and accents in any script, and takes wildcards literally', async ({ page }) => {
   const titles = ['Всеобщая перепись', 'Déclaration universelle', 'snake_case', '100% cotton', '1000 cranes'];
   await seed(page, { notes: titles.map((title) => ({ title })) }, '/search');
 

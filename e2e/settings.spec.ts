@@ -20,7 +20,7 @@ async function settledBox(locator) {
   return locator.boundingBox();
 }
 
-test('Acceptance 12: Theme', async ({ page }) => {
+test('a chosen theme applies at once and survives a restart', async ({ page }) => {
   await seed(page, { notes: [{ title: 'Lab' }], boards: [{ title: 'Plan' }] }, '/');
   await page.getByRole('tab', { name: 'Boards' }).tap();
   await page.getByRole('tab', { name: 'Settings' }).tap();

@@ -57,7 +57,7 @@ test('a thumbnail is redrawn on leaving the board and kept across a restart', as
   await pixelsLike(page, 'Plan', '#26201A').toBeGreaterThan(300);
 });
 
-test('E6: a thumbnail loads the fonts that its text needs', async ({ page }) => {
+test('a thumbnail loads the fonts that its text needs', async ({ page }) => {
   const text = { kind: 'text', text: '🍎', fontSize: 96, x: 0, y: 0, w: 1, h: 1 };
   await seed(page, { boards: [{ title: 'Fruit', items: [text] }] }, '/boards');
   await pixelsLike(page, 'Fruit', PAPER_COLORS.light).toBeGreaterThan(50_000);

@@ -20,7 +20,7 @@ function select(hand, at) {
 }
 
 describe('the eraser', () => {
-  test('D5: a fast sweep takes all it crosses, and one undo restores them', () => {
+  test('a fast sweep takes all it crosses, and one undo restores them', () => {
     const hand = createHand();
     for (const x of [60, 110, 160, 210, 260])
       hand.stroke([
@@ -34,7 +34,7 @@ describe('the eraser', () => {
     expect(hand.items()).toEqual(before);
   });
 
-  test('D6: its width is measured on screen', () => {
+  test('its width is measured on screen', () => {
     const hand = createHand({ camera: { x: 0, y: 0, zoom: 8 } });
     hand.stroke(line([100, 0], [100, 200]));
     hand.stroke(line([148, 0], [148, 200]));

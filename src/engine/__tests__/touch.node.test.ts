@@ -103,7 +103,7 @@ describe('hold to straighten', () => {
 });
 
 describe('a second finger', () => {
-  test.each(['pen', 'eraser'])('D1: a pinch that starts with the %s down changes nothing', (tool) => {
+  test.each(['pen', 'eraser'])('a pinch that starts with the %s down changes nothing', (tool) => {
     const hand = createHand();
     hand.stroke(line([80, 100], [120, 100]));
     hand.stroke(line([0, 300], [50, 300]));
@@ -122,7 +122,7 @@ describe('a second finger', () => {
     expect(hand.router.camera.zoom).toBeCloseTo(2);
   });
 
-  test('D2: a pinch just after a stroke leaves it', () => {
+  test('a pinch just after a stroke leaves it', () => {
     const hand = createHand();
     hand.stroke(line([0, 0], [4, 4], 2));
     hand.wait(100);
@@ -198,7 +198,7 @@ describe('the view', () => {
 });
 
 describe('the stylus', () => {
-  test('D10: the wrist leaves no mark', () => {
+  test('the wrist leaves no mark', () => {
     const hand = createHand();
     hand.down([200, 400], 1);
     hand.slide(line([200, 400], [215, 400]), 1);
@@ -211,7 +211,7 @@ describe('the stylus', () => {
     expect(hand.items().map((item) => pointsOf(item).slice(0, 2))).toEqual([[50, 50]]);
   });
 
-  test('D10: nor does it when the phone cancels it to make way for the stylus', () => {
+  test('nor does it when the phone cancels it to make way for the stylus', () => {
     const hand = createHand();
     hand.down([200, 400]);
     hand.slide(line([200, 400], [215, 400]));
@@ -224,7 +224,7 @@ describe('the stylus', () => {
     expect(hand.items().map((item) => pointsOf(item).slice(-2))).toEqual([[90, 50]]);
   });
 
-  test('D11: touches move nothing while it is down', () => {
+  test('touches move nothing while it is down', () => {
     const hand = createHand();
     hand.down([50, 50], 0, true);
     hand.pinch([200, 400], 50, 200, 1);
@@ -238,7 +238,7 @@ describe('the stylus', () => {
   });
 });
 
-describe('D12: undo by touch', () => {
+describe('undo by touch', () => {
   function tapWith(hand, fingers, ms) {
     for (let id = 1; id <= fingers; id++) hand.down([60 * id, 100], id);
     hand.wait(ms);

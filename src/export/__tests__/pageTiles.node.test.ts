@@ -66,13 +66,13 @@ test('every page image holds its tile and fits A4 at 300 dpi', async () => {
   );
 });
 
-test('E5: two marks far apart make two pages wherever they lie', async () => {
+test('two marks far apart make two pages wherever they lie', async () => {
   await fc.assert(
     fc.property(place, place, (x, y) => tilePages([mark(0, 0), mark(20_000 + x, 20_000 + y)]).length === 2),
   );
 });
 
-test('E5: a drawing of up to a tile is one page wherever it lies', async () => {
+test('a drawing of up to a tile is one page wherever it lies', async () => {
   await fc.assert(fc.property(place, place, (x, y) => tilePages([shape('rect', x, y, 1990, 1990)]).length === 1));
 });
 

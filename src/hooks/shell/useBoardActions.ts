@@ -1,5 +1,6 @@
 import { TITLE_LIMIT } from '@/constants';
 import { useThumbnailRemoval } from '@/hooks/export';
+import { blankBoard } from '@/model/boards';
 import { device } from '@/platform/device';
 import { useNotebook } from '@/providers/NotebookProvider';
 import { useToast } from '@/providers/ToastProvider';
@@ -22,9 +23,8 @@ export function useBoardActions() {
 
   return {
     create(): Board {
-      const fields = freshFields();
-      const title = datedTitle('Board', fields.createdAt);
-      const board: Board = { ...fields, title, viewX: 0, viewY: 0, zoom: 1, background: 'theme' };
+      const now = Date.now();
+      const board = blankBoard(device.newId(), datedTitle('Board', now), now);
       notebook.createBoard(board);
       return board;
     },

@@ -37,7 +37,7 @@ describe('the highlighter', () => {
     );
   });
 
-  test('D8: is one even tone through a figure of eight that crosses the 5,000-point split', () => {
+  test('is one even tone through a figure of eight that crosses the 5,000-point split', () => {
     const hand = createHand();
     hand.editor.choose({ tool: 'highlighter' });
     const eight = Array.from({ length: 5600 }, (_, i) => [100 + 80 * Math.sin(i / 20), 100 + 60 * Math.sin(i / 10)]);
@@ -48,7 +48,7 @@ describe('the highlighter', () => {
     expect(new Set(eight.map(([x, y]) => String(pixels.at(Math.round(x), Math.round(y))))).size).toBe(1);
   });
 
-  test.each(['light', 'dark', 'white'])('D9: shows on %s paper and leaves ink readable', (paper) => {
+  test.each(['light', 'dark', 'white'])('shows on %s paper and leaves ink readable', (paper) => {
     const pixels = paintDirectly([stroke([100, 0, 100, 200], { width: 6 }), stroke([0, 100, 200, 100], YELLOW)], {
       paper,
     });

@@ -43,7 +43,7 @@ describe('opening', () => {
     expect(withoutBounds(await contentsOf(notebook))).toBe(withoutBounds(opened));
   });
 
-  test('R1: a file that is not a database is refused and left alone', async () => {
+  test('a file that is not a database is refused and left alone', async () => {
     const bytes = Buffer.alloc(20_000, 'not a database');
     writeFileSync(file, bytes);
     await expect(openSqlStore(connect(file))).rejects.toThrow('not a database');
@@ -154,7 +154,7 @@ describe('a full disk', () => {
 });
 
 describe('work done', () => {
-  test('D15: one stroke writes one item row and its board’s date', async () => {
+  test('one stroke writes one item row and its board’s date', async () => {
     const { notebook, sqlite } = await withBoard(strokes(1000));
     const changes = () => sqlite.prepare('SELECT total_changes() AS rows').get().rows;
     const before = changes();

@@ -106,7 +106,7 @@ describe.each(STORE_KINDS)('the %s store', (kind) => {
     expect(await found('a\0b\ud83d')).toEqual(['n', 'b/t']);
   });
 
-  test('N1: search ignores case and accents in any script, and wildcards match only themselves', async () => {
+  test('search ignores case and accents in any script, and wildcards match only themselves', async () => {
     const titles = {
       ru: 'ВСЕОБЩАЯ',
       fr: 'Déclaration universelle',

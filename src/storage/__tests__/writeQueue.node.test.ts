@@ -16,7 +16,7 @@ describe.each(STORE_KINDS)('the write queue over the %s store', (kind) => {
 
   const storedItems = async () => idsOf((await relaunch().loadItems('b')).items);
 
-  test('R2: steady writing is on disk 500 ms after each stroke', async () => {
+  test('steady writing is on disk 500 ms after each stroke', async () => {
     for (let count = 1; count <= 33; count++) {
       notebook.saveItems('b', adding(stroke(`s${count}`)));
       await jest.advanceTimersByTimeAsync(300);

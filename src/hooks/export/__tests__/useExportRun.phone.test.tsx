@@ -29,7 +29,7 @@ beforeEach(() => {
   mockToast.mockReset();
 });
 
-test('Acceptance 11: the share sheet opens once with the cropped PNG, however often Share is tapped', async () => {
+test('the share sheet opens once with the cropped PNG, however often Share is tapped', async () => {
   const { result, settled, onDone } = await openSheet();
   await act(() => [1, 2].forEach(() => result.current.start(png, 'share')));
   await settled();

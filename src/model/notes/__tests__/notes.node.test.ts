@@ -1,7 +1,7 @@
 import { block, folder } from '@/storage/__tests__/support/records';
 import { folderNameProblem, isEmptyNote, shownTitle } from '..';
 
-test('N2: folder names are unique ignoring case and surrounding space, in any script', () => {
+test('folder names are unique ignoring case and surrounding space, in any script', () => {
   const folders = [folder('a', { name: 'Ärzte' }), folder('b', { name: 'Οδός' })];
   for (const name of [' ärzte ', 'A\u0308RZTE', 'ΟΔΌΣ'])
     expect(folderNameProblem(name, folders)).toMatch('already exists');

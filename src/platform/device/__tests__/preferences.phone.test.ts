@@ -1,7 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { readPreferences, writePreferences } from '../preferences';
 
-const FIRST_RUN = { theme: 'system', penColor: '#26201AFF', penWidth: 2, recentColors: [], undoByTouch: true };
+const FIRST_RUN = {
+  theme: 'system',
+  penColor: '#26201AFF',
+  penWidth: 2,
+  penPickedOn: null,
+  recentColors: [],
+  undoByTouch: true,
+  remembered: {},
+};
 
 test.each(['{"theme":', 'null', '[]'])('%s falls back to the defaults', async (stored) => {
   await AsyncStorage.setItem('preferences', stored);

@@ -38,7 +38,7 @@ function missingGlyphs(text) {
 
 beforeAll(() => loadTestFonts([...Object.values(SCRIPT_SAMPLES), ...JOINED_EMOJI]), 60_000);
 
-test.each(Object.entries(SCRIPT_SAMPLES))('E6: %s has every glyph, one line high and uncut', (_, text) => {
+test.each(Object.entries(SCRIPT_SAMPLES))('%s has every glyph, one line high and uncut', (_, text) => {
   expect(missingGlyphs(text)).toEqual([]);
   const { box, ink } = paint(text, 96);
   expect(box.height).toBeCloseTo(96 * TEXT_LINE_HEIGHT);
@@ -47,7 +47,7 @@ test.each(Object.entries(SCRIPT_SAMPLES))('E6: %s has every glyph, one line high
   expect(ink.maxX - ink.minX).toBeGreaterThan(box.width - 96);
 });
 
-test.each(JOINED_EMOJI)('E6: %s is one coloured glyph', (emoji) => {
+test.each(JOINED_EMOJI)('%s is one coloured glyph', (emoji) => {
   const { box, ink } = paint(emoji, 40);
   expect(box.width / 40).toBeCloseTo(1.25, 1);
   expect(ink.coloured).toBeGreaterThan(100);
