@@ -1,29 +1,43 @@
 import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
 
-const SHOWN_MS = 4000;
+const SHOWN_MS = { plain: 4000, withAction: 10_000 };
 
-const ToastContext = createContext<(message: string) => void>(() => {});
+type ToastAction = { label: string; onPress: () => void };
+type ToastMessage = { text: string; action?: ToastAction };
 
-type ToastProviderProps = { children: ReactNode; renderToast: (message: string) => ReactNode };
+const ToastContext = createContext<(text: string, action?: ToastAction) => () => void>(() => () => {});
+
+type ToastProviderProps = { children: ReactNode; renderToast: (message: ToastMessage) => ReactNode };
 
 export function ToastProvider({ children, renderToast }: ToastProviderProps) {
-  const [toast, setToast] = useState<{ message: string } | null>(null);
-  const show = useCallback((message: string) => setToast({ message }), []);
+  const [message, setMessage] = useState<ToastMessage | null>(null);
+
+  const show = useCallback((text: string, action?: ToastAction) => {
+    const withdraw = () => setMessage((shown) => (shown === next ? null : shown));
+    function onPress() {
+      withdraw();
+      action?.onPress();
+    }
+    const next: ToastMessage = { text, action: action && { label: action.label, onPress } };
+    setMessage(next);
+    return withdraw;
+  }, []);
 
   useEffect(() => {
-    if (!toast) return;
-    const timer = setTimeout(() => setToast(null), SHOWN_MS);
+    if (!message) return;
+    const timer = setTimeout(() => setMessage(null), SHOWN_MS[message.action ? 'withAction' : 'plain']);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [message]);
 
   return (
     <ToastContext value={show}>
       {children}
-      {toast && renderToast(toast.message)}
+      {message && renderToast(message)}
     </ToastContext>
   );
 }
 
+/** A call returns a function that withdraws its toast, for an action that has lost its meaning. */
 export function useToast() {
   return use(ToastContext);
 }

@@ -1,20 +1,40 @@
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../primitives/AppText';
+import { Touchable } from '../primitives/Touchable';
+import { useIsWindowShort } from './useIsWindowShort';
 
 // Above the tab bar, the create button and the tool tray.
-const CLEARANCE = 150;
+const CLEARANCE = { upright: 156, sideways: 132 };
 
-type ToastProps = { message: string };
+type ToastProps = { message: { text: string; action?: { label: string; onPress: () => void } } };
 
+/** One with no action lets touches through. */
 export function Toast({ message }: ToastProps) {
-  const { bottom } = useSafeAreaInsets();
+  const { text, action } = message;
+  const bottom = useSafeAreaInsets().bottom + CLEARANCE[useIsWindowShort() ? 'sideways' : 'upright'];
+
+  // Phones do not read out an alert by themselves.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message.text), [message]);
+
   return (
-    <View pointerEvents="none" className="absolute inset-x-4 items-center" style={{ bottom: bottom + CLEARANCE }}>
-      <View className="rounded-xl bg-inverse-surface px-4 py-3">
-        <AppText variant="detail" tone="inverseOnSurface" role="alert">
-          {message}
+    <View pointerEvents={action ? 'box-none' : 'none'} className="absolute inset-x-4 items-center" style={{ bottom }}>
+      <View className="max-w-full flex-row items-center rounded-xl bg-inverse-surface">
+        <AppText variant="detail" tone="inverseOnSurface" role="alert" className="max-w-md shrink px-4 py-3">
+          {text}
         </AppText>
+        {action && (
+          <Touchable
+            onPress={action.onPress}
+            layer="inverseOnSurface"
+            className="min-h-12 justify-center rounded-xl px-4"
+          >
+            <AppText variant="action" tone="inversePrimary" className="pt-0.5">
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
       </View>
     </View>
   );
