@@ -39,6 +39,8 @@ const node = {
   displayName: 'node',
   testMatch: ['**/__tests__/*.node.test.[jt]s'],
   testEnvironment: 'node',
+  // Looking up a global in Jest's sandbox is slow enough to double the time of geometry and pixel loops.
+  sandboxInjectedGlobals: ['Math', 'Number', 'Array', 'Object', 'String', 'Infinity'],
   transform: {
     '\\.[jt]sx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
     '\\.(ttf|otf|png)$': '<rootDir>/jest/assetPath.js',
