@@ -1,7 +1,12 @@
 import { useRouter, type Href } from 'expo-router';
+import { shieldTap } from '@/utils/taps';
 
 /** `fallback` is for a screen that was opened by a link, with nothing behind it. */
 export function useGoBack(fallback: Href) {
   const router = useRouter();
-  return () => (router.canGoBack() ? router.back() : router.replace(fallback));
+  return () => {
+    shieldTap();
+    if (router.canGoBack()) router.back();
+    else router.replace(fallback);
+  };
 }

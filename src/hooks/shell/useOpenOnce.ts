@@ -1,5 +1,6 @@
 import { useFocusEffect, useRouter, type Href } from 'expo-router';
 import { useCallback, useRef } from 'react';
+import { shieldTap } from '@/utils/taps';
 
 /**
  * Opens one screen until this one is back in front. A second tap would make a second board, or stack two editors of
@@ -14,6 +15,7 @@ export function useOpenOnce() {
     (prepare: () => Href) => {
       if (isLeaving.current) return;
       isLeaving.current = true;
+      shieldTap();
       router.push(prepare());
     },
     [router],

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../primitives/AppText';
-import { Touchable } from '../primitives/Touchable';
+import { Button } from '../primitives/Button';
 import { useIsWindowShort } from './useIsWindowShort';
 
 // Above the tab bar, the create button and the tool tray.
@@ -24,17 +24,7 @@ export function Toast({ message }: ToastProps) {
         <AppText variant="detail" tone="inverseOnSurface" role="alert" className="max-w-md shrink px-4 py-3">
           {text}
         </AppText>
-        {action && (
-          <Touchable
-            onPress={action.onPress}
-            layer="inverseOnSurface"
-            className="min-h-12 justify-center rounded-xl px-4"
-          >
-            <AppText variant="action" tone="inversePrimary" className="pt-0.5">
-              {action.label}
-            </AppText>
-          </Touchable>
-        )}
+        {action && <Button {...action} kind="onInverse" />}
       </View>
     </View>
   );

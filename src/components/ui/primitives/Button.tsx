@@ -8,6 +8,8 @@ const BUTTON_COLORS = {
   tonal: { ground: 'secondaryContainer', tone: 'onSecondaryContainer' },
   text: { ground: null, tone: 'primary' },
   danger: { ground: null, tone: 'error' },
+  onError: { ground: null, tone: 'onErrorContainer' },
+  onInverse: { ground: null, tone: 'inversePrimary' },
 } as const;
 
 export type ButtonKind = keyof typeof BUTTON_COLORS;

@@ -2,6 +2,7 @@ import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { Pressable, View, type GestureResponderEvent, type PressableProps, type ViewProps } from 'react-native';
 import { usePalette, type ColorRole } from '@/theme';
 import type { Point } from '@/types';
+import { useShieldWhenGone } from './useShieldWhenGone';
 
 const MENU_ACTIONS = [{ name: 'longpress', label: 'More options' }];
 
@@ -14,10 +15,16 @@ type TouchableProps = Omit<PressableProps, 'children' | 'style'> & {
   onMenu?: (at: Point) => void;
 };
 
-export function Touchable({ children, className = '', layer = 'onSurface', onMenu, ...rest }: TouchableProps) {
+export function Touchable({ children, className = '', layer = 'onSurface', onPress, onMenu, ...rest }: TouchableProps) {
   const { colors } = usePalette();
   const [isPressed, setIsPressed] = useState(false);
   const self = useRef<ComponentRef<typeof View>>(null);
+  const markPressed = useShieldWhenGone();
+
+  function handlePress(event: GestureResponderEvent) {
+    markPressed();
+    onPress?.(event);
+  }
 
   const openMenu = ({ nativeEvent }: GestureResponderEvent) => onMenu?.({ x: nativeEvent.pageX, y: nativeEvent.pageY });
   const menuProps = onMenu && {
@@ -35,6 +42,7 @@ export function Touchable({ children, className = '', layer = 'onSurface', onMen
       ref={self}
       role="button"
       className={`overflow-hidden web:select-none ${className}`}
+      onPress={handlePress}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
       {...menuProps}

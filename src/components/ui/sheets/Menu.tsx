@@ -1,8 +1,9 @@
-import { Platform, ScrollView, useWindowDimensions, type Role } from 'react-native';
+import { I18nManager, Platform, ScrollView, useWindowDimensions, type Role } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Point } from '@/types';
 import { clamp } from '@/utils/geometry';
 import { Panel } from '../cards/Panel';
+import { TouchPlane } from '../layout/TouchPlane';
 import { AppText } from '../primitives/AppText';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Touchable } from '../primitives/Touchable';
@@ -32,7 +33,7 @@ export function Menu({ anchor, items, onClose }: MenuProps) {
   const insets = useSafeAreaInsets();
   if (!anchor) return null;
 
-  const at = anchor === 'header' ? { x: window.width, y: insets.top + ROW_HEIGHT } : anchor;
+  const at = anchor === 'header' ? { x: I18nManager.isRTL ? 0 : window.width, y: insets.top + ROW_HEIGHT } : anchor;
   const maxHeight = window.height - insets.top - insets.bottom - 2 * MARGIN;
   const height = Math.min(maxHeight, items.length * ROW_HEIGHT + 2);
   const left = clamp(at.x, insets.left + MARGIN, window.width - insets.right - MARGIN - MENU_WIDTH);
@@ -47,27 +48,29 @@ export function Menu({ anchor, items, onClose }: MenuProps) {
   return (
     <ModalLayer onClose={onClose}>
       <Backdrop isDimmed={false} onPress={onClose} />
-      <Appear style={{ position: 'absolute', left, top, width: MENU_WIDTH, transformOrigin }}>
-        <Panel style={{ maxHeight }}>
-          <ScrollView role="menu">
-            {items.map((item) => (
-              <Touchable
-                key={item.label}
-                role={item.checked === undefined ? 'menuitem' : CHECK_ROLE}
-                aria-checked={item.checked}
-                onPress={() => choose(item)}
-                className="min-h-12 flex-row items-center gap-3 px-4"
-              >
-                {item.icon && <Icon name={item.icon} size={20} color={item.destructive ? 'error' : undefined} />}
-                <AppText variant="detail" tone={item.destructive ? 'error' : 'onSurface'} className="flex-1">
-                  {item.label}
-                </AppText>
-                {item.checked && <Icon name="check" size={18} color="primary" />}
-              </Touchable>
-            ))}
-          </ScrollView>
-        </Panel>
-      </Appear>
+      <TouchPlane>
+        <Appear style={{ position: 'absolute', left, top, width: MENU_WIDTH, transformOrigin }}>
+          <Panel style={[{ maxHeight }, I18nManager.isRTL && { direction: 'rtl' }]}>
+            <ScrollView role="menu">
+              {items.map((item) => (
+                <Touchable
+                  key={item.label}
+                  role={item.checked === undefined ? 'menuitem' : CHECK_ROLE}
+                  aria-checked={item.checked}
+                  onPress={() => choose(item)}
+                  className="min-h-12 flex-row items-center gap-3 px-4"
+                >
+                  {item.icon && <Icon name={item.icon} size={20} color={item.destructive ? 'error' : undefined} />}
+                  <AppText variant="detail" tone={item.destructive ? 'error' : 'onSurface'} className="flex-1">
+                    {item.label}
+                  </AppText>
+                  {item.checked && <Icon name="check" size={18} color="primary" />}
+                </Touchable>
+              ))}
+            </ScrollView>
+          </Panel>
+        </Appear>
+      </TouchPlane>
     </ModalLayer>
   );
 }

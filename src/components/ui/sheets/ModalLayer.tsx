@@ -1,6 +1,8 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
+import { shieldTap } from '@/utils/taps';
+import { TOUCH_STOP } from '../primitives/touchStop';
 import { useCover } from './OverlayHost';
 import { useBackClose } from './useBackClose';
 import { useFocusHold } from './useFocusHold';
@@ -13,6 +15,12 @@ export function ModalLayer({ isActive = true, onClose, children }: ModalLayerPro
   const cover = useCover();
   const layer = useFocusHold(isActive);
   useBackClose(isActive, onClose);
+
+  useLayoutEffect(() => {
+    if (!isActive) return;
+    shieldTap();
+    return shieldTap;
+  }, [isActive]);
 
   useEffect(() => {
     if (!isActive) return;
@@ -29,6 +37,7 @@ export function ModalLayer({ isActive = true, onClose, children }: ModalLayerPro
         onAccessibilityEscape={onClose}
         pointerEvents={isActive ? 'auto' : 'none'}
         className="absolute inset-0 web:outline-none"
+        style={TOUCH_STOP}
       >
         {children}
       </View>
