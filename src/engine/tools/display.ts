@@ -5,8 +5,8 @@ import type { Carried, Change } from '../scene/change';
 /** A sign drawn over the ink. Places are in canvas units, while line widths and handles keep their size on screen. */
 export type Mark =
   | { readonly type: 'ring'; readonly at: Point; readonly radius: number }
-  | { readonly type: 'handle'; readonly at: Point }
-  | { readonly type: 'outline'; readonly points: readonly number[] };
+  | { readonly type: 'handle' | 'plus'; readonly at: Point }
+  | { readonly type: 'outline' | 'guide' | 'glow'; readonly points: readonly number[] };
 
 /** A pending change that is replaced every frame, and so is shown above the settled ink. */
 export type Floating = { readonly edits: Change; readonly carried?: Carried };
