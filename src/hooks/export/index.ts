@@ -1,6 +1,7 @@
 export { PAGE_LIMIT, PNG_SIDE_LIMIT } from '@/export';
 export type { ExportPlan } from '@/export';
 export type { ExportRequest, ExportSource } from './exportSource';
+export { removeTraces } from './removeTraces';
 export { useExportChoices } from './useExportChoices';
 export type { ExportChoices } from './useExportChoices';
 export type { PreviewState } from './useExportPreview';

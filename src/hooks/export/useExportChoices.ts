@@ -12,7 +12,7 @@ export type ExportChoices = {
   readonly area: 'whole' | 'selection';
 };
 
-export function useExportChoices(source: ExportSource, firstFormat: ExportFormat) {
+export function useExportChoices(source: ExportSource, firstFormat: ExportFormat = 'pdf') {
   const { scheme } = usePalette();
   const [chosen, setChosen] = useState<Partial<ExportChoices>>({});
 

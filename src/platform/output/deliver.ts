@@ -1,19 +1,11 @@
-import { Directory, FileMode, type File } from 'expo-file-system';
+import { FileMode, type File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { FILE_TYPES } from './fileTypes';
+import { pickFolder } from './pickFolder';
 import type { Delivery, Destination, FileName } from './types';
 
 const COPY_CHUNK_BYTES = 1 << 20;
-
-async function pickFolder() {
-  try {
-    return await Directory.pickDirectoryAsync();
-  } catch (error) {
-    if (error instanceof Error && 'code' in error && error.code === 'ERR_PICKER_CANCELLED') return null;
-    throw error;
-  }
-}
 
 async function copyContents(source: File, target: File) {
   const reader = source.open(FileMode.ReadOnly);

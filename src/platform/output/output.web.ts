@@ -1,15 +1,30 @@
 import { FILE_TYPES } from './fileTypes';
-import type { Output } from './types';
+import type { Delivery, FileName, Output } from './types';
 
 /** Long enough for the browser to have started the download. */
 const LINK_LIFETIME_MS = 60_000;
 
 let printFrame: HTMLIFrameElement | undefined;
 
-function download(blob: Blob, fileName: string) {
-  const link = Object.assign(document.createElement('a'), { href: URL.createObjectURL(blob), download: fileName });
+const fileOf = ({ name, type }: FileName, parts: BlobPart[]) =>
+  new File(parts, `${name}.${type}`, { type: FILE_TYPES[type].mimeType });
+
+function download(file: File): Delivery {
+  const link = Object.assign(document.createElement('a'), { href: URL.createObjectURL(file), download: file.name });
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), LINK_LIFETIME_MS);
+  return 'handed-over';
+}
+
+/** Browsers refuse once the tap is a few seconds old, so after a long export it takes another. */
+async function share(file: File): Promise<Delivery> {
+  try {
+    await navigator.share({ files: [file] });
+    return 'handed-over';
+  } catch (error) {
+    if (error instanceof DOMException && error.name === 'AbortError') return 'dismissed';
+    throw error;
+  }
 }
 
 /** The frame stays until the next print, because some browsers return from `print()` before they have read it. */
@@ -32,16 +47,14 @@ async function loadPrintFrame(html: string) {
 export const output: Output = {
   destinations: ['save'],
 
-  async stageFile({ name, type }, chunks) {
+  destinationsFor: (type) =>
+    navigator.canShare?.({ files: [fileOf({ name: 'file', type }, [])] }) ? ['save', 'share'] : ['save'],
+
+  async stageFile(name, chunks) {
     const parts: Blob[] = [];
     for await (const chunk of chunks) parts.push(new Blob([chunk as BlobPart]));
-    const blob = new Blob(parts, { type: FILE_TYPES[type].mimeType });
-    return {
-      async deliver() {
-        download(blob, `${name}.${type}`);
-        return 'handed-over';
-      },
-    };
+    const file = fileOf(name, parts);
+    return { deliver: async (destination) => (destination === 'share' ? share(file) : download(file)) };
   },
 
   async stagePdf(name, html) {
@@ -58,6 +71,8 @@ export const output: Output = {
     };
   },
 
-  // Nothing staged on the web outlives the page.
-  clearStaged() {},
+  clearStaged() {
+    printFrame?.remove();
+    printFrame = undefined;
+  },
 };

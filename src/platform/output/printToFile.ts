@@ -20,7 +20,7 @@ function printWithTimeout(html: string, margin: number) {
   });
 }
 
-/** One at a time: a cancelled export's print runs on, and two web views full of images would not fit in memory. */
+/** One at a time: a cancelled export's print runs on, and each takes a web view. */
 export function printToFile(html: string, margin: number) {
   return inTurn(() => printWithTimeout(html, margin));
 }

@@ -1,4 +1,4 @@
-export type FileType = 'png' | 'pdf' | 'jsonl';
+export type FileType = 'png' | 'pdf' | 'svg' | 'txt' | 'jsonl';
 
 /** `name` has no extension and must be safe as a file name. */
 export type FileName = { readonly name: string; readonly type: FileType };
@@ -14,11 +14,12 @@ export type Delivery = 'saved' | 'handed-over' | 'dismissed';
 export type StagedFile = { deliver(destination: Destination): Promise<Delivery> };
 
 export type Output = {
-  /** What works on this platform, the main one first. */
   readonly destinations: readonly Destination[];
+  /** Where this platform can send such a file, the main place first. */
+  destinationsFor(type: FileType): readonly Destination[];
   stageFile(file: FileName, chunks: FileChunks): Promise<StagedFile>;
   /** Lays `html` out on A4 pages. `margin`, in points, must match the document's own `@page` margin. */
   stagePdf(name: string, html: string, margin: number): Promise<StagedFile>;
-  /** Deletes the temporary files of earlier launches. */
+  /** Deletes every temporary file. */
   clearStaged(): void;
 };

@@ -1,6 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { output } from '..';
+import { pickFolder } from '../pickFolder';
 import { codedError, fileSystem, printer, sharing } from './nativeModules';
 
 const PLAN = { name: 'Plan B', type: 'png' };
@@ -105,6 +107,18 @@ if (Platform.OS === 'ios') {
       expect(await save()).toBe('saved');
       const [saved] = Paths.document.list();
       expect(Buffer.from(await saved.bytes()).equals(BYTES)).toBe(true);
+    });
+
+    test('starts the picker in Documents, and then in the folder that was last chosen', async () => {
+      const storage = 'content://com.android.externalstorage.documents';
+      await AsyncStorage.clear();
+      fileSystem.pickDirectoryAsync.mockResolvedValue({ uri: `${storage}/tree/primary%3ASchool%2FMaths/` });
+      await pickFolder();
+      await pickFolder();
+      expect(fileSystem.pickDirectoryAsync.mock.calls).toEqual([
+        [`${storage}/document/primary%3ADocuments`],
+        [`${storage}/document/primary%3ASchool%2FMaths`],
+      ]);
     });
 
     test('changes nothing when the picker is cancelled', async () => {
