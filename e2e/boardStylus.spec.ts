@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { expectItems, inkBounds, near, openBoardWith, openNewBoard } from './support/board';
 import { control } from './support/control';
 import { line } from './support/paths';
@@ -22,7 +21,7 @@ test('the wrist draws nothing; fingers then pan until the toggle gives drawing b
   await openNewBoard(page);
   await touch.down({ x: 250, y: 500 });
   await touch.move({ x: 265, y: 500 });
-  await sleep(200);
+  await touch.rest(200);
   await stylus.stroke(WRITING);
   await touch.up();
   await expect.poll(() => inkBounds(page)).toEqual(near({ x: 59, y: 199, width: 242, height: 2 }));

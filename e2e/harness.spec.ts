@@ -10,8 +10,12 @@ const BARE_PAGE = `<!doctype html><meta name="viewport" content="width=device-wi
 <div style="position: fixed; left: 10px; top: 20px; width: 30px; height: 40px; background: red"></div>
 <script>
   log = [];
+  times = [];
   for (const type of ['down', 'move', 'up', 'cancel'])
-    addEventListener('pointer' + type, (e) => log.push([e.pointerType, type, e.x, e.y, e.pressure].join(' ')));
+    addEventListener('pointer' + type, (e) => {
+      log.push([e.pointerType, type, e.x, e.y, e.pressure].join(' '));
+      times.push(e.timeStamp);
+    });
 </script>`;
 
 async function openBarePage(page: Page) {
@@ -38,6 +42,19 @@ test('fingers land, move and lift one at a time, beside a pen with pressure', as
     'touch move 202 200 1',
     'touch up 202 200 0',
   ]);
+});
+
+test('events carry the times of the gesture, however long the page takes', async ({ page, touch, stylus }) => {
+  await openBarePage(page);
+  await touch.down({ x: 100, y: 100 });
+  await page.waitForTimeout(300);
+  await stylus.stroke(line({ x: 50, y: 50 }, { x: 52, y: 50 }, 1));
+  await touch.rest(100);
+  await touch.up();
+  const times = await page.evaluate<number[]>('times');
+  expect(times.map((time) => Math.round(time - times[0]))).toEqual(
+    [0, 16, 32, 48, 164].map((ms) => expect.closeTo(ms, -1)),
+  );
 });
 
 test('pixels are found where the page put them', async ({ page }) => {

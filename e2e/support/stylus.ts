@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import type { Spot } from './paths';
+import { handClockOf } from './handClock.ts';
+import type { Spot } from './paths.ts';
 
 /** `pressure` runs from 0 to 1. */
 export type PenSpot = Spot & { pressure?: number };
@@ -7,6 +8,7 @@ export type PenSpot = Spot & { pressure?: number };
 /** A real pen pointer, which can be down together with fingers. */
 export async function createStylus(page: Page) {
   const session = await page.context().newCDPSession(page);
+  const clock = handClockOf(page);
   let tip: PenSpot = { x: 0, y: 0 };
 
   function send(type: 'mousePressed' | 'mouseMoved' | 'mouseReleased', spot: PenSpot) {
@@ -21,6 +23,7 @@ export async function createStylus(page: Page) {
       buttons: isLifting ? 0 : 1,
       clickCount: type === 'mouseMoved' ? 0 : 1,
       force: isLifting ? 0 : (spot.pressure ?? 0.5),
+      timestamp: clock.stamp('stylus', !isLifting),
     });
   }
 
@@ -34,7 +37,7 @@ export async function createStylus(page: Page) {
     await up();
   }
 
-  return { down, move, up, stroke };
+  return { down, move, up, stroke, rest: clock.rest };
 }
 
 export type Stylus = Awaited<ReturnType<typeof createStylus>>;

@@ -1,25 +1,34 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
+import { handClockOf } from './handClock.ts';
 import { line, type Spot } from './paths.ts';
 
-/** `stepMs` is a pause after each move; `holdMs` is a rest before lifting, which keeps a drag from being a flick. */
+export { playTimeline } from './handClock.ts';
+
+/** `stepMs` is the time from move to move; `holdMs` is a rest before lifting, which keeps a drag from being a flick. */
 export type Pace = { stepMs?: number; holdMs?: number };
 
 /**
  * Real touches, through the browser's own input pipeline. Each call resolves once the page has handled the event, so
- * awaited moves are never merged. Events are sent at once, in the order of the calls.
+ * awaited moves are never merged. Events are sent at once, in the order of the calls, and carry their own times: to
+ * keep a finger still, call `rest`, since a sleep does not count.
  */
 export async function createTouch(page: Page) {
   const session = await page.context().newCDPSession(page);
+  const clock = handClockOf(page);
   const fingers = new Map<number, Spot>();
   const pointOf = (id: number) => ({ id, x: fingers.get(id)!.x, y: fingers.get(id)!.y });
-  const send = (type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel', ids: number[]) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints: ids.map(pointOf) });
+  const send = (type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel', ids: number[], stepMs?: number) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: ids.map(pointOf),
+      timestamp: clock.stamp('fingers', fingers.size > (type === 'touchEnd' ? ids.length : 0), stepMs),
+    });
 
   /** Spots belong to fingers `first`, `first + 1` and so on. */
-  function place(type: 'touchStart' | 'touchMove', spots: Spot | Spot[], first: number) {
+  function place(type: 'touchStart' | 'touchMove', spots: Spot | Spot[], first: number, stepMs?: number) {
     [spots].flat().forEach((spot, index) => fingers.set(first + index, spot));
-    return send(type, [...fingers.keys()]);
+    return send(type, [...fingers.keys()], stepMs);
   }
 
   const down = (spots: Spot | Spot[], finger = 0) => place('touchStart', spots, finger);
@@ -40,13 +49,13 @@ export async function createTouch(page: Page) {
   }
 
   /** Each path is one finger's, and all have the same length. */
-  async function trace(paths: Spot[][], { stepMs = 0, holdMs = 0 }: Pace = {}) {
+  async function trace(paths: Spot[][], { stepMs, holdMs = 0 }: Pace = {}) {
     const spotsAt = (step: number) => paths.map((path) => path[step]);
     await down(spotsAt(0));
     for (let step = 1; step < paths[0].length; step++) {
-      await Promise.all([move(spotsAt(step)), sleep(stepMs)]);
+      await Promise.all([place('touchMove', spotsAt(step), 0, stepMs), sleep(stepMs ?? 0)]);
     }
-    await sleep(holdMs);
+    await clock.rest(holdMs);
     await up();
   }
 
@@ -63,6 +72,7 @@ export async function createTouch(page: Page) {
     move,
     up,
     cancel,
+    rest: clock.rest,
     trace,
     pinch,
     stroke: (path: Spot[], pace?: Pace) => trace([path], pace),
@@ -74,8 +84,3 @@ export async function createTouch(page: Page) {
 }
 
 export type Touch = Awaited<ReturnType<typeof createTouch>>;
-
-/** Starts each action at its own time in milliseconds, however long the page takes over the earlier ones. */
-export async function playTimeline(actions: [atMs: number, action: () => Promise<unknown>][]) {
-  await Promise.all(actions.map(([atMs, action]) => sleep(atMs).then(action)));
-}

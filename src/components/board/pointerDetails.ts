@@ -13,3 +13,9 @@ export function waypointsTo(_at: Point): Waypoint[] {
   'worklet';
   return [];
 }
+
+/** On phones the gesture handler passes on no event's time. */
+export function eventTime(): number | undefined {
+  'worklet';
+  return undefined;
+}

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { State, usePanGesture, type GestureTouchEvent, type PointerType } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { feedLoop, type FrameLoopRef } from '@/session';
-import { isStylusTouch, waypointsTo } from './pointerDetails';
+import { eventTime, isStylusTouch, waypointsTo } from './pointerDetails';
 
 type PanEvent = { pointerType: PointerType; stylusData?: { pressure: number } };
 
@@ -10,7 +10,14 @@ function land(loop: FrameLoopRef, { allTouches, changedTouches }: GestureTouchEv
   'worklet';
   changedTouches.forEach(({ id, x, y }, index) => {
     const isFirst = index === 0 && allTouches.length === changedTouches.length;
-    feedLoop(loop, { type: 'down', id, at: { x, y }, isFirst, isStylus: isStylusTouch(pointerType, isFirst) });
+    feedLoop(loop, {
+      type: 'down',
+      id,
+      at: { x, y },
+      isFirst,
+      isStylus: isStylusTouch(pointerType, isFirst),
+      time: eventTime(),
+    });
   });
 }
 
@@ -46,16 +53,17 @@ export function useTouchGesture(loop: FrameLoopRef) {
       onTouchesMove: (event: GestureTouchEvent) => {
         'worklet';
         for (const { id, x, y } of event.changedTouches) {
-          feedLoop(loop, { type: 'move', id, at: { x, y }, via: waypointsTo({ x, y }) });
+          feedLoop(loop, { type: 'move', id, at: { x, y }, via: waypointsTo({ x, y }), time: eventTime() });
         }
       },
       onTouchesUp: (event: GestureTouchEvent) => {
         'worklet';
-        for (const { id, x, y } of event.changedTouches) feedLoop(loop, { type: 'up', id, at: { x, y } });
+        for (const { id, x, y } of event.changedTouches)
+          feedLoop(loop, { type: 'up', id, at: { x, y }, time: eventTime() });
       },
       onTouchesCancel: () => {
         'worklet';
-        feedLoop(loop, { type: 'cancel' });
+        feedLoop(loop, { type: 'cancel', time: eventTime() });
       },
     }),
     [loop, unlanded],

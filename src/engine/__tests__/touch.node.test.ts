@@ -58,6 +58,7 @@ describe('ink', () => {
     const coordinate = fc.integer({ min: 0, max: 30 });
     const sample = fc.record({
       at: fc.record({ x: coordinate, y: coordinate }),
+      time: fc.constant(0),
       pressure: fc.double({ min: 0.05, max: 1, noNaN: true }),
     });
     function draw(frames) {

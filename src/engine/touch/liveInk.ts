@@ -89,24 +89,20 @@ export function pressInk(ink: LiveInk, pressure: number): void {
   ink.pressures[last] = snapToGrid(last ? (ink.pressures[last - 1] + 2 * pressure) / 3 : pressure);
 }
 
-/** Makes a long, nearly straight stroke a line whose end follows the finger. Says whether it did. */
-export function straightenInk(ink: LiveInk): boolean {
+/** A long, nearly straight stroke as a line whose end follows the finger. */
+export function straightened(ink: LiveInk): LiveInk | null {
   'worklet';
   const { points } = ink;
   const ax = points[0];
   const ay = points[1];
   const { x: bx, y: by } = lastOf(points);
   const chord = Math.hypot(bx - ax, by - ay);
-  if (ink.isStraight || chord * ink.zoom < SHORTEST_STRAIGHT) return false;
+  if (ink.isStraight || chord * ink.zoom < SHORTEST_STRAIGHT) return null;
   let length = 0;
   for (let i = 2; i < points.length; i += 2) {
     length += Math.hypot(points[i] - points[i - 2], points[i + 1] - points[i - 1]);
     const sway = Math.sqrt(squaredDistanceToSegment(points[i], points[i + 1], ax, ay, bx, by));
-    if (sway > chord * STRAIGHT_SWAY || length > chord * STRAIGHT_DETOUR) return false;
+    if (sway > chord * STRAIGHT_SWAY || length > chord * STRAIGHT_DETOUR) return null;
   }
-  ink.points = [ax, ay, bx, by];
-  ink.pressures = null;
-  ink.hasTip = true;
-  ink.isStraight = true;
-  return true;
+  return { ...ink, points: [ax, ay, bx, by], pressures: null, hasTip: true, isStraight: true };
 }

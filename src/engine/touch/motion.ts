@@ -25,7 +25,7 @@ const FASTEST_FLICK = 6;
 const STOPPED_SPEED = 0.02;
 
 /** Null when the fingers had slowed down before they lifted. */
-export function glideAfter(trail: readonly TrailMark[], from: Camera, time: number): Motion | null {
+export function glideAfter(trail: readonly TrailMark[], from: Camera, time: number, now: number): Motion | null {
   'worklet';
   const recent = trail.filter((mark) => time - mark.time <= TRAIL_MS);
   if (recent.length < 2) return null;
@@ -35,7 +35,7 @@ export function glideAfter(trail: readonly TrailMark[], from: Camera, time: numb
   const speed = Math.hypot(last.x - first.x, last.y - first.y) / elapsed;
   if (speed < SLOWEST_FLICK) return null;
   const share = Math.min(1, FASTEST_FLICK / speed) / elapsed;
-  return { kind: 'glide', from, vx: (last.x - first.x) * share, vy: (last.y - first.y) * share, startedAt: time };
+  return { kind: 'glide', from, vx: (last.x - first.x) * share, vy: (last.y - first.y) * share, startedAt: now };
 }
 
 export function advanceMotion(motion: Motion, time: number): { camera: Camera; isOver: boolean } {

@@ -1,21 +1,13 @@
 import type { Point } from '@/types';
-import { containsPoint, distanceBetween } from '@/utils/geometry';
+import { distanceBetween } from '@/utils/geometry';
 import { panCamera, pinCamera, toCanvas } from './camera';
+import { reviewHold } from './holding';
 import { pressInk, startInk } from './liveInk';
 import { advanceMotion, glideAfter } from './motion';
 import { followGrip, takeGrip } from './navigation';
 import type { Contact, Router, TouchInput, Waypoint } from './routerState';
-import {
-  emitAt,
-  endTool,
-  isToolAtWork,
-  isToolEstablished,
-  moveTool,
-  straightenAfterRest,
-  TOUCH_SLOP,
-} from './toolTouch';
+import { emitAt, endTool, isOnSelection, isToolAtWork, isToolEstablished, moveTool, TOUCH_SLOP } from './toolTouch';
 
-const HOLD_MS = 400;
 const MULTI_TAP_MS = 350;
 const HAND_LINGERS_MS = 500;
 // A phone cancels the resting hand just before it reports the stylus, so cancelled work waits this long to be kept.
@@ -23,19 +15,11 @@ const STYLUS_FOLLOWS_MS = 60;
 // A touch only counts as stopping a glide while the board is still visibly moving.
 const BRISK_GLIDE_MS = 700;
 
-function isOnSelection(router: Router): boolean {
-  'worklet';
-  const { role } = router;
-  return (
-    role.kind === 'select' && !!role.grab && containsPoint(role.grab, toCanvas(router.camera, router.contacts[0].start))
-  );
-}
-
 function landFirst(router: Router, contact: Contact, time: number): void {
   'worklet';
   const { motion, rules } = router;
   const role = contact.isStylus || rules.fingersDraw ? rules.role : ({ kind: 'pan' } as const);
-  const stopsGlide = motion?.kind === 'glide' && time - motion.startedAt < BRISK_GLIDE_MS;
+  const stopsGlide = motion?.kind === 'glide' && router.handledAt - motion.startedAt < BRISK_GLIDE_MS;
   router.mayTap = !stopsGlide && (contact.isStylus || time - router.stylusLiftedAt > HAND_LINGERS_MS);
   router.motion = null;
   router.contacts = [contact];
@@ -48,6 +32,7 @@ function landFirst(router: Router, contact: Contact, time: number): void {
   takeGrip(router);
 
   router.phase = role.kind === 'ink' || role.kind === 'drag' ? role.kind : 'undecided';
+  if (role.kind === 'select' && !isOnSelection(router)) router.rest = { at: contact.at, since: time, isHeld: false };
   if (role.kind === 'drag') emitAt(router, 'dragStart', contact.at);
   if (role.kind === 'ink') {
     router.ink = startInk(++router.inkCount, role.style, toCanvas(router.camera, contact.at), router.camera.zoom);
@@ -74,11 +59,13 @@ function land(router: Router, contact: Contact, isFirst: boolean, time: number):
 
 function move(router: Router, contact: Contact, at: Point, time: number): void {
   'worklet';
+  reviewHold(router, time);
   if (at.x === contact.at.x && at.y === contact.at.y) return;
   contact.at = at;
   router.reach = Math.max(router.reach, distanceBetween(at, contact.start));
   const hasMoved = router.reach > TOUCH_SLOP;
   if (router.phase === 'undecided' && hasMoved) {
+    router.rest = null;
     router.phase = isOnSelection(router) ? 'drag' : 'navigate';
     if (router.phase === 'drag') emitAt(router, 'dragStart', contact.start);
   }
@@ -92,10 +79,10 @@ function press({ ink, contacts }: Router, pressure: number): void {
 }
 
 /** A tool follows the whole path, while the camera only needs where a touch has got to. */
-function retrace(router: Router, contact: Contact, path: readonly Waypoint[], time: number): void {
+function retrace(router: Router, contact: Contact, path: readonly Waypoint[]): void {
   'worklet';
-  if (!isToolAtWork(router)) return;
-  for (const { at, pressure } of path) {
+  for (const { at, pressure, time } of path) {
+    if (router.phase === 'navigate') return;
     move(router, contact, at, time);
     press(router, pressure);
   }
@@ -117,26 +104,27 @@ function lift(router: Router, contact: Contact, time: number): void {
   if (router.phase === 'navigate') {
     const isTap = router.mayTap && router.reach <= TOUCH_SLOP && time - router.startedAt < MULTI_TAP_MS;
     if (isTap && router.mostContacts < 4) router.gestures.push({ type: router.mostContacts === 2 ? 'undo' : 'redo' });
-    router.motion = glideAfter(router.trail, router.camera, time);
+    router.motion = glideAfter(router.trail, router.camera, time, router.handledAt);
   }
   letGo(router, true);
   if (contact.isStylus) router.stylusLiftedAt = time;
 }
 
-function tick(router: Router, time: number): void {
+function moveOn(router: Router, now: number): void {
   'worklet';
-  if (router.motion) {
-    const { camera, isOver } = advanceMotion(router.motion, time);
-    router.camera = camera;
-    if (isOver) router.motion = null;
-  }
-  if (router.cancelledAt !== null && time - router.cancelledAt > STYLUS_FOLLOWS_MS) letGo(router, true);
-  straightenAfterRest(router, time);
-  const isHeld = router.phase === 'undecided' && router.role.kind === 'select' && time - router.startedAt > HOLD_MS;
-  if (isHeld && !isOnSelection(router)) {
-    router.phase = 'drag';
-    emitAt(router, 'hold', router.contacts[0].start);
-  }
+  if (!router.motion) return;
+  const { camera, isOver } = advanceMotion(router.motion, now);
+  router.camera = camera;
+  if (isOver) router.motion = null;
+}
+
+/** The time by the touches' own clock. A frame vouches only for the time before it, since a lift may still be queued. */
+function timeOf(router: Router, input: TouchInput, now: number): number {
+  'worklet';
+  if (input.time !== undefined) router.lag = now - input.time;
+  const time = input.time ?? (input.type === 'tick' ? router.handledAt : now) - router.lag;
+  router.handledAt = now;
+  return time;
 }
 
 /** Whether something will happen by the clock alone: motion, straightening, a lasso or keeping cancelled work. */
@@ -146,8 +134,10 @@ export function needsTicks({ motion, phase, cancelledAt }: Router): boolean {
 }
 
 /** Decides between tool, pan and pinch. It moves the camera and the live ink, and queues gestures for the tools. */
-export function routeTouch(router: Router, input: TouchInput, time: number): void {
+export function routeTouch(router: Router, input: TouchInput, now: number): void {
   'worklet';
+  const time = timeOf(router, input, now);
+  if (router.cancelledAt !== null && time - router.cancelledAt > STYLUS_FOLLOWS_MS) letGo(router, true);
   switch (input.type) {
     case 'down': {
       const { id, at, isStylus, isFirst } = input;
@@ -157,7 +147,7 @@ export function routeTouch(router: Router, input: TouchInput, time: number): voi
     case 'up': {
       const contact = router.contacts.find(({ id }) => id === input.id);
       if (!contact) return;
-      if (input.via) retrace(router, contact, input.via, time);
+      if (input.via) retrace(router, contact, input.via);
       move(router, contact, input.at, time);
       if (input.type === 'up') lift(router, contact, time);
       return;
@@ -175,17 +165,18 @@ export function routeTouch(router: Router, input: TouchInput, time: number): voi
       const { camera } = router;
       const zoomed = pinCamera(toCanvas(camera, input.at), input.at, camera.zoom * input.zoomBy);
       router.camera = panCamera(zoomed, input.pan.x, input.pan.y);
-      router.motion = { kind: 'wheel', from: router.camera, startedAt: time };
+      router.motion = { kind: 'wheel', from: router.camera, startedAt: now };
       return;
     }
     case 'look':
       if (router.phase !== 'idle') return;
       router.motion = input.isAnimated
-        ? { kind: 'flight', from: router.camera, to: input.camera, startedAt: time }
+        ? { kind: 'flight', from: router.camera, to: input.camera, startedAt: now }
         : null;
       if (!input.isAnimated) router.camera = input.camera;
       return;
     case 'tick':
-      return tick(router, time);
+      moveOn(router, now);
+      return reviewHold(router, time);
   }
 }

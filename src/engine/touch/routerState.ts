@@ -4,24 +4,26 @@ import type { InkStyle, LiveInk } from './liveInk';
 import type { Motion, TrailMark } from './motion';
 
 /** A place that a touch passed between two reports. */
-export type Waypoint = { readonly at: Point; readonly pressure: number };
+export type Waypoint = { readonly at: Point; readonly pressure: number; readonly time: number };
 
-/** Points are in screen pixels. */
-export type TouchInput =
+/** Points are in screen pixels. `time` is when it happened, where the platform says; it may be handled much later. */
+export type TouchInput = { readonly time?: number } &
   // `isFirst` says that the system holds no other touch, so any that is still counted was cancelled or lost its lift.
-  | {
-      readonly type: 'down';
-      readonly id: number;
-      readonly at: Point;
-      readonly isStylus: boolean;
-      readonly isFirst: boolean;
-    }
-  | { readonly type: 'move' | 'up'; readonly id: number; readonly at: Point; readonly via?: readonly Waypoint[] }
-  | { readonly type: 'pressure'; readonly value: number }
-  | { readonly type: 'wheel'; readonly at: Point; readonly pan: Point; readonly zoomBy: number }
-  | { readonly type: 'look'; readonly camera: Camera; readonly isAnimated: boolean }
-  // `cancel` is the system taking the touches; `release` is the app letting go of them, and keeps all their work.
-  | { readonly type: 'cancel' | 'release' | 'tick' };
+  (
+    | {
+        readonly type: 'down';
+        readonly id: number;
+        readonly at: Point;
+        readonly isStylus: boolean;
+        readonly isFirst: boolean;
+      }
+    | { readonly type: 'move' | 'up'; readonly id: number; readonly at: Point; readonly via?: readonly Waypoint[] }
+    | { readonly type: 'pressure'; readonly value: number }
+    | { readonly type: 'wheel'; readonly at: Point; readonly pan: Point; readonly zoomBy: number }
+    | { readonly type: 'look'; readonly camera: Camera; readonly isAnimated: boolean }
+    // `cancel` is the system taking the touches; `release` is the app letting go of them, and keeps all their work.
+    | { readonly type: 'cancel' | 'release' | 'tick' }
+  );
 
 /** What a lone finger or the stylus does with the current tool. */
 export type TouchRole =
@@ -59,7 +61,13 @@ export type Router = {
   stylusLiftedAt: number;
   /** Set while a cancelled stroke or drag waits to be kept. */
   cancelledAt: number | null;
-  rest: { at: Point; since: number } | null;
+  /** Where the touch has been still. `isHeld` once that has lasted long enough to mean something. */
+  rest: { readonly at: Point; readonly since: number; isHeld: boolean } | null;
+  /** The stroke as it was drawn, while `ink` shows it straightened. */
+  drawn: LiveInk | null;
+  /** When the last input was handled, and how long the last touch had waited for that. */
+  handledAt: number;
+  lag: number;
   ink: LiveInk | null;
   inkCount: number;
   grip: Grip;
@@ -84,6 +92,9 @@ export function createRouter(camera: Camera): Router {
     stylusLiftedAt: -Infinity,
     cancelledAt: null,
     rest: null,
+    drawn: null,
+    handledAt: 0,
+    lag: 0,
     ink: null,
     inkCount: 0,
     grip: { canvas: camera, spread: 0, zoom: camera.zoom },

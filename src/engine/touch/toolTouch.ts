@@ -1,7 +1,7 @@
 import type { Point } from '@/types';
-import { distanceBetween } from '@/utils/geometry';
+import { containsPoint, distanceBetween } from '@/utils/geometry';
 import { toCanvas } from './camera';
-import { extendInk, straightenInk } from './liveInk';
+import { extendInk } from './liveInk';
 import type { Router } from './routerState';
 
 // Distances are in screen pixels.
@@ -9,7 +9,6 @@ export const TOUCH_SLOP = 7;
 const JUST_BEGUN_MS = 220;
 const JUST_BEGUN_REACH = 48;
 const REST_SLOP = 4;
-const STRAIGHTEN_REST_MS = 550;
 
 export function emitAt(router: Router, type: 'tap' | 'hold' | 'dragStart' | 'dragMove', at: Point): void {
   'worklet';
@@ -21,19 +20,16 @@ export function isToolAtWork({ phase }: Router): boolean {
   return phase === 'ink' || phase === 'drag';
 }
 
+export function isOnSelection({ role, camera, contacts }: Router): boolean {
+  'worklet';
+  return role.kind === 'select' && !!role.grab && containsPoint(role.grab, toCanvas(camera, contacts[0].start));
+}
+
 export function moveTool(router: Router, at: Point, time: number): void {
   'worklet';
   if (!router.ink) return emitAt(router, 'dragMove', at);
   extendInk(router.ink, toCanvas(router.camera, at));
-  if (!router.rest || distanceBetween(router.rest.at, at) > REST_SLOP) router.rest = { at, since: time };
-}
-
-export function straightenAfterRest(router: Router, time: number): void {
-  'worklet';
-  const { ink, rest } = router;
-  if (!ink || !rest || time - rest.since < STRAIGHTEN_REST_MS) return;
-  rest.since = Infinity;
-  if (straightenInk(ink)) router.gestures.push({ type: 'straightened' });
+  if (!router.rest || distanceBetween(router.rest.at, at) > REST_SLOP) router.rest = { at, since: time, isHeld: false };
 }
 
 /** Ends the stroke or drag, if there is one, keeping its work or not. */
@@ -45,7 +41,7 @@ export function endTool(router: Router, isKept: boolean): void {
     router.gestures.push({ type: 'inked', serial: ink.serial, style: ink.style, samples });
   }
   if (router.phase === 'drag') router.gestures.push({ type: isKept ? 'dragEnd' : 'dragCancel' });
-  router.ink = null;
+  router.ink = router.drawn = null;
   router.rest = null;
   router.cancelledAt = null;
 }
