@@ -27,6 +27,7 @@ export { PreferenceLine } from './settings/PreferenceLine';
 export { ChoiceGroup } from './pickers/ChoiceGroup';
 export { OptionRow } from './pickers/OptionRow';
 export { PillRow } from './pickers/PillRow';
+export { Appear } from './sheets/Appear';
 export { ColorSheet } from './sheets/ColorSheet';
 export { Dialog } from './sheets/Dialog';
 export { Menu } from './sheets/Menu';
