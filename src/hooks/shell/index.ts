@@ -2,3 +2,4 @@ export { useBoardActions } from './useBoardActions';
 export { useGoBack } from './useGoBack';
 export { useOpenOnce } from './useOpenOnce';
 export { useRemembered } from './useRemembered';
+export { useToday } from './useToday';
