@@ -1,6 +1,8 @@
 import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { TapShield } from '@/components/ui';
 import { AppearanceProvider } from '@/providers/AppearanceProvider';
 import { PreferencesProvider } from '@/providers/PreferencesProvider';
 import { TYPEFACE_FILES } from '@/theme';
@@ -12,9 +14,14 @@ export function AppFrame({ children }: AppFrameProps) {
   const [hasFonts, fontError] = useFonts(TYPEFACE_FILES);
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
-      <PreferencesProvider>
-        <AppearanceProvider>{(hasFonts || fontError) && children}</AppearanceProvider>
-      </PreferencesProvider>
+      {/* The router's own provider reports no insets on the web. */}
+      <SafeAreaProvider>
+        <PreferencesProvider>
+          <AppearanceProvider>
+            <TapShield>{(hasFonts || fontError) && children}</TapShield>
+          </AppearanceProvider>
+        </PreferencesProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
