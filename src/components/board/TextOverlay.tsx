@@ -1,11 +1,14 @@
-import { useEffect, useRef, useState, type ComponentRef } from 'react';
-import { TextInput, View } from 'react-native';
-import { toScreen, type Draft } from '@/engine';
-import { isRightToLeft, loadFontsFor, TEXT_LINE_HEIGHT } from '@/render/text';
+import { useEffect, useRef, type ComponentRef } from 'react';
+import { Text, TextInput, View, type TextStyle } from 'react-native';
+import { TouchPlane } from '@/components/ui';
+import type { Draft } from '@/engine';
+import { inkOnPaper } from '@/model/ink';
+import { drawable, fieldRuns } from '@/render/text';
 import type { BoardSession } from '@/session';
 import { TYPEFACES } from '@/theme';
 import type { Bounds, Camera, Paper } from '@/types';
-import { inkOnPaper } from '@/model/ink';
+import { placeField } from './text/placeField';
+import { useDraftField } from './text/useDraftField';
 
 type TextOverlayProps = {
   session: BoardSession;
@@ -17,83 +20,62 @@ type TextOverlayProps = {
   isPaused: boolean;
 };
 
-// In ems: somewhere to tap just past the end of the text.
-const SPARE_WIDTH = 1.5;
+const FACES = { hand: TYPEFACES.board, sans: TYPEFACES.sans };
+const UNPADDED: TextStyle = { textAlignVertical: 'top', includeFontPadding: false };
 
-/** A text field laid exactly over the item, with the same face, size and line breaks as the painter's. */
+/**
+ * A text field laid exactly over the item, with the same fonts, size and line breaks as the painter's. One field
+ * serves draft after draft, which keeps the keyboard up between them.
+ */
 export function TextOverlay({ session, draft, camera, clear, paper, isPaused }: TextOverlayProps) {
   const input = useRef<ComponentRef<typeof TextInput>>(null);
-  // Counted from the end, which typing does not change.
-  const [caretFromEnd, setCaretFromEnd] = useState(0);
-  const [initialSelection, setInitialSelection] = useState<{ start: number } | undefined>({ start: draft.text.length });
+  const { caret, placement, onChange, onSelectionChange } = useDraftField(draft, session.setText);
 
   useEffect(() => {
     if (isPaused) input.current?.blur();
     else input.current?.focus();
-  }, [isPaused]);
+  }, [isPaused, draft.id]);
 
   useEffect(() => {
-    session.followCaret(draft, Math.max(0, draft.text.length - caretFromEnd));
-  }, [session, draft, caretFromEnd, clear]);
+    session.followCaret(draft, caret);
+  }, [session, draft, caret, clear]);
 
-  const em = draft.fontSize * camera.zoom;
-  const { x, y } = toScreen(camera, draft);
-  const isReversed = isRightToLeft(draft.text);
-  const width = draft.w * camera.zoom + SPARE_WIDTH * em;
-  const height = draft.h * camera.zoom;
+  const shown = drawable(draft.text);
+  const runs = fieldRuns(shown, FACES);
+  const hasHand = runs.some((run) => run.fontFamily.includes(FACES.hand));
+  const { window, field } = placeField(draft, camera, caret, hasHand);
   const color = inkOnPaper(draft, paper);
-
-  function handleChange(text: string) {
-    setInitialSelection(undefined);
-    session.setText(text);
-    // A font that cannot be read leaves boxes until the next keystroke tries again; the text itself is saved.
-    loadFontsFor([text]).then(
-      (isNew) => isNew && session.remeasure(),
-      () => {},
-    );
-  }
+  // Only children can mix fonts on a phone, but only a value takes back what the field has already accepted.
+  const isMixed = runs.length > 1 && !placement;
 
   return (
-    <View
-      className="absolute overflow-hidden web:overflow-clip"
-      style={{
-        left: isReversed ? x - SPARE_WIDTH * em : x,
-        top: y,
-        width,
-        height,
-        alignItems: isReversed ? 'flex-end' : 'flex-start',
-      }}
-    >
-      <TextInput
-        ref={input}
-        aria-label="Board text"
-        multiline
-        scrollEnabled={false}
-        allowFontScaling={false}
-        textBreakStrategy="simple"
-        disableFullscreenUI
-        value={draft.text}
-        selection={initialSelection}
-        onChangeText={handleChange}
-        onSelectionChange={({ nativeEvent }) => {
-          setInitialSelection(undefined);
-          setCaretFromEnd(Math.max(0, draft.text.length - nativeEvent.selection.end));
-        }}
-        cursorColor={color}
-        className="p-0 web:overflow-hidden web:outline-none"
-        style={{
-          width: draft.wrap * em,
-          minHeight: height + TEXT_LINE_HEIGHT * em,
-          flexShrink: 0,
-          color,
-          fontFamily: TYPEFACES.board,
-          fontSize: em,
-          lineHeight: TEXT_LINE_HEIGHT * em,
-          textAlign: isReversed ? 'right' : 'left',
-          textAlignVertical: 'top',
-          includeFontPadding: false,
-        }}
-      />
-    </View>
+    <TouchPlane>
+      <View className="absolute overflow-hidden web:overflow-clip" style={window}>
+        <TextInput
+          ref={input}
+          aria-label="Board text"
+          multiline
+          scrollEnabled={false}
+          allowFontScaling={false}
+          textBreakStrategy="simple"
+          disableFullscreenUI
+          value={isMixed ? undefined : shown}
+          selection={placement}
+          onChange={onChange}
+          onSelectionChange={onSelectionChange}
+          cursorColor={color}
+          className="absolute top-0 p-0 web:overflow-hidden web:outline-none web:[text-rendering:geometricPrecision] web:[text-spacing-trim:space-all]"
+          style={[field, UNPADDED, { color, fontFamily: runs.length > 1 ? FACES.hand : runs[0].fontFamily }]}
+        >
+          {isMixed
+            ? runs.map(({ text, fontFamily }, index) => (
+                <Text key={index} style={{ fontFamily }}>
+                  {text}
+                </Text>
+              ))
+            : undefined}
+        </TextInput>
+      </View>
+    </TouchPlane>
   );
 }

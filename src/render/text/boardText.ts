@@ -1,106 +1,76 @@
 import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
 import type { Lettering } from '@/model';
-import type { Bounds, Size } from '@/types';
-import { loadedFontCount } from './fonts';
-import { LAYOUT_EM, layOut, paintLayout, type TextLayout } from './layout';
-
-export const TEXT_LINE_HEIGHT = 1.4;
+import type { Bounds, Point, Size } from '@/types';
+import { BASELINE, boardLayout, TEXT_LINE_HEIGHT, type PlacedParagraph } from './boardLayout';
+import { isRightToLeft } from './direction';
+import { LAYOUT_EM, paintLayout } from './layout';
 
 /** An item's bounds allow this much, in ems, for glyphs that reach past their box. */
 const OVERHANG = 0.5;
-/** Where a text field puts Kalam's baseline: half its ascent less its descent, below the middle of the line. */
-const BASELINE = TEXT_LINE_HEIGHT / 2 + 0.266;
-const BOARD_STYLE = { lineHeight: TEXT_LINE_HEIGHT, baseline: BASELINE };
-const MEASURING_COLOR = '#000000';
-
-/** A paragraph's memory grows with its text; each also counts as this many characters for its fixed cost. */
-const CACHED_CHARACTERS = 200_000;
-const PARAGRAPH_COST = 60;
-
-const layouts = new Map<string, TextLayout>();
-let cachedCharacters = 0;
-
-function boardLayout({ text, wrap, isCentered }: Lettering, color: string) {
-  const key = `${loadedFontCount()}${color}${isCentered}${wrap} ${text}`;
-  const cached = layouts.get(key);
-  const layout = cached ?? layOut([{ text, face: 'hand' }], { ...BOARD_STYLE, wrap, isCentered }, color);
-  if (!cached) cachedCharacters += key.length + PARAGRAPH_COST;
-  layouts.delete(key);
-  for (const [oldKey, old] of layouts) {
-    if (cachedCharacters <= CACHED_CHARACTERS) break;
-    cachedCharacters -= oldKey.length + PARAGRAPH_COST;
-    layouts.delete(oldKey);
-    old.paragraph.dispose();
-  }
-  layouts.set(key, layout);
-  return layout;
-}
 
 export function measureText(lettering: Lettering): Size {
   const { fontSize } = lettering;
-  const { width, height } = boardLayout(lettering, MEASURING_COLOR);
+  const { width, height } = boardLayout(lettering);
   return { width: width * fontSize, height: height * fontSize };
 }
 
 /** Draws with the measured box's top left at the canvas origin. */
 export function paintText(canvas: SkCanvas, lettering: Lettering, color: string) {
   const { fontSize } = lettering;
-  const layout = boardLayout(lettering, color);
-  const reach = {
-    x: -OVERHANG,
-    y: -OVERHANG,
-    width: layout.width + 2 * OVERHANG,
-    height: layout.height + 2 * OVERHANG,
-  };
+  const { paragraphs, width, height } = boardLayout(lettering, color);
+  const reach = { x: -OVERHANG, y: -OVERHANG, width: width + 2 * OVERHANG, height: height + 2 * OVERHANG };
   canvas.save();
   canvas.scale(fontSize, fontSize);
   // Accents can be stacked without end, and ink outside an item's bounds would never be repainted.
   canvas.clipRect(reach, ClipOp.Intersect, false);
-  paintLayout(canvas, layout);
+  for (const placed of paragraphs) paintLayout(canvas, placed, placed);
   canvas.restore();
 }
 
-/** `left`, `width` and `baseline` are in ems from the measured box's top left. */
+/** `left`, `width` and `baseline` are in ems from the measured box's top left. The direction is its paragraph's. */
 export type TextLine = {
   readonly text: string;
+  readonly isRightToLeft: boolean;
   readonly left: number;
   readonly width: number;
   readonly baseline: number;
 };
 
+/** An empty paragraph has no line. */
 export function linesOf(lettering: Lettering): TextLine[] {
-  const { text } = lettering;
-  const { paragraph, left } = boardLayout(lettering, MEASURING_COLOR);
-  return paragraph.getLineMetrics().map((line, index) => ({
-    text: text.slice(line.startIndex, line.endExcludingWhitespaces),
-    left: line.left / LAYOUT_EM - left,
-    width: line.width / LAYOUT_EM,
-    baseline: BASELINE + index * TEXT_LINE_HEIGHT,
-  }));
+  return boardLayout(lettering).paragraphs.flatMap(({ paragraph, rightToLeft, left, start, x, y }) =>
+    paragraph.getLineMetrics().map((line, index) => ({
+      text: lettering.text.slice(start + line.startIndex, start + line.endExcludingWhitespaces),
+      isRightToLeft: rightToLeft,
+      left: x + line.left / LAYOUT_EM - left,
+      width: line.width / LAYOUT_EM,
+      baseline: y + BASELINE + index * TEXT_LINE_HEIGHT,
+    })),
+  );
 }
 
-/** The sides of a character, in ems from the measured box, and the line it is on. */
-function characterBox({ paragraph, left }: TextLayout, start: number, end: number) {
-  const rect = paragraph.getRectsForRange(start, end).at(-1);
-  if (!rect) return null;
-  const line = Math.floor((rect.y + rect.height / 2) / LAYOUT_EM / TEXT_LINE_HEIGHT);
-  return { minX: rect.x / LAYOUT_EM - left, maxX: (rect.x + rect.width) / LAYOUT_EM - left, line };
+const HAS_OWN_DIRECTION = /[\p{L}\p{N}]/u;
+
+/** The top of the caret that follows `before`, the start of a paragraph, in ems from the paragraph's box. */
+function caretAfter(before: string, { paragraph, rightToLeft, left }: PlacedParagraph): Point {
+  const previous = [...graphemeSegments(before)].at(-1);
+  const rect = previous && paragraph.getRectsForRange(previous.index, before.length).at(-1);
+  if (!rect) {
+    const line = paragraph.getLineMetrics().at(0);
+    return { x: line ? (line.left + (rightToLeft ? line.width : 0)) / LAYOUT_EM - left : 0, y: 0 };
+  }
+  const endsAtLeft = HAS_OWN_DIRECTION.test(previous.segment) ? isRightToLeft(previous.segment) : rightToLeft;
+  const linesAbove = Math.floor((rect.y + rect.height / 2) / LAYOUT_EM / TEXT_LINE_HEIGHT);
+  return { x: (rect.x + (endsAtLeft ? 0 : rect.width)) / LAYOUT_EM - left, y: linesAbove * TEXT_LINE_HEIGHT };
 }
 
 /** The caret before UTF-16 `offset`, as a line-high box of no width, relative to the measured box. */
 export function caretRect(lettering: Lettering, offset: number): Bounds {
   const { text, fontSize } = lettering;
-  const before = text.slice(0, offset);
-  const previous = [...graphemeSegments(before.slice(before.lastIndexOf('\n') + 1))].at(-1)?.segment;
-  const linesAbove = previous
-    ? 0
-    : Math.round(measureText({ ...lettering, text: before, fontSize: 1 }).height / TEXT_LINE_HEIGHT) - 1;
-  const layout = boardLayout(lettering, MEASURING_COLOR);
-  const box = previous ? characterBox(layout, before.length - previous.length, before.length) : null;
-
-  const lineStart = layout.rightToLeft ? layout.width : 0;
-  const x = (box ? (layout.rightToLeft ? box.minX : box.maxX) : lineStart) * fontSize;
-  const top = (box?.line ?? linesAbove) * TEXT_LINE_HEIGHT * fontSize;
+  const placed = boardLayout(lettering).paragraphs.reduce((found, next) => (next.start <= offset ? next : found));
+  const caret = caretAfter(text.slice(placed.start, offset), placed);
+  const x = (placed.x + caret.x) * fontSize;
+  const top = (placed.y + caret.y) * fontSize;
   return { minX: x, minY: top, maxX: x, maxY: top + TEXT_LINE_HEIGHT * fontSize };
 }

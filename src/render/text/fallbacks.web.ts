@@ -1,17 +1,21 @@
 import { Skia } from '@shopify/react-native-skia';
-import type { FallbackFont, Fallbacks } from './fallbacks';
+import type { FontSource, Fallbacks } from './fallbacks';
 
 const FOLDER = '/fonts/';
 const BEYOND_ASCII = /[^\0-\x7f]/gu;
 const DRAWN_AS_EMOJI = /\p{Emoji_Presentation}|\uFE0F|\u20E3/u;
 const KANA = /[\u3040-\u30FF]/;
+const RETRY_MS = 3000;
 
 /** Written by scripts/fonts.js: the characters in each file, most preferred file first. */
 type FontIndex = Record<string, string>;
 
-const fontsByCharacter = new Map<string, FallbackFont[]>();
-let emojiFont: FallbackFont | undefined;
+const fontsByCharacter = new Map<string, FontSource[]>();
+const filesRead = new Set<string>();
+let emojiFont: FontSource | undefined;
 let indexRead: Promise<void> | undefined;
+
+export const cssSourceOf = (file: string) => `url("${FOLDER}${file}")`;
 
 async function readOwnFile(file: string) {
   // eslint-disable-next-line no-restricted-globals -- the web app's own static files
@@ -22,7 +26,9 @@ async function readOwnFile(file: string) {
 
 async function readTypeface(file: string) {
   const bytes = new Uint8Array(await (await readOwnFile(file)).arrayBuffer());
-  return Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(bytes));
+  const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(bytes));
+  if (typeface) filesRead.add(file);
+  return typeface;
 }
 
 async function readIndex() {
@@ -37,8 +43,10 @@ async function readIndex() {
 }
 
 export const fallbacks: Fallbacks = {
-  async prepare(texts) {
-    if (!texts.some((text) => text.search(BEYOND_ASCII) >= 0)) return;
+  installed: [],
+  later: (retry) => void setTimeout(retry, RETRY_MS),
+
+  async prepare() {
     indexRead ??= readIndex().catch((error: unknown) => {
       indexRead = undefined;
       throw error;
@@ -47,7 +55,7 @@ export const fallbacks: Fallbacks = {
   },
 
   fontsFor(text) {
-    const chosen = new Set<FallbackFont>(emojiFont && DRAWN_AS_EMOJI.test(text) ? [emojiFont] : []);
+    const chosen = new Set<FontSource>(emojiFont && DRAWN_AS_EMOJI.test(text) ? [emojiFont] : []);
     // Han characters are drawn differently in Japan.
     const japanese = KANA.test(text);
     // The shaper draws a letter and its accents as one composed glyph, which may be in another file than its parts.
@@ -60,9 +68,12 @@ export const fallbacks: Fallbacks = {
   },
 
   styleFor(text) {
-    const files = fallbacks.fontsFor(text).map((font) => font.family);
+    const files = fallbacks
+      .fontsFor(text)
+      .map((font) => font.family)
+      .filter((file) => filesRead.has(file));
     return {
-      rules: files.map((file) => `@font-face{font-family:"${file}";src:url("${FOLDER}${file}")}`).join(''),
+      rules: files.map((file) => `@font-face{font-family:"${file}";src:${cssSourceOf(file)}}`).join(''),
       families: files.map((file) => `"${file}"`),
     };
   },

@@ -1,54 +1,89 @@
-import { Skia, type SkTypefaceFontProvider } from '@shopify/react-native-skia';
 import { readFace, type Face } from './faces';
-import { fallbacks, type FallbackFont } from './fallbacks';
+import { fallbacks, type FontSource } from './fallbacks';
+import { addFamily, isLoaded, needsFallbacks } from './families';
+
+const BOARD_FACES: readonly Face[] = ['hand', 'sans'];
+const PATIENCE_MS = { opening: 1000, exporting: 15_000 };
+/** Chinese text takes dozens of files, which are announced together. */
+const GATHERING_MS = 30;
 
 const loading = new Map<string, Promise<void>>();
-const loaded = new Set<string>();
-let provider: SkTypefaceFontProvider | undefined;
+const listeners = new Set<() => void>();
+let announcement: ReturnType<typeof setTimeout> | undefined;
+let unmet: { readonly texts: Set<string>; readonly faces: Set<Face> } | null = null;
+let hasGoneWithout = false;
 
-export function fontProvider() {
-  provider ??= Skia.TypefaceFontProvider.Make();
-  return provider;
+function announce() {
+  clearTimeout(announcement);
+  if (listeners.size > 0) announcement = setTimeout(() => listeners.forEach((listener) => listener()), GATHERING_MS);
 }
 
-/** Grows with each font that arrives, so layouts made without it can be told apart. */
-export function loadedFontCount() {
-  return loaded.size;
+/** Tells when texts should be measured and painted again. */
+export function onFontArrival(listener: () => void): () => void {
+  listeners.add(listener);
+  // A late font can come between measuring a board and listening.
+  if (hasGoneWithout) announce();
+  return () => listeners.delete(listener);
 }
 
-// Our faces hold a few Greek letters, which would not match the rest of a word, and plain forms of some emoji.
-const LEFT_TO_FALLBACKS = /([\u0370-\u03FF\u1F00-\u1FFF][\u0300-\u03FF\u1F00-\u1FFF]*|(?<!\u200D)[©®™←-⇿▶◀☹☺]\uFE0F)/;
-
-/** Cuts text where the fonts to try change. Geist follows every face because it has Cyrillic and Vietnamese. */
-export function splitByFamilies(face: Face, text: string) {
-  const borrowed = fallbacks.fontsFor(text).map((font) => font.family);
-  return text
-    .split(LEFT_TO_FALLBACKS)
-    .map((piece, index) => ({ text: piece, families: index % 2 === 0 ? [face, 'sans', ...borrowed] : borrowed }))
-    .map((piece) => ({ ...piece, families: piece.families.filter((family) => loaded.has(family)) }))
-    .filter((piece) => piece.text !== '');
-}
-
-async function register({ family, read }: FallbackFont) {
+async function register({ family, read }: FontSource) {
   const typeface = await read();
   if (!typeface) throw new Error(`Could not read the font ${family}`);
-  fontProvider().registerFont(typeface, family);
-  loaded.add(family);
+  addFamily(family, typeface);
+  announce();
 }
 
-function loadOnce(font: FallbackFont) {
+function loadOnce(font: FontSource) {
   const load = loading.get(font.family) ?? register(font).finally(() => loading.delete(font.family));
   loading.set(font.family, load);
   return load;
 }
 
-/** Makes every character of `texts` drawable. Resolves to whether that took a font that was not there before. */
-export async function loadFontsFor(texts: readonly string[], faces: readonly Face[] = ['hand', 'sans']) {
-  await fallbacks.prepare(texts);
-  const missing = [
-    ...faces.map((face) => ({ family: face, read: () => readFace(face) })),
-    ...new Set(texts.flatMap((text) => fallbacks.fontsFor(text))),
-  ].filter((font) => !loaded.has(font.family));
-  await Promise.all(missing.map(loadOnce));
-  return missing.length > 0;
+async function loadAll(fonts: readonly FontSource[]) {
+  await Promise.allSettled(fonts.filter((font) => !isLoaded(font.family)).map(loadOnce));
+  return fonts.every((font) => isLoaded(font.family));
 }
+
+async function loadFallbacks(texts: readonly string[]) {
+  if (texts.length === 0) return true;
+  await fallbacks.prepare();
+  return loadAll([...new Set(texts.flatMap((text) => fallbacks.fontsFor(text)))]);
+}
+
+function retry() {
+  const wanted = unmet;
+  unmet = null;
+  if (wanted) void load([...wanted.texts], [...wanted.faces]);
+}
+
+async function load(texts: readonly string[], faces: readonly Face[]) {
+  const hasFaces = await loadAll(faces.map((face) => ({ family: face, read: () => readFace(face) })));
+  const unusual = texts.filter(needsFallbacks);
+  const hasFallbacks = await loadFallbacks(unusual).catch(() => false);
+  if (hasFaces && hasFallbacks) return true;
+
+  if (!unmet) fallbacks.later(retry);
+  unmet ??= { texts: new Set(), faces: new Set() };
+  for (const face of faces) unmet.faces.add(face);
+  // Only its characters, or each keystroke would add a text.
+  for (const text of unusual) unmet.texts.add([...new Set(text.normalize('NFC') + text)].join(''));
+  return false;
+}
+
+/**
+ * Makes every character of `texts` drawable, and resolves to whether it could in time. It never rejects: what is
+ * missing goes on being asked for, and `onFontArrival` tells when it comes.
+ */
+export async function loadFontsFor(texts: readonly string[], faces = BOARD_FACES, patienceMs = PATIENCE_MS.exporting) {
+  const isComplete = await new Promise<boolean>((resolve) => {
+    const timer = setTimeout(() => resolve(false), patienceMs);
+    void load(texts, faces)
+      .then(resolve)
+      .finally(() => clearTimeout(timer));
+  });
+  hasGoneWithout ||= !isComplete;
+  return isComplete;
+}
+
+/** For a board on screen, which can be painted again and so waits only a moment. */
+export const loadFontsBriefly = (texts: readonly string[]) => loadFontsFor(texts, BOARD_FACES, PATIENCE_MS.opening);

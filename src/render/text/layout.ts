@@ -9,21 +9,29 @@ import {
   type SkParagraph,
   type SkParagraphBuilder,
 } from '@shopify/react-native-skia';
-import { isRightToLeft } from './direction';
+import type { Point } from '@/types';
+import { isRightToLeft, SHARE_AT_LEFT, startSideOf, type Alignment } from './direction';
 import type { Face } from './faces';
-import { fontProvider, splitByFamilies } from './fonts';
+import { borrowedFamilies, fontProvider, isLoaded, splitByFamilies } from './families';
 
 /** Text is laid out at this one size and scaled, so lines break alike at every size and zoom. */
 export const LAYOUT_EM = 100;
 
-export type TextRun = { readonly text: string; readonly face: Face; readonly underline?: boolean };
+export type TextRun = {
+  readonly text: string;
+  readonly face: Face;
+  readonly underline?: boolean;
+  /** The fallback families, where a longer text than the run has chosen them. */
+  readonly borrowed?: readonly string[];
+};
 
 /** In ems. `baseline` is how far the first baseline lies below the top. */
 export type BlockStyle = {
   readonly lineHeight: number;
   readonly baseline: number;
   readonly wrap: number;
-  readonly isCentered?: boolean;
+  /** By default, the side where the text starts. */
+  readonly align?: Alignment;
 };
 
 /** The box around the longest line, in ems within the paragraph. */
@@ -36,17 +44,20 @@ export type TextLayout = {
   readonly height: number;
 };
 
+const TEXT_ALIGNS = { left: TextAlign.Left, center: TextAlign.Center, right: TextAlign.Right };
+
 // On the web each new builder leaks its font collection, so builders are kept and reset.
 const builders = new Map<string, SkParagraphBuilder>();
 
-function builderFor({ lineHeight, isCentered = false }: BlockStyle, rightToLeft: boolean) {
-  const key = `${lineHeight} ${rightToLeft} ${isCentered}`;
+function builderFor(lineHeight: number, align: Alignment, rightToLeft: boolean) {
+  // A builder remembers not having found the strut's font.
+  const key = `${lineHeight} ${align} ${rightToLeft} ${isLoaded('sans')}`;
   const builder =
     builders.get(key) ??
     Skia.ParagraphBuilder.Make(
       {
         textDirection: rightToLeft ? TextDirection.RTL : TextDirection.LTR,
-        textAlign: isCentered ? TextAlign.Center : TextAlign.Start,
+        textAlign: TEXT_ALIGNS[align],
         textStyle: { fontFamilies: ['sans'], fontSize: LAYOUT_EM },
         // Fallback fonts have other metrics; the strut keeps every line the same height.
         strutStyle: {
@@ -66,16 +77,18 @@ function builderFor({ lineHeight, isCentered = false }: BlockStyle, rightToLeft:
 }
 
 /** Control characters would draw as boxes and half a surrogate pair is not text. Offsets stay as they were. */
-function drawable(text: string) {
-  return text.replace(/[\0-\t\v-\x1f\x7f-\x9f]|\p{Cs}/gu, ' ');
+export function drawable(text: string) {
+  return text.replace(/[\0-\t\v-\x1f\x7f-\x9f]|\p{Cs}/gu, ' ').replace(/[\u2028\u2029]/g, '\n');
 }
 
 /** The caller disposes the paragraph. */
 export function layOut(runs: readonly TextRun[], style: BlockStyle, color: string): TextLayout {
-  const rightToLeft = isRightToLeft(runs.map((run) => run.text).join(''));
-  const builder = builderFor(style, rightToLeft);
-  const pieces = runs.flatMap((run) =>
-    splitByFamilies(run.face, drawable(run.text)).map((piece) => ({ ...run, ...piece })),
+  const whole = runs.map((run) => run.text).join('');
+  const rightToLeft = isRightToLeft(whole);
+  const { align = startSideOf(whole) } = style;
+  const builder = builderFor(style.lineHeight, align, rightToLeft);
+  const pieces = runs.flatMap(({ text, face, underline, borrowed = borrowedFamilies(text) }) =>
+    splitByFamilies(face, drawable(text), borrowed).map((piece) => ({ ...piece, face, underline })),
   );
   for (const { text, families, face, underline } of pieces) {
     builder.pushStyle({
@@ -102,17 +115,17 @@ export function layOut(runs: readonly TextRun[], style: BlockStyle, color: strin
   return {
     paragraph,
     rightToLeft,
-    left: (style.wrap - width) * (style.isCentered ? 0.5 : Number(rightToLeft)),
+    left: Math.max(0, style.wrap - width) * SHARE_AT_LEFT[align],
     top,
     width,
     height: lines * style.lineHeight,
   };
 }
 
-/** Draws with the top left of the longest line's box at the origin, in a canvas whose unit is one em. */
-export function paintLayout(canvas: SkCanvas, { paragraph, left, top }: TextLayout) {
+/** Draws with the top left of the longest line's box at `at`, in a canvas whose unit is one em. */
+export function paintLayout(canvas: SkCanvas, { paragraph, left, top }: TextLayout, at: Point = { x: 0, y: 0 }) {
   canvas.save();
   canvas.scale(1 / LAYOUT_EM, 1 / LAYOUT_EM);
-  paragraph.paint(canvas, -left * LAYOUT_EM, -top * LAYOUT_EM);
+  paragraph.paint(canvas, (at.x - left) * LAYOUT_EM, (at.y - top) * LAYOUT_EM);
   canvas.restore();
 }

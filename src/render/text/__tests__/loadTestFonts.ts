@@ -16,8 +16,8 @@ const FILES = {
   sansBoldItalic: 'assets/fonts/Geist-BoldItalic.ttf',
 };
 
-/** Points the font loader at the disk, with the web's fallbacks, and loads what `texts` need. */
-export function loadTestFonts(texts = []) {
+/** Points the font loader at the disk, with the web's fallbacks. */
+export function serveTestFonts() {
   jest.spyOn(faces, 'readFace').mockImplementation(async (face) => {
     const bytes = readFileSync(path.join(root, FILES[face]));
     return Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(new Uint8Array(bytes)));
@@ -27,5 +27,9 @@ export function loadTestFonts(texts = []) {
     return new Response(readFileSync(path.join(root, 'public', url)));
   };
   Object.assign(fallbacks, jest.requireActual('../fallbacks.web').fallbacks);
+}
+
+export function loadTestFonts(texts = []) {
+  serveTestFonts();
   return loadFontsFor(texts);
 }
