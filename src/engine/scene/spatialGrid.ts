@@ -23,14 +23,13 @@ function someInRange<Value>(map: Map<number, Value>, from: number, to: number, v
 export function createSpatialGrid<Item extends Bounds>() {
   const layers: Layer<Item>[] = [];
 
-  function cellOf(item: Item): Item[] {
-    const extent = Math.max(item.maxX - item.minX, item.maxY - item.minY);
+  function cellOf({ minX, minY, maxX, maxY }: Item): Item[] {
     let depth = 0;
     let cellSize = SMALLEST_CELL;
-    for (; cellSize < extent; cellSize *= GROWTH) depth++;
+    for (; cellSize < maxX - minX || cellSize < maxY - minY; cellSize *= GROWTH) depth++;
     const { rows } = (layers[depth] ??= { cellSize, rows: new Map() });
-    const rowIndex = Math.floor(item.minY / cellSize);
-    const columnIndex = Math.floor(item.minX / cellSize);
+    const rowIndex = Math.floor(minY / cellSize);
+    const columnIndex = Math.floor(minX / cellSize);
     let row = rows.get(rowIndex);
     if (!row) rows.set(rowIndex, (row = new Map()));
     let cell = row.get(columnIndex);
@@ -38,25 +37,45 @@ export function createSpatialGrid<Item extends Bounds>() {
     return cell;
   }
 
+  /** Visits the cells whose items may overlap `area` until `visit` returns true. */
+  function someCell(area: Bounds, visit: (cell: Item[]) => boolean): boolean {
+    return layers.some(({ cellSize, rows }) => {
+      const index = (coordinate: number) => Math.floor(coordinate / cellSize);
+      return someInRange(rows, index(area.minY) - 1, index(area.maxY), (row) =>
+        someInRange(row, index(area.minX) - 1, index(area.maxX), visit),
+      );
+    });
+  }
+
   return {
-    insert(item: Item): void {
-      cellOf(item).push(item);
+    insert(items: readonly Item[]): void {
+      for (let index = 0; index < items.length; index++) cellOf(items[index]).push(items[index]);
     },
 
-    remove(item: Item): void {
-      const cell = cellOf(item);
-      cell.splice(cell.indexOf(item), 1);
-    },
-
-    /** Visits the items that overlap `area` until `visit` returns true. */
-    some(area: Bounds, visit: (item: Item) => boolean): boolean {
-      const visitCell = (cell: Item[]) => cell.some((item) => overlaps(item, area) && visit(item));
-      return layers.some(({ cellSize, rows }) => {
-        const index = (coordinate: number) => Math.floor(coordinate / cellSize);
-        return someInRange(rows, index(area.minY) - 1, index(area.maxY), (row) =>
-          someInRange(row, index(area.minX) - 1, index(area.maxX), visitCell),
-        );
+    /** Goes through each cell once, however many of the items are piled in it. */
+    remove(items: readonly Item[]): void {
+      const gone = new Set(items);
+      new Set(items.map(cellOf)).forEach((cell) => {
+        let kept = 0;
+        for (const item of cell) if (!gone.has(item)) cell[kept++] = item;
+        cell.length = kept;
       });
+    },
+
+    clear(): void {
+      layers.length = 0;
+    },
+
+    some: (area: Bounds, test: (item: Item) => boolean) =>
+      someCell(area, (cell) => cell.some((item) => overlaps(item, area) && test(item))),
+
+    overlapping(area: Bounds): Item[] {
+      const found: Item[] = [];
+      someCell(area, (cell) => {
+        for (let index = 0; index < cell.length; index++) if (overlaps(cell[index], area)) found.push(cell[index]);
+        return false;
+      });
+      return found;
     },
   };
 }

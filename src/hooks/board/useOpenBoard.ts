@@ -42,7 +42,8 @@ export function useOpenBoard(id: string) {
     };
   }, [notebook, id, toast]);
 
-  function update(changes: Partial<Pick<Board, 'title' | 'background'>>) {
+  function update(changes: Partial<Omit<Board, 'id' | 'createdAt'>>) {
+    if (Object.entries(changes).every(([field, value]) => opened.board?.[field as keyof Board] === value)) return;
     notebook.updateBoard(id, { ...changes, updatedAt: Date.now() });
     setOpened((current) => ({ ...current, board: current.board && { ...current.board, ...changes } }));
   }
