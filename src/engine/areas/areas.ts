@@ -1,15 +1,18 @@
 import { kindOf, type BoardItem } from '@/model';
 import type { Bounds, Size } from '@/types';
 import { centerOf, joinBounds } from '@/utils/geometry';
-import { createInkGrid, joinPatches, rootOf } from './inkGrid';
+import { createInkGrid, joinPatches, rootOf, type Patch } from './inkGrid';
 import { inkPiecesOf } from './inkPieces';
 import { inReadingOrder } from './readingOrder';
 
 /** A box round some ink. `weight` is how much work it holds. */
 export type InkBox = Bounds & { readonly weight: number };
 
-/** A group of ink with blank space all round it. `patches` are small boxes that say where in it the ink lies. */
-export type Area = InkBox & { readonly items: readonly BoardItem[]; readonly patches: readonly InkBox[] };
+/** An area, or as much of one as is shown at once. `patches` are small boxes that say where in it the ink lies. */
+export type AreaPart = InkBox & { readonly patches: readonly InkBox[] };
+
+/** A group of ink with blank space all round it. */
+export type Area = AreaPart & { readonly items: readonly BoardItem[] };
 
 /** About a phone's width at 100%: ink that is further apart is never seen together while writing. */
 export const AREA_GAP = 400;
@@ -17,6 +20,9 @@ export const AREA_GAP = 400;
 // Weights are roughly units of line. The cap keeps one stray swipe, made while zoomed out, from outweighing a drawing.
 const HEAVIEST_LINE = 200;
 const LETTER_WEIGHT = 30;
+
+/** Items or patches. */
+const STEP_LENGTH = 256;
 
 /** Past this many parts, those that a long line only passes through are left out. */
 const MOST_BARE_PARTS = 12;
@@ -27,48 +33,72 @@ function weightOf(item: BoardItem): number {
   return (span < 1 ? 1 : span > HEAVIEST_LINE ? HEAVIEST_LINE : span) + letters * LETTER_WEIGHT;
 }
 
-function groupBy<Value, Key>(values: readonly Value[], keyOf: (value: Value, index: number) => Key) {
-  const groups = new Map<Key, Value[]>();
-  values.forEach((value, index) => {
-    const key = keyOf(value, index);
-    const group = groups.get(key);
-    if (group) group.push(value);
-    else groups.set(key, [value]);
-  });
-  return groups;
+function addTo<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value) {
+  const group = groups.get(key);
+  if (group) group.push(value);
+  else groups.set(key, [value]);
 }
 
-const boxRound = (patches: readonly InkBox[]): InkBox => ({
+function* visitInSteps<Value>(values: readonly Value[], visit: (value: Value, index: number) => void) {
+  for (let start = 0; start < values.length; start += STEP_LENGTH) {
+    values.slice(start, start + STEP_LENGTH).forEach((value, offset) => visit(value, start + offset));
+    yield;
+  }
+}
+
+const boxRound = (patches: readonly InkBox[]): AreaPart => ({
   ...patches.reduce<Bounds>(joinBounds, patches[0]),
   weight: patches.reduce((sum, patch) => sum + patch.weight, 0),
+  patches,
 });
 
-/**
- * The board's areas in reading order. Ink less than `gap` apart is always in one area, and a blank band that wide always
- * parts two. Each item is in exactly one area, and items keep their order.
- */
-export function findAreas(items: readonly BoardItem[], gap = AREA_GAP): Area[] {
+/** The work of `findAreas`, in short steps. */
+export function* areaSteps(items: readonly BoardItem[], gap = AREA_GAP): Generator<void, Area[]> {
   const grid = createInkGrid(gap);
-  const homes = items.map((item) => {
-    const isSmall = item.maxX - item.minX <= gap && item.maxY - item.minY <= gap;
-    const home = isSmall
-      ? grid.add(item)
-      : inkPiecesOf(item, gap / 2)
-          .map(grid.add)
-          .reduce(joinPatches);
-    home.weight += weightOf(item);
-    return home;
-  });
-  grid.joinNeighbours();
+  const homes: Patch[] = [];
 
-  const itemsByRoot = groupBy(items, (_, index) => rootOf(homes[index]));
-  const areas = Array.from(groupBy(grid.patches, rootOf), ([root, patches]) => ({
-    ...boxRound(patches),
-    items: itemsByRoot.get(root) ?? [],
-    patches,
-  }));
+  function fileSome() {
+    for (let effort = 0; effort < STEP_LENGTH && homes.length < items.length;) {
+      const item = items[homes.length];
+      const isSmall = item.maxX - item.minX <= gap && item.maxY - item.minY <= gap;
+      const home = isSmall
+        ? grid.add(item)
+        : inkPiecesOf(item, gap / 2)
+            .map(grid.add)
+            .reduce(joinPatches);
+      home.weight += weightOf(item);
+      homes.push(home);
+      effort += isSmall ? 1 : STEP_LENGTH;
+    }
+  }
+
+  while (homes.length < items.length) yield fileSome();
+  yield* visitInSteps(grid.patches, grid.joinNeighbours);
+
+  const itemsByRoot = new Map<Patch, BoardItem[]>();
+  const patchesByRoot = new Map<Patch, Patch[]>();
+  const areas: Area[] = [];
+  yield* visitInSteps(items, (item, index) => addTo(itemsByRoot, rootOf(homes[index]), item));
+  yield* visitInSteps(grid.patches, (patch) => addTo(patchesByRoot, rootOf(patch), patch));
+  yield* visitInSteps([...patchesByRoot], ([root, patches]) => {
+    areas.push({ ...boxRound(patches), items: itemsByRoot.get(root) ?? [] });
+  });
   return inReadingOrder(areas, gap / 2);
 }
+
+/**
+ * The board's areas in reading order. Ink less than `gap` apart is always in one area, and a blank band that wide
+ * always parts two. Each item is in exactly one area, and items keep their order.
+ */
+export function findAreas(items: readonly BoardItem[], gap = AREA_GAP): Area[] {
+  const steps = areaSteps(items, gap);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
+/** No more than a dot or two, as a stray tap leaves. */
+export const isSpeck = ({ weight }: InkBox) => weight < LETTER_WEIGHT / 2;
 
 /** The one that holds the most work; the first of equals. */
 export function mainOf<Box extends InkBox>(boxes: readonly Box[]): Box | null {
@@ -76,16 +106,18 @@ export function mainOf<Box extends InkBox>(boxes: readonly Box[]): Box | null {
 }
 
 /** An area cut into even parts of about `size` at most, in reading order. One that fits is its own only part. */
-export function partsOf(area: Area, size: Size): InkBox[] {
+export function partsOf(area: Area, size: Size): AreaPart[] {
   const width = area.maxX - area.minX;
   const height = area.maxY - area.minY;
   if (width <= size.width && height <= size.height) return [area];
   const columns = Math.ceil(width / size.width);
   const rows = Math.ceil(height / size.height);
-  const slots = groupBy(area.patches, (patch) => {
+  const slots = new Map<number, InkBox[]>();
+  for (const patch of area.patches) {
     const { x, y } = centerOf(patch);
-    return Math.floor(((y - area.minY) / height) * rows) * columns + Math.floor(((x - area.minX) / width) * columns);
-  });
+    const row = Math.floor(((y - area.minY) / height) * rows);
+    addTo(slots, row * columns + Math.floor(((x - area.minX) / width) * columns), patch);
+  }
   const parts = [...slots].sort(([a], [b]) => a - b).map(([, patches]) => boxRound(patches));
   return parts.length > MOST_BARE_PARTS ? parts.filter((part) => part.weight > 0) : parts;
 }

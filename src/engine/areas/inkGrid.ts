@@ -54,17 +54,14 @@ export function createInkGrid(gap: number) {
       return patch;
     },
 
-    /** Joins the patches that have less than the gap between them. */
-    joinNeighbours(): void {
-      for (const a of patches) {
-        for (let down = 0; down <= REACH; down++) {
-          const columns = rows.get(a.row + down);
-          for (let across = down === 0 ? 1 : -REACH; columns && across <= REACH; across++) {
-            const b = columns.get(a.column + across);
-            if (b && Math.max(b.minX - a.maxX, a.minX - b.maxX, b.minY - a.maxY, a.minY - b.maxY) < gap) {
-              joinPatches(a, b);
-            }
-          }
+    /** Joins a patch to those after it that are less than the gap away. */
+    joinNeighbours(a: Patch): void {
+      for (let down = 0; down <= REACH; down++) {
+        const columns = rows.get(a.row + down);
+        for (let across = down === 0 ? 1 : -REACH; columns && across <= REACH; across++) {
+          const b = columns.get(a.column + across);
+          if (b && Math.max(b.minX - a.maxX, a.minX - b.maxX, b.minY - a.maxY, a.minY - b.maxY) < gap)
+            joinPatches(a, b);
         }
       }
     },

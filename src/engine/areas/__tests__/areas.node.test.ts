@@ -73,8 +73,8 @@ describe('on random boards', () => {
       .outline(item, 1)
       .flatMap(({ points }) => points.flatMap((x, i) => (i % 2 ? [] : { x, y: points[i + 1] })));
 
-  test('pieces are small and cover the whole outline', () => {
-    fc.assert(
+  test('pieces are small and cover the whole outline', async () => {
+    await fc.assert(
       fc.property(anyItem, (item) => {
         const pieces = inkPiecesOf(item, 200);
         const sides = pieces.flatMap((piece) => [piece.maxX - piece.minX, piece.maxY - piece.minY]);
@@ -85,8 +85,8 @@ describe('on random boards', () => {
     );
   });
 
-  test('each item lies in exactly one area, whatever the order of the items', () => {
-    fc.assert(
+  test('each item lies in exactly one area, whatever the order of the items', async () => {
+    await fc.assert(
       fc.property(boards, (items) => {
         const areas = findAreas(items);
         expect(areas.flatMap((area) => area.items).sort((a, b) => a.z - b.z)).toEqual(items);
@@ -96,9 +96,9 @@ describe('on random boards', () => {
     );
   });
 
-  test('no ink lies within the gap of another area', () => {
+  test('no ink lies within the gap of another area', async () => {
     const spotsOf = (area) => area.items.flatMap(pointsOf).map(({ x, y }) => ({ minX: x, minY: y, maxX: x, maxY: y }));
-    fc.assert(
+    await fc.assert(
       fc.property(boards, (items) => {
         const [first = [], ...others] = findAreas(items).map(spotsOf);
         const isNearFirst = (spot) => first.some((own) => overlaps(inflate(own, AREA_GAP - 2), spot));
