@@ -20,12 +20,15 @@ import FileTextSvg from 'lucide-static/icons/file-text.svg';
 import FolderSvg from 'lucide-static/icons/folder.svg';
 import FolderInputSvg from 'lucide-static/icons/folder-input.svg';
 import FolderPlusSvg from 'lucide-static/icons/folder-plus.svg';
+import Grid3x3Svg from 'lucide-static/icons/grid-3x3.svg';
+import GripSvg from 'lucide-static/icons/grip.svg';
 import HandSvg from 'lucide-static/icons/hand.svg';
 import HardDriveSvg from 'lucide-static/icons/hard-drive.svg';
 import HighlighterSvg from 'lucide-static/icons/highlighter.svg';
 import HistorySvg from 'lucide-static/icons/history.svg';
 import ImageSvg from 'lucide-static/icons/image.svg';
 import ItalicSvg from 'lucide-static/icons/italic.svg';
+import KeyboardSvg from 'lucide-static/icons/keyboard.svg';
 import LassoSelectSvg from 'lucide-static/icons/lasso-select.svg';
 import LineSquiggleSvg from 'lucide-static/icons/line-squiggle.svg';
 import ListChecksSvg from 'lucide-static/icons/list-checks.svg';
@@ -33,6 +36,7 @@ import LocateFixedSvg from 'lucide-static/icons/locate-fixed.svg';
 import MapSvg from 'lucide-static/icons/map.svg';
 import MapPinSvg from 'lucide-static/icons/map-pin.svg';
 import MapPinPlusSvg from 'lucide-static/icons/map-pin-plus.svg';
+import MenuSvg from 'lucide-static/icons/menu.svg';
 import MinusSvg from 'lucide-static/icons/minus.svg';
 import MousePointer2Svg from 'lucide-static/icons/mouse-pointer-2.svg';
 import MoveUpRightSvg from 'lucide-static/icons/move-up-right.svg';
@@ -143,4 +147,9 @@ export const ICONS = {
   lasso: LassoSelectSvg,
   wholeItems: ShapesSvg,
   selectAll: SquareDashedSvg,
+  plain: SquareSvg,
+  dots: GripSvg,
+  squared: Grid3x3Svg,
+  ruled: MenuSvg,
+  keyboard: KeyboardSvg,
 };

@@ -1,2 +1,3 @@
 export * from './inks';
 export * from './limits';
+export * from './tools';

@@ -25,6 +25,14 @@ export const SWATCHES = [
 export const PLAIN_INK = { color: SWATCHES[0].color, pickedOn: null } as const;
 export const DEFAULT_PEN = { ...PLAIN_INK, width: 2 } as const;
 export const DEFAULT_HIGHLIGHTER = { color: '#FFD23FFF', pickedOn: null, width: 18 } as const;
+
+const inksOf = (...colors: string[]) => colors.map((color) => ({ color, pickedOn: null }));
+
+export const QUICK_INKS = {
+  pen: inksOf(DEFAULT_PEN.color, '#3965D5FF', '#CC3430FF'),
+  highlighter: inksOf(DEFAULT_HIGHLIGHTER.color, '#4DA03AFF', '#DE618AFF'),
+};
+
 export const HIGHLIGHTER_ALPHA = 0.35;
 export const FILL_ALPHA = 0.14;
 export const DEFAULT_FONT_SIZE = 20;

@@ -1,10 +1,10 @@
 export * from './scene';
 export * from './touch';
 export * from './view';
-export { extentOf } from './geometry/handles';
+export { extentOf, lone, MARKS_MARGIN, plusesOf } from './geometry/handles';
 export { createEditor } from './tools/editor';
 export type { EditorState } from './tools/editor';
-export { createToolbox, shownStyle } from './tools/toolbox';
-export type { ShownStyle, Toolbox, ToolName } from './tools/toolbox';
+export { createToolbox, ERASER_WAYS, shownStyle, TOOL_NAMES } from './tools/toolbox';
+export type { EraserWay, Nib, ShownStyle, Toolbox, ToolChoice, ToolName } from './tools/toolbox';
 export type { Display, Floating, Mark } from './tools/display';
 export type { Draft } from './tools/typing';

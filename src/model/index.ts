@@ -1,12 +1,14 @@
 export type { Attachment } from './items/connector';
 export type { InkTool, Lettering, MeasureText, Restyle, TextBlock } from './items/ItemKind';
 export {
+  CLOSED_SHAPE_KINDS,
   isClosedShape,
   isConnector,
-  isConnectorKind,
   kindOf,
   plainShape,
+  relaidOut,
   remeasured,
+  SHAPE_KINDS,
   textsIn,
   withBounds,
 } from './items/kinds';

@@ -1,31 +1,31 @@
 import { useState } from 'react';
-import { ColorSheet, InkDot, PreferenceLine } from '@/components/ui';
+import { ColorSheet, PaintedDot, PreferenceLine } from '@/components/ui';
+import { colorName, inkOnPaper } from '@/model/ink';
 import { usePreferences } from '@/providers/PreferencesProvider';
 import { usePalette } from '@/theme';
-import { colorName, inkOnPaper } from '@/model/ink';
 
 export function PenColorSetting() {
   const { preferences, setPreferences, rememberColor } = usePreferences();
   const { scheme } = usePalette();
   const [isOpen, setIsOpen] = useState(false);
-  const shownAs = (color: string) => inkOnPaper({ color, pickedOn: null }, scheme);
-  const shown = shownAs(preferences.penColor);
+  const ink = { color: preferences.penColor, pickedOn: preferences.penPickedOn };
 
   return (
     <>
       <PreferenceLine
         icon="palette"
         label="Pen colour"
-        value={shown === preferences.penColor ? colorName(shown) : 'Suits the theme'}
-        sample={<InkDot color={shown} size={16} />}
+        value={inkOnPaper(ink, scheme) === ink.color ? colorName(ink.color) : 'Suits the theme'}
+        sample={<PaintedDot ink={ink} tool="pen" paper={scheme} size={22} />}
         onPress={() => setIsOpen(true)}
       />
       <ColorSheet
         open={isOpen}
-        color={preferences.penColor}
+        ink={ink}
+        tool="pen"
+        paper={scheme}
         recents={preferences.recentColors}
-        shownAs={shownAs}
-        onPick={(penColor) => setPreferences({ penColor })}
+        onPick={({ color, pickedOn }) => setPreferences({ penColor: color, penPickedOn: pickedOn })}
         onSettle={rememberColor}
         onClose={() => setIsOpen(false)}
       />

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
+import { fromItemFields, isConnector, itemRecordSchema, kindOf, toItemFields, toItemRecord } from '@/model';
 import { makeItem } from '@/model/__tests__/makeItem';
-import { overlaps } from '@/utils/geometry';
-import { createDocument, createScene, writesFor } from '..';
+import { distanceToLoop, overlaps } from '@/utils/geometry';
+import { byDepth, createDocument, createScene, writesFor } from '..';
 import { createHand } from './hand';
 import { play, randomEdits } from './randomEdits';
 
@@ -44,6 +45,43 @@ describe('history', () => {
     ]);
     expect(writes).toEqual([{ put: [hand.items().at(-1)], removedIds: [] }]);
   });
+});
+
+test('after any edits, what is stored is what is shown, and every attached end is on the outline of its item', async () => {
+  let checkedEnds = 0;
+  await fc.assert(
+    fc.property(randomEdits, (edits) => {
+      const hand = createHand();
+      const rows = new Map();
+      hand.document.subscribe((swap) => {
+        const { put, removedIds } = writesFor(swap);
+        removedIds.forEach((id) => rows.delete(id));
+        put.forEach((item) => rows.set(item.id, JSON.stringify(toItemFields(item))));
+      });
+      for (const edit of edits) {
+        play(hand, edit);
+        for (const { from, to, x, y, w, h } of hand.items().filter(isConnector)) {
+          for (const [end, at] of [
+            [from, { x, y }],
+            [to, { x: x + w, y: y + h }],
+          ].filter(([attached]) => attached)) {
+            const target = hand.document.scene.get(end.id);
+            expect(target).toBeDefined();
+            const isSqueezed = Math.hypot(w, h) < 8.1;
+            if (!isSqueezed) expect(distanceToLoop(kindOf(target).body(target, 0.05), at)).toBeLessThan(0.3);
+            checkedEnds++;
+          }
+        }
+      }
+      const stored = [...rows].map(([id, row]) => fromItemFields(id, JSON.parse(row)));
+      expect(stored.sort(byDepth)).toEqual(JSON.parse(JSON.stringify(hand.items().sort(byDepth))));
+      for (const item of stored) {
+        const { boardId, ...restored } = itemRecordSchema.parse(JSON.parse(JSON.stringify(toItemRecord('b', item))));
+        expect(item).toMatchObject(restored);
+      }
+    }),
+  );
+  expect(checkedEnds).toBeGreaterThan(500);
 });
 
 test('a query finds just what a scan would, bottom first', () => {

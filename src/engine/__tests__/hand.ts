@@ -1,8 +1,18 @@
 import { unpackPoints } from '@/model';
-import { createDocument, createEditor, createRouter, createToolbox, routeTouch } from '..';
+import { createDocument, createEditor, createRouter, createToolbox, routeTouch, visibleArea } from '..';
 
-const NO_DISPLAY = { pretend() {}, float() {}, restore() {}, mark() {}, select() {} };
-const measureRoughly = ({ text, fontSize }) => ({ width: text.length * fontSize * 0.5, height: fontSize * 1.4 });
+export const NO_DISPLAY = { pretend() {}, float() {}, restore() {}, mark() {}, select() {} };
+
+/** Every character is half an em wide. */
+function measureRoughly({ text, fontSize, wrap }) {
+  const lines = text
+    .split('\n')
+    .flatMap((part) => part.match(new RegExp(`\\S.{0,${Math.floor(2 * wrap) - 1}}(?= |$)|\\S+`, 'g')) ?? '');
+  return {
+    width: (Math.max(...lines.map(({ length }) => length)) * fontSize) / 2,
+    height: lines.length * fontSize * 1.4,
+  };
+}
 
 export const line = ([ax, ay], [bx, by], steps = 10) =>
   Array.from({ length: steps + 1 }, (_, i) => [ax + ((bx - ax) * i) / steps, ay + ((by - ay) * i) / steps]);
@@ -16,6 +26,8 @@ export function createHand({
   measure = measureRoughly,
   camera = { x: 0, y: 0, zoom: 1 },
   fingersDraw = true,
+  clipboard = { items: [] },
+  size = { width: 800, height: 800 },
 } = {}) {
   let time = 0;
   let ids = 0;
@@ -23,8 +35,9 @@ export function createHand({
   const spots = new Map();
   const router = createRouter(camera);
   const stamp = (order = 0) => ({ id: `new-${ids++}`, z: document.scene.nextZ() + order, createdAt: time });
+  const view = () => ({ area: visibleArea(router.camera, size), zoom: router.camera.zoom });
   const editor = createEditor(
-    { document, display, stamp, measure },
+    { document, display, stamp, measure, clipboard, view },
     createToolbox({ color: '#26201AFF', pickedOn: null, width: 2 }),
     () => {},
   );

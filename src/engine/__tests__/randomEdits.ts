@@ -1,16 +1,14 @@
 import * as fc from 'fast-check';
+import { CLOSED_SHAPE_KINDS, SHAPE_KINDS } from '@/model';
 
 const spot = fc.tuple(fc.integer({ min: 0, max: 200 }), fc.integer({ min: 0, max: 200 }));
 const path = fc.array(spot, { minLength: 1, maxLength: 6 });
-const step = (name, argument = fc.constant(null)) => fc.tuple(fc.constant(name), argument);
-const drawing = fc.tuple(
-  fc.constantFrom('pen', 'highlighter', 'eraser', 'select', 'rect', 'ellipse', 'line', 'arrow'),
-  path,
-);
+const step = (name, argument) => fc.tuple(fc.constant(name), argument);
+const drawing = fc.tuple(fc.constantFrom('pen', 'highlighter', 'eraser', 'select', ...SHAPE_KINDS), path);
 
 const ACTIONS = {
   draw(hand, [tool, spots]) {
-    hand.editor.choose(['rect', 'ellipse', 'line', 'arrow'].includes(tool) ? { tool: 'shape', shape: tool } : { tool });
+    hand.editor.choose(SHAPE_KINDS.includes(tool) ? { tool: 'shape', shape: tool } : { tool });
     hand.down(spots[0]);
     hand.slide(spots);
   },
@@ -65,11 +63,36 @@ const ACTIONS = {
     hand.editor.finishTyping();
   },
   restyle: (hand, style) => hand.editor.restyle(style),
-  duplicate: (hand) => hand.editor.duplicateSelection(1),
-  remove: (hand) => hand.editor.removeSelection(),
-  undo: (hand) => hand.editor.undo(),
-  redo: (hand) => hand.editor.redo(),
+  command: (hand, name) => hand.editor[name](),
+  eraserWay: (hand, eraserWay) => hand.editor.choose({ eraserWay }),
+  tapAndDrag(hand, [from, to]) {
+    hand.editor.choose({ tool: 'select' });
+    hand.editor.deselect();
+    hand.tap(from);
+    hand.stroke([from, to], { holdLast: 150 });
+  },
+  chart(hand, [[x, y], side, kind]) {
+    hand.shape('rect', [x, y], [x + 70, y + 40]);
+    hand.tap([x + 35, y + 20]);
+    hand.editor.addNode(side);
+    hand.editor.setText('Next step');
+    hand.editor.turnInto(kind);
+    hand.editor.finishTyping();
+  },
 };
+
+const COMMANDS = [
+  'duplicateSelection',
+  'removeSelection',
+  'undo',
+  'redo',
+  'selectAll',
+  'copy',
+  'cut',
+  'paste',
+  'bringToFront',
+  'sendToBack',
+];
 
 export const randomEdits = fc.array(
   fc.oneof(
@@ -82,9 +105,25 @@ export const randomEdits = fc.array(
     step('type', fc.tuple(spot, fc.array(fc.constantFrom('', ' ', 'Hi', 'two\nlines'), { maxLength: 3 }))),
     step(
       'restyle',
-      fc.constantFrom({ color: '#CC343080' }, { color: '#2A95DBFF' }, { width: 1 }, { width: 14 }, { fontSize: 40 }),
+      fc.constantFrom(
+        { color: '#CC343080', pickedOn: null },
+        { color: '#FFEB3BFF', pickedOn: 'light' },
+        { isFilled: true },
+        { width: 1 },
+        { width: 14 },
+        { fontSize: 40 },
+      ),
     ),
-    ...['duplicate', 'remove', 'undo', 'redo'].map((name) => step(name)),
+    step('eraserWay', fc.constantFrom('whole', 'part', 'highlighter')),
+    { weight: 7, arbitrary: step('command', fc.constantFrom(...COMMANDS)) },
+    { weight: 3, arbitrary: step('tapAndDrag', fc.tuple(spot, spot)) },
+    {
+      weight: 2,
+      arbitrary: step(
+        'chart',
+        fc.tuple(spot, fc.constantFrom('above', 'below', 'left', 'right'), fc.constantFrom(...CLOSED_SHAPE_KINDS)),
+      ),
+    },
   ),
   { minLength: 4, maxLength: 25, size: 'max' },
 );

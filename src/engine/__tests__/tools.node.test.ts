@@ -1,23 +1,5 @@
 import { createHand, line, pointsOf } from './hand';
-
-const frameOf = ({ x, y, w, h }) => [x, y, w, h];
-const selectedKinds = (hand) => hand.editor.state().selected.map((item) => item.kind);
-
-function erase(hand, ...path) {
-  hand.editor.choose({ tool: 'eraser' });
-  hand.stroke(path);
-}
-
-function type(hand, at, ...texts) {
-  hand.editor.choose({ tool: 'text' });
-  hand.tap(at);
-  texts.forEach((text) => hand.editor.setText(text));
-}
-
-function select(hand, at) {
-  hand.editor.choose({ tool: 'select' });
-  hand.tap(at);
-}
+import { erase, frameOf, select, selectedKinds, type } from './sketch';
 
 describe('the eraser', () => {
   test('a fast sweep takes all it crosses, and one undo restores them', () => {
@@ -103,27 +85,27 @@ describe('text', () => {
 });
 
 describe('selection', () => {
-  test('a tap on an outline takes the shape; a tap inside takes its label too', () => {
+  test('a tap on an outline takes the shape; a tap inside takes its loose text too', () => {
     const hand = createHand();
-    hand.shape('rect', [0, 0], [200, 120]);
     type(hand, [30, 40], 'Go');
+    hand.shape('rect', [0, 0], [200, 120]);
     select(hand, [100, 120]);
     expect(selectedKinds(hand)).toEqual(['rect']);
     select(hand, [140, 80]);
-    expect(selectedKinds(hand)).toEqual(['rect', 'text']);
+    expect(selectedKinds(hand)).toEqual(['text', 'rect']);
   });
 
   test.each([
     ['the outline', [110, 54]],
     ['the label', [50, 40]],
     ['an arrow that points at it', [8, 56]],
-  ])('a tap inside a small box, near %s, takes the box with its label', (_, spot) => {
+  ])('a tap inside a small box, near %s, takes the box with its loose text', (_, spot) => {
     const hand = createHand();
-    hand.shape('rect', [0, 0], [120, 64]);
     type(hand, [24, 32], 'Go');
+    hand.shape('rect', [0, 0], [120, 64]);
     hand.shape('arrow', [-80, 56], [0, 56]);
     select(hand, spot);
-    expect(selectedKinds(hand)).toEqual(['rect', 'text']);
+    expect(selectedKinds(hand)).toEqual(['text', 'rect']);
   });
 
   test('a tap that just misses a stroke inside a box takes the stroke', () => {
@@ -196,7 +178,7 @@ describe('selection', () => {
     for (const act of [
       () => editor.restyle({ color: '#CC3430FF' }),
       () => editor.restyle({ width: 9 }),
-      () => editor.duplicateSelection(1),
+      () => editor.duplicateSelection(),
     ]) {
       act();
       seen.push(hand.items());

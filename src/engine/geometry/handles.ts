@@ -1,16 +1,34 @@
-import { isConnector, kindOf, type BoardItem } from '@/model';
+import { isClosedShape, isConnector, isText, kindOf, type BoardItem } from '@/model';
 import type { Bounds, Point } from '@/types';
-import { inflate, loopAround, unionOf } from '@/utils/geometry';
+import { centerOf, containsPoint, distanceBetween, inflate, loopAround, unionOf } from '@/utils/geometry';
+import { SIDE_HEADINGS, type Side } from '../diagram/nextNode';
+import { endsOf } from '../diagram/routing';
 import type { Mark } from '../tools/display';
 
 // In screen pixels.
 const BOX_GAP = 6;
 const SMALLEST_BOX = 44;
 export const HANDLE_REACH = 24;
+/** Inside the box a handle reaches less far, leaving room to move a small selection. */
+const INNER_REACH = 12;
+const PLUS_GAP = 26;
+/** How far the marks round a shape reach. */
+export const MARKS_MARGIN = BOX_GAP + PLUS_GAP + 10;
+
+/** Items, bottom first, with what they cover. */
+export type Selected = { readonly items: readonly BoardItem[]; readonly extent: Bounds };
+
+/** `index` counts corners clockwise from the top left, and ends from the tail. */
+export type Handle = { readonly role: 'corner' | 'end' | 'wrap'; readonly index: number; readonly at: Point };
 
 /** What the items cover; for text, its box without the room left for overhang. */
 export function extentOf(items: readonly BoardItem[]): Bounds | null {
   return unionOf(items.map((item) => kindOf(item).extent(item)));
+}
+
+/** The only item, if it is of that sort. */
+export function lone<Item extends BoardItem>(items: readonly BoardItem[], isWanted: (item: BoardItem) => item is Item) {
+  return items.length === 1 && isWanted(items[0]) ? items[0] : null;
 }
 
 /** Clockwise from the top left. */
@@ -31,19 +49,45 @@ export function selectionBox(extent: Bounds, zoom: number): Bounds {
   return { minX: box.minX - growX, minY: box.minY - growY, maxX: box.maxX + growX, maxY: box.maxY + growY };
 }
 
-/** The two ends of a selection that is one line or arrow. */
-export function endsOf(items: readonly BoardItem[]): Point[] | null {
-  const [item] = items;
-  if (items.length !== 1 || !isConnector(item)) return null;
-  return [
-    { x: item.x, y: item.y },
-    { x: item.x + item.w, y: item.y + item.h },
-  ];
+function handlesOf({ items, extent }: Selected, zoom: number): Handle[] {
+  const connector = lone(items, isConnector);
+  if (connector) return endsOf(connector).map((at, index) => ({ role: 'end', index, at }));
+  const box = selectionBox(extent, zoom);
+  const corners = cornersOf(box).map((at, index): Handle => ({ role: 'corner', index, at }));
+  const side: Handle = { role: 'wrap', index: 0, at: { x: box.maxX, y: centerOf(box).y } };
+  return lone(items, (item) => isText(item)) ? [...corners, side] : corners;
 }
 
-export function selectionMarks(items: readonly BoardItem[], extent: Bounds, zoom: number): Mark[] {
-  const box = selectionBox(extent, zoom);
-  const ends = endsOf(items);
-  const handles = (ends ?? cornersOf(box)).map((at): Mark => ({ type: 'handle', at }));
-  return ends ? handles : [{ type: 'outline', points: loopAround(box) }, ...handles];
+/** The handle that a drag from here takes. A drag from nearer the middle than any handle moves the selection. */
+export function handleAt(selected: Selected, at: Point, zoom: number): Handle | null {
+  const gapTo = (handle: Handle) => distanceBetween(handle.at, at) * zoom;
+  const nearest = handlesOf(selected, zoom).reduce((a, b) => (gapTo(b) < gapTo(a) ? b : a));
+  const isInBox = nearest.role !== 'end' && containsPoint(selectionBox(selected.extent, zoom), at);
+  const fromMiddle = distanceBetween(centerOf(selected.extent), at) * zoom;
+  return gapTo(nearest) <= Math.min(isInBox ? INNER_REACH : HANDLE_REACH, 0.7 * fromMiddle) ? nearest : null;
 }
+
+/** Where the buttons that add the next node lie, round a lone shape. */
+export function plusesOf(items: readonly BoardItem[], zoom: number): { side: Side; at: Point }[] {
+  const shape = lone(items, isClosedShape);
+  if (!shape) return [];
+  const ring = inflate(selectionBox(kindOf(shape).extent(shape), zoom), PLUS_GAP / zoom);
+  const { x, y } = centerOf(ring);
+  return (Object.keys(SIDE_HEADINGS) as Side[]).map((side) => {
+    const heading = SIDE_HEADINGS[side];
+    return { side, at: { x: x + heading.x * (ring.maxX - x), y: y + heading.y * (ring.maxY - y) } };
+  });
+}
+
+export const boxMark = (extent: Bounds, zoom: number): Mark => ({
+  type: 'outline',
+  points: loopAround(selectionBox(extent, zoom)),
+});
+
+export function handleMarks(selected: Selected, zoom: number): Mark[] {
+  const handles = handlesOf(selected, zoom).map(({ at }): Mark => ({ type: 'handle', at }));
+  return lone(selected.items, isConnector) ? handles : [boxMark(selected.extent, zoom), ...handles];
+}
+
+export const plusMarks = (selected: Selected, zoom: number) =>
+  plusesOf(selected.items, zoom).map(({ at }): Mark => ({ type: 'plus', at }));

@@ -1,31 +1,37 @@
-import { isConnectorKind, snapToGrid, type ShapeKind } from '@/model';
+import { snapToGrid } from '@/model';
 import type { Frame, Point } from '@/types';
+import { distanceBetween } from '@/utils/geometry';
+
+/** In screen pixels: anything shorter was a tap. */
+export const SMALLEST_SHAPE = 6;
 
 const SQUARE_SLACK = 0.1;
 const ANGLE_STEP = Math.PI / 4;
 const ANGLE_SLACK = (4 * Math.PI) / 180;
 
-/** The offset from `from` to `to`, turned onto a multiple of 45° when it is close to one. */
-export function snappedOffset(from: Point, to: Point): { w: number; h: number } {
-  const w = to.x - from.x;
-  const h = to.y - from.y;
-  const angle = Math.atan2(h, w);
+/** The end of a line from `from` to `to`, turned onto a multiple of 45° when it is close to one. */
+export function snappedEnd(from: Point, to: Point): Point {
+  const angle = Math.atan2(to.y - from.y, to.x - from.x);
   const nearest = Math.round(angle / ANGLE_STEP) * ANGLE_STEP;
-  const heading = Math.abs(angle - nearest) <= ANGLE_SLACK ? nearest : angle;
-  const length = Math.hypot(w, h);
-  return { w: snapToGrid(length * Math.cos(heading)) + 0, h: snapToGrid(length * Math.sin(heading)) + 0 };
+  if (Math.abs(angle - nearest) > ANGLE_SLACK) return to;
+  const length = distanceBetween(from, to);
+  return { x: from.x + length * Math.cos(nearest), y: from.y + length * Math.sin(nearest) };
 }
 
-/** The frame of a shape dragged in any direction, with near-squares made square. */
-export function draggedFrame(kind: ShapeKind, from: Point, to: Point): Frame {
-  if (isConnectorKind(kind)) return { x: snapToGrid(from.x), y: snapToGrid(from.y), ...snappedOffset(from, to) };
-  let w = snapToGrid(Math.abs(to.x - from.x));
-  let h = snapToGrid(Math.abs(to.y - from.y));
-  if (Math.abs(w - h) <= Math.max(w, h) * SQUARE_SLACK) w = h = Math.max(w, h);
+/** A frame of this size with one corner at `from`, lying towards `to`. */
+export function frameFrom(from: Point, to: Point, w: number, h: number): Frame {
   return {
     x: snapToGrid(to.x < from.x ? from.x - w : from.x),
     y: snapToGrid(to.y < from.y ? from.y - h : from.y),
     w,
     h,
   };
+}
+
+/** The frame of a closed shape dragged in any direction, with near-squares made square. */
+export function draggedFrame(from: Point, to: Point): Frame {
+  const w = snapToGrid(Math.abs(to.x - from.x));
+  const h = snapToGrid(Math.abs(to.y - from.y));
+  const side = Math.max(w, h);
+  return Math.abs(w - h) <= side * SQUARE_SLACK ? frameFrom(from, to, side, side) : frameFrom(from, to, w, h);
 }

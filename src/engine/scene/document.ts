@@ -1,4 +1,5 @@
 import { isSameItem, kindOf, remeasured, type BoardItem, type MeasureText } from '@/model';
+import { withDependents } from '../diagram/dependents';
 import { mergeChanges, putting, type Change, type Swap } from './change';
 import { createHistory } from './history';
 import { createScene } from './scene';
@@ -37,7 +38,7 @@ export function createDocument(items: readonly BoardItem[]) {
     scene,
 
     commit(change: Change, run?: object): void {
-      const swap = apply(change);
+      const swap = apply(withDependents(scene, change));
       if (!isEmpty(swap)) record(swap, run);
     },
 

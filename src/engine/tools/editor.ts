@@ -1,8 +1,9 @@
-import { isText, type BoardItem, type Restyle } from '@/model';
+import type { BoardItem, ClosedShapeKind, Restyle } from '@/model';
 import type { Point } from '@/types';
 import { inflate } from '@/utils/geometry';
+import { wrapEach } from '@/utils/wrapEach';
 import { HANDLE_REACH, selectionBox } from '../geometry/handles';
-import { itemsAtTap, itemsUnder } from '../geometry/hitTest';
+import { byDepth } from '../scene/scene';
 import type { Gesture, TouchRole } from '../touch/routerState';
 import { commitInk } from './commitInk';
 import { startEraserDrag } from './eraserDrag';
@@ -10,33 +11,41 @@ import { startLassoDrag } from './lassoDrag';
 import { createPending } from './pending';
 import { createSelection } from './selection';
 import { startSelectionDrag } from './selectionDrag';
+import { createSelectionEdits } from './selectionEdits';
 import { startShapeDrag } from './shapeDrag';
-import { nibOf, restyleTool, type Toolbox } from './toolbox';
+import { createTaps } from './taps';
+import { restyleTool, type Toolbox, type ToolChoice } from './toolbox';
 import type { Drag, EditorContext } from './toolContext';
 import { createTyping, type Draft } from './typing';
-
-// In screen pixels.
-const TAP_REACH = 14;
 
 export type EditorState = {
   readonly toolbox: Toolbox;
   readonly itemCount: number;
   readonly canUndo: boolean;
   readonly canRedo: boolean;
+  readonly canPaste: boolean;
   readonly selected: readonly BoardItem[];
   readonly draft: Draft | null;
 };
 
 /** Hands gestures and commands to the chosen tool. `onChange` never fires in the middle of a drag. */
 export function createEditor(given: EditorContext, initial: Toolbox, onChange: () => void) {
-  const { document, display } = given;
+  const { document, display, clipboard } = given;
   const pending = createPending(document, display);
   const context = { ...given, pending };
-  const selection = createSelection(context, onChange);
-  const typing = createTyping(context, onChange);
+  const typing = createTyping(context, afterTyping);
+  const selection = createSelection(context, () => typing.draft() !== null, onChange);
+  const edits = createSelectionEdits(context, selection);
+  const taps = createTaps(context, selection, typing, () => toolbox);
   let toolbox = initial;
   let drag: Drag | null = null;
   document.subscribe(onChange);
+
+  function afterTyping() {
+    if (!typing.draft() && toolbox.tool !== 'select') selection.set([]);
+    selection.show();
+    onChange();
+  }
 
   function endDrag(isKept: boolean) {
     const ended = drag;
@@ -46,25 +55,24 @@ export function createEditor(given: EditorContext, initial: Toolbox, onChange: (
     if (isKept) ended.finish?.();
   }
 
-  /** Comes before every command, so that none acts on items that a drag or the keyboard still holds. */
+  /** Comes before most commands, so that none acts on items that a drag or the keyboard still holds. */
   function settle() {
     endDrag(false);
     typing.finish();
   }
 
-  function selectAt(at: Point, zoom: number) {
-    const tapped = itemsAtTap(document.scene, at, TAP_REACH / zoom);
-    const current = selection.items();
-    const isSame = tapped.length === current.length && tapped.every((item, index) => item === current[index]);
-    selection.set(isSame ? [] : tapped);
-    if (isSame && tapped.length === 1 && isText(tapped[0])) typing.begin(tapped[0], toolbox.fontSize);
+  function choose(choice: ToolChoice) {
+    toolbox = { ...toolbox, ...choice };
+    if (toolbox.tool !== 'select') selection.set([]);
+    onChange();
   }
 
   function startDrag(at: Point, zoom: number): Drag | null {
-    if (toolbox.tool === 'eraser') return startEraserDrag(context, at, toolbox.eraserWidth / 2 / zoom);
-    if (toolbox.tool === 'shape') return startShapeDrag(context, { kind: toolbox.shape, ...toolbox.pen }, at, zoom);
-    const extent = selection.extent();
-    return extent && startSelectionDrag(context, selection.items(), extent, at, zoom);
+    const { tool, shape, pen, eraserWidth } = toolbox;
+    if (tool === 'eraser') return startEraserDrag(context, at, eraserWidth / 2 / zoom);
+    if (tool === 'shape') return startShapeDrag(context, { kind: shape, ...pen }, at, zoom, () => taps.tap(at, zoom));
+    const selected = selection.current();
+    return selected && startSelectionDrag(context, selected, at, zoom);
   }
 
   function handle(gesture: Gesture): void {
@@ -72,19 +80,12 @@ export function createEditor(given: EditorContext, initial: Toolbox, onChange: (
       case 'inked':
         settle();
         return commitInk(context, gesture.style, gesture.samples);
-      case 'tap': {
-        if (typing.draft()) return typing.finish();
-        const { at, zoom } = gesture;
-        if (toolbox.tool === 'select') return selectAt(at, zoom);
-        const text = itemsUnder(document.scene, { from: at, to: at, radius: TAP_REACH / zoom })
-          .filter(isText)
-          .pop();
-        return text ? typing.begin(text, toolbox.fontSize) : typing.beginAt(at, toolbox.pen, toolbox.fontSize);
-      }
+      case 'tap':
+        return taps.tap(gesture.at, gesture.zoom);
       case 'hold': {
         const { at, zoom } = gesture;
         settle();
-        drag = startLassoDrag(context, at, zoom, (caught) => (caught ? selection.set(caught) : selectAt(at, zoom)));
+        drag = startLassoDrag(context, at, zoom, (caught) => (caught ? selection.set(caught) : taps.tap(at, zoom)));
         return;
       }
       case 'dragStart':
@@ -99,28 +100,35 @@ export function createEditor(given: EditorContext, initial: Toolbox, onChange: (
     }
   }
 
-  function command<Args extends unknown[], Result>(run: (...args: Args) => Result) {
-    return (...args: Args) => {
-      settle();
-      return run(...args);
-    };
-  }
+  const whenSettled = {
+    choose,
+    undo: document.undo,
+    redo: document.redo,
+    removeSelection: edits.remove,
+    duplicateSelection: edits.duplicate,
+    copy: edits.copy,
+    cut: edits.cut,
+    bringToFront: edits.bringToFront,
+    sendToBack: edits.sendToBack,
+    deselect: () => selection.set([]),
+
+    selectAll(): void {
+      choose({ tool: 'select' });
+      selection.set(document.scene.items().sort(byDepth));
+    },
+
+    paste(): void {
+      if (clipboard.items.length > 0) choose({ tool: 'select' });
+      edits.paste();
+    },
+  };
 
   return {
     handle,
+    ...wrapEach(whenSettled, { before: settle }),
+    addNode: taps.addNode,
     setText: typing.setText,
     finishTyping: typing.finish,
-    undo: command(document.undo),
-    redo: command(document.redo),
-    removeSelection: command(selection.remove),
-    duplicateSelection: command(selection.duplicate),
-    deselect: command(() => selection.set([])),
-
-    choose: command((choice: Partial<Pick<Toolbox, 'tool' | 'shape' | 'eraserWay'>>) => {
-      toolbox = { ...toolbox, ...choice };
-      if (toolbox.tool !== 'select') selection.set([]);
-      onChange();
-    }),
 
     /** After a font has arrived. */
     remeasure(): void {
@@ -132,9 +140,14 @@ export function createEditor(given: EditorContext, initial: Toolbox, onChange: (
     restyle(style: Restyle): void {
       endDrag(false);
       if (typing.draft()) return typing.restyle(style);
-      if (selection.extent()) return selection.restyle(style);
+      if (selection.current()) return edits.restyle(style);
       toolbox = restyleTool(toolbox, style);
       onChange();
+    },
+
+    turnInto(kind: ClosedShapeKind): void {
+      endDrag(false);
+      (typing.draft() ? typing : edits).turnInto(kind);
     },
 
     state: (): EditorState => ({
@@ -142,18 +155,23 @@ export function createEditor(given: EditorContext, initial: Toolbox, onChange: (
       itemCount: document.scene.size(),
       canUndo: document.canUndo(),
       canRedo: document.canRedo(),
+      canPaste: clipboard.items.length > 0,
       selected: selection.items(),
       draft: typing.draft(),
     }),
 
     touchRole(zoom: number): TouchRole {
       const { tool } = toolbox;
-      const extent = selection.extent();
+      const selected = selection.current();
       if (tool === 'text' || typing.draft()) return { kind: 'tap' };
-      if (tool === 'select')
-        return { kind: 'select', grab: extent && inflate(selectionBox(extent, zoom), (0.7 * HANDLE_REACH) / zoom) };
+      if (tool === 'select') {
+        return {
+          kind: 'select',
+          grab: selected && inflate(selectionBox(selected.extent, zoom), (0.7 * HANDLE_REACH) / zoom),
+        };
+      }
       return tool === 'pen' || tool === 'highlighter'
-        ? { kind: 'ink', style: { tool, ...nibOf(toolbox) } }
+        ? { kind: 'ink', style: { tool, ...toolbox[tool] } }
         : { kind: 'drag' };
     },
   };

@@ -1,4 +1,5 @@
-import type { BoardItem } from '@/model';
+import type { BoardItem, Placement } from '@/model';
+import { carryingWithDependents, withDependents } from '../diagram/dependents';
 import { mergeChanges, NO_CHANGE, placing, type Change } from '../scene/change';
 import type { BoardDocument } from '../scene/document';
 import type { Display, Floating } from './display';
@@ -24,9 +25,15 @@ export function createPending(document: BoardDocument, display: Display) {
     },
 
     /** Replaces whatever was floating before. */
-    float(next: Floating | null): void {
-      floating = next;
+    float(change: Change | null): void {
+      floating = change && { edits: withDependents(document.scene, change) };
       display.float(floating);
+    },
+
+    /** Picks the items up, and gives the function that floats them at a placement. */
+    carry(items: readonly BoardItem[]): (placement: Placement) => void {
+      const floatingAt = carryingWithDependents(document.scene, items);
+      return (placement) => display.float((floating = floatingAt(placement)));
     },
 
     end(isKept: boolean): void {

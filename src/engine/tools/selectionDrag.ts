@@ -1,88 +1,106 @@
+import { WRAP_RANGE } from '@/constants';
 import {
   isClosedShape,
   isConnector,
+  isText,
+  kindOf,
   placeBounds,
+  relaidOut,
   shiftBy,
-  snapToGrid,
   withBounds,
-  type BoardItem,
   type ClosedShape,
-  type Connector,
   type Placement,
+  type TextItem,
 } from '@/model';
-import type { Bounds, Frame, Point } from '@/types';
-import { boundsOfFrame, clamp, containsPoint, distanceBetween } from '@/utils/geometry';
-import { cornersOf, endsOf, HANDLE_REACH, selectionBox, selectionMarks } from '../geometry/handles';
-import { draggedFrame, snappedOffset } from '../geometry/snapping';
-import { NO_CHANGE, putting } from '../scene/change';
-import { SMALLEST_SHAPE } from './shapeDrag';
+import type { Point } from '@/types';
+import { boundsOfFrame, clamp } from '@/utils/geometry';
+import { createGuides } from '../diagram/guides';
+import { boxMark, cornersOf, handleAt, handleMarks, lone, type Selected } from '../geometry/handles';
+import { draggedFrame, frameFrom, SMALLEST_SHAPE } from '../geometry/snapping';
+import { putting } from '../scene/change';
+import { startEndDrag } from './connectorDrag';
+import type { Mark } from './display';
 import type { Drag, ToolContext } from './toolContext';
 
-// In screen pixels. Inside the box a handle reaches less far, leaving room to move a small selection.
-const INNER_HANDLE_REACH = 14;
 const LARGEST_FACTOR = 50;
 
-const NO_HANDLE = -1;
-const offsetBy = (point: Point, by: Point): Point => ({ x: point.x + by.x, y: point.y + by.y });
+/** Shows the outcome of having dragged this far. */
+type DragBy = (by: Point) => void;
 
-function handleAt(items: readonly BoardItem[], extent: Bounds, at: Point, zoom: number): number {
-  const box = selectionBox(extent, zoom);
-  const ends = endsOf(items);
-  const innerReach = ends ? distanceBetween(ends[0], ends[1]) * zoom * 0.3 : containsPoint(box, at) ? 0 : HANDLE_REACH;
-  const gaps = (ends ?? cornersOf(box)).map((handle) => distanceBetween(handle, at) * zoom);
-  const nearest = Math.min(...gaps);
-  return nearest <= clamp(innerReach, INNER_HANDLE_REACH, HANDLE_REACH) ? gaps.indexOf(nearest) : NO_HANDLE;
+function carry({ pending, display }: ToolContext, selected: Selected, zoom: number) {
+  const carryTo = pending.carry(selected.items);
+  return (placement: Placement, marks: readonly Mark[] = []) => {
+    carryTo(placement);
+    display.mark([boxMark(placeBounds(selected.extent, placement), zoom), ...marks]);
+  };
 }
 
-function reshapedFrame(shape: ClosedShape | Connector, handle: number, by: Point): Frame {
-  if (!isConnector(shape)) {
-    const corners = cornersOf(boundsOfFrame(shape));
-    return draggedFrame(shape.kind, corners[(handle + 2) % 4], offsetBy(corners[handle], by));
-  }
-  const tip = { x: shape.x + shape.w, y: shape.y + shape.h };
-  if (handle === 1) return draggedFrame(shape.kind, shape, offsetBy(tip, by));
-  const { w, h } = snappedOffset(offsetBy(shape, by), tip);
-  return { x: snapToGrid(tip.x - w), y: snapToGrid(tip.y - h), w, h };
+function moving(context: ToolContext, selected: Selected, zoom: number): DragBy {
+  const guide = createGuides(context.document.scene, selected.items, context.view().area, zoom);
+  const show = carry(context, selected, zoom);
+  return (wanted) => {
+    const { by, marks } = guide?.(wanted) ?? { by: wanted };
+    show(shiftBy(by.x, by.y), marks);
+  };
 }
 
-/** Scales about the opposite corner and keeps proportions, so that handwriting keeps its look. */
-function scaling(extent: Bounds, handle: number, by: Point, zoom: number): Placement {
-  const corners = cornersOf(extent);
-  const pivot = corners[(handle + 2) % 4];
-  const dx = corners[handle].x - pivot.x;
-  const dy = corners[handle].y - pivot.y;
+/** Scales about the opposite corner and keeps proportions, as far as every width and text size can follow. */
+function scaling(context: ToolContext, selected: Selected, corner: number, zoom: number): DragBy {
+  const corners = cornersOf(selected.extent);
+  const pivot = corners[(corner + 2) % 4];
+  const dx = corners[corner].x - pivot.x;
+  const dy = corners[corner].y - pivot.y;
   const diagonal = Math.hypot(dx, dy);
-  const factor = 1 + (by.x * dx + by.y * dy) / diagonal ** 2;
-  const smallest = Math.min(1, (2 * SMALLEST_SHAPE) / zoom / diagonal);
-  return { pivot, factor: clamp(factor, smallest, LARGEST_FACTOR), shift: { x: 0, y: 0 } };
+  let least = Math.min(1, (2 * SMALLEST_SHAPE) / zoom / diagonal);
+  let most = LARGEST_FACTOR;
+  for (const item of selected.items) {
+    const { min, max } = kindOf(item).scaleRange(item);
+    least = Math.max(least, min);
+    most = Math.min(most, max);
+  }
+  const show = carry(context, selected, zoom);
+  return (by) =>
+    show({ pivot, factor: clamp(1 + (by.x * dx + by.y * dy) / diagonal ** 2, least, most), shift: { x: 0, y: 0 } });
+}
+
+/** Resizes freely, but never so that the label has no room. */
+function reshaping(
+  { pending, display, measure }: ToolContext,
+  shape: ClosedShape,
+  corner: number,
+  zoom: number,
+): DragBy {
+  const corners = cornersOf(boundsOfFrame(shape));
+  const fixed = corners[(corner + 2) % 4];
+  return (by) => {
+    const to = { x: corners[corner].x + by.x, y: corners[corner].y + by.y };
+    const sized = relaidOut(withBounds({ ...shape, ...draggedFrame(fixed, to) }), measure);
+    if (Math.hypot(sized.w, sized.h) * zoom < SMALLEST_SHAPE) return;
+    const item = withBounds({ ...sized, ...frameFrom(fixed, to, sized.w, sized.h) });
+    pending.float(putting([item]));
+    display.mark(handleMarks({ items: [item], extent: kindOf(item).extent(item) }, zoom));
+  };
+}
+
+function rewrapping({ pending, display, measure }: ToolContext, text: TextItem, zoom: number): DragBy {
+  return (by) => {
+    const wrap = clamp(Math.ceil(((text.w + by.x) / text.fontSize) * 10) / 10, WRAP_RANGE.min, WRAP_RANGE.max);
+    const item = relaidOut({ ...text, wrap }, measure);
+    pending.float(putting([item]));
+    display.mark(handleMarks({ items: [item], extent: boundsOfFrame({ ...item, w: wrap * item.fontSize }) }, zoom));
+  };
 }
 
 /** Moves the selection, or resizes it when the drag starts on a handle. */
-export function startSelectionDrag(
-  { display, pending }: ToolContext,
-  items: readonly BoardItem[],
-  extent: Bounds,
-  start: Point,
-  zoom: number,
-): Drag {
-  const handle = handleAt(items, extent, start, zoom);
-  const [first] = items;
-  const shape = items.length === 1 && (isClosedShape(first) || isConnector(first)) ? first : null;
+export function startSelectionDrag(context: ToolContext, selected: Selected, start: Point, zoom: number): Drag {
+  const handle = handleAt(selected, start, zoom);
+  const asDrag = (dragBy: DragBy): Drag => ({ move: ({ x, y }) => dragBy({ x: x - start.x, y: y - start.y }) });
+  if (!handle) return asDrag(moving(context, selected, zoom));
 
-  return {
-    move(to) {
-      const by = { x: to.x - start.x, y: to.y - start.y };
-      if (!shape || handle === NO_HANDLE) {
-        const placement = handle === NO_HANDLE ? shiftBy(by.x, by.y) : scaling(extent, handle, by, zoom);
-        pending.float({ edits: NO_CHANGE, carried: { items, placement } });
-        return display.mark(
-          selectionMarks(items, placeBounds(extent, placement), zoom).filter(({ type }) => type === 'outline'),
-        );
-      }
-      const item = withBounds({ ...shape, ...reshapedFrame(shape, handle, by) });
-      if (Math.hypot(item.w, item.h) * zoom < SMALLEST_SHAPE) return;
-      pending.float({ edits: putting([item]) });
-      display.mark(selectionMarks([item], item, zoom));
-    },
-  };
+  const connector = lone(selected.items, isConnector);
+  if (connector) return startEndDrag(context, connector, handle.index === 1, start, zoom);
+  const shape = lone(selected.items, isClosedShape);
+  if (shape) return asDrag(reshaping(context, shape, handle.index, zoom));
+  const text = handle.role === 'wrap' && lone(selected.items, (item) => isText(item));
+  return asDrag(text ? rewrapping(context, text, zoom) : scaling(context, selected, handle.index, zoom));
 }

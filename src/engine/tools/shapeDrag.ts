@@ -1,25 +1,31 @@
-import { plainShape, type ShapeKind } from '@/model';
+import { isConnector, plainShape, withBounds, type ShapeKind } from '@/model';
 import type { Ink, Point } from '@/types';
 import { distanceBetween } from '@/utils/geometry';
-import { draggedFrame } from '../geometry/snapping';
+import { draggedFrame, SMALLEST_SHAPE } from '../geometry/snapping';
 import { putting } from '../scene/change';
+import { startConnectorDrag } from './connectorDrag';
 import type { Drag, ToolContext } from './toolContext';
 
-// In screen pixels: anything shorter was a tap.
-export const SMALLEST_SHAPE = 6;
+type ShapeStyle = Ink & { readonly kind: ShapeKind; readonly width: number };
 
 export function startShapeDrag(
-  { pending, stamp }: ToolContext,
-  style: Ink & { kind: ShapeKind; width: number },
+  context: ToolContext,
+  style: ShapeStyle,
   start: Point,
   zoom: number,
+  onTap: () => void,
 ): Drag {
-  const fields = { ...stamp(), ...style };
+  const blank = plainShape({ ...context.stamp(), ...style, ...draggedFrame(start, start) });
+  const connectorDrag = isConnector(blank) ? startConnectorDrag(context, blank, start, zoom) : null;
+  let isTap = true;
+
   return {
     move(to) {
       const hasSize = distanceBetween(start, to) * zoom >= SMALLEST_SHAPE;
-      const item = plainShape({ ...fields, ...draggedFrame(style.kind, start, to) });
-      pending.float(hasSize ? { edits: putting([item]) } : null);
+      isTap &&= !hasSize;
+      if (connectorDrag) return connectorDrag.move(to);
+      context.pending.float(hasSize ? putting([withBounds({ ...blank, ...draggedFrame(start, to) })]) : null);
     },
+    finish: () => isTap && onTap(),
   };
 }

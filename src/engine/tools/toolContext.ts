@@ -1,5 +1,5 @@
 import type { BoardItem, MeasureText } from '@/model';
-import type { Point } from '@/types';
+import type { Bounds, Point } from '@/types';
 import type { BoardDocument } from '../scene/document';
 import type { Display } from './display';
 import type { Pending } from './pending';
@@ -13,6 +13,10 @@ export type EditorContext = {
   readonly display: Display;
   readonly stamp: Stamp;
   readonly measure: MeasureText;
+  /** Shared by every board. */
+  readonly clipboard: { items: readonly BoardItem[] };
+  /** The part of the board that shows between the bars. */
+  view(): { readonly area: Bounds; readonly zoom: number };
 };
 
 export type ToolContext = EditorContext & { readonly pending: Pending };

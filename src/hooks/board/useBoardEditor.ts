@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { BoardDocument, Gesture, Toolbox } from '@/engine';
+import type { BoardDocument, Gesture, ToolChoice } from '@/engine';
 import { device } from '@/platform/device';
 import { usePreferences } from '@/providers/PreferencesProvider';
 import { usePalette } from '@/theme';
@@ -11,9 +11,18 @@ import { useFingerDrawing } from './useFingerDrawing';
 
 const NOTICE_MS = 900;
 
-/** Everything the board screen shows and does. `focusItemId` is an item to open on. */
-export function useBoardEditor(board: Board, document: BoardDocument | null, focusItemId: string | undefined) {
-  const { preferences, setPreferences } = usePreferences();
+type Inputs = {
+  readonly board: Board;
+  readonly document: BoardDocument | null;
+  /** An item to open on. */
+  readonly focusItemId: string | undefined;
+  /** The canvas has been touched. */
+  onTouch(): void;
+};
+
+/** Everything the board screen shows and does. */
+export function useBoardEditor({ board, document, focusItemId, onTouch }: Inputs) {
+  const { preferences } = usePreferences();
   const paper = paperFor(board.background, usePalette().scheme);
   const fingers = useFingerDrawing();
   const refreshThumbnail = useThumbnailRefresh();
@@ -31,7 +40,16 @@ export function useBoardEditor(board: Board, document: BoardDocument | null, foc
   }
 
   const { fingersDraw } = fingers;
-  const { loop, session, state } = useBoardSession({ board, document, surface, clear, paper, fingersDraw, onGesture });
+  const { loop, session, state } = useBoardSession({
+    board,
+    document,
+    surface,
+    clear,
+    paper,
+    fingersDraw,
+    onGesture,
+    onTouch,
+  });
 
   useEffect(() => {
     const timer = notice && setTimeout(() => setNotice(null), NOTICE_MS);
@@ -62,11 +80,9 @@ export function useBoardEditor(board: Board, document: BoardDocument | null, foc
     clear,
     fingers,
     notice: notice?.text ?? null,
-    undoByTouch: preferences.undoByTouch,
-    toggleUndoByTouch: () => setPreferences({ undoByTouch: !preferences.undoByTouch }),
     setSurface,
     setClear,
-    choose(choice: Partial<Pick<Toolbox, 'tool' | 'shape'>>) {
+    choose(choice: ToolChoice) {
       device.lightHaptic();
       session?.choose(choice);
     },

@@ -1,11 +1,24 @@
 import { useEffect } from 'react';
+import { TOOL_KEYS } from '@/constants';
+import { TOOL_NAMES } from '@/engine';
 import type { BoardSession } from '@/session';
 
-function commandFor(session: BoardSession, { key, ctrlKey, metaKey, shiftKey }: KeyboardEvent) {
-  if (key === 'Delete' || key === 'Backspace') return session.removeSelection;
-  if (!ctrlKey && !metaKey) return undefined;
-  return { z: shiftKey ? session.redo : session.undo, y: session.redo, d: session.duplicateSelection }[
-    key.toLowerCase()
+/** On a layout that is not Latin, a shortcut is the key in the place where its letter would be. */
+function letterOf({ key, code }: KeyboardEvent): string {
+  return (/^[ -~]+$/.test(key) ? key : code.replace('Key', '')).toLowerCase();
+}
+
+function commandFor(session: BoardSession, event: KeyboardEvent): (() => void) | undefined {
+  const letter = letterOf(event);
+  if (event.altKey) return undefined;
+  if (letter === 'delete' || letter === 'backspace') return session.removeSelection;
+  if (!event.ctrlKey && !event.metaKey) {
+    const tool = TOOL_NAMES.find((name) => TOOL_KEYS[name] === letter);
+    return tool && (() => session.choose({ tool }));
+  }
+  const { undo, redo, duplicateSelection, copy, cut, paste, selectAll } = session;
+  return { z: event.shiftKey ? redo : undo, y: redo, d: duplicateSelection, c: copy, x: cut, v: paste, a: selectAll }[
+    letter
   ];
 }
 

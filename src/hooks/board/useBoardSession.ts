@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
-import { createToolbox, type BoardDocument, type Gesture } from '@/engine';
+import { type BoardDocument, type Gesture } from '@/engine';
 import { device } from '@/platform/device';
 import { useNotebook } from '@/providers/NotebookProvider';
-import { usePreferences } from '@/providers/PreferencesProvider';
 import { openBoardSession, type BoardSession, type FrameLoop, type SessionState } from '@/session';
 import type { Board, Bounds, Camera, Paper, Size } from '@/types';
+import { useKeptTools } from './useKeptTools';
 
 export type SurfaceLayout = { readonly viewId: number; readonly size: Size };
 
@@ -18,12 +18,13 @@ type Inputs = {
   readonly paper: Paper;
   readonly fingersDraw: boolean;
   onGesture(gesture: Gesture): void;
+  onTouch(): void;
 };
 
 /** Opens a session once the items are read and the surface is laid out, and saves the view whenever it rests. */
-export function useBoardSession({ board, document, surface, clear, paper, fingersDraw, onGesture }: Inputs) {
+export function useBoardSession({ board, document, surface, clear, paper, ...habits }: Inputs) {
   const notebook = useNotebook();
-  const { preferences } = usePreferences();
+  const { toolboxAtOpening, keepToolbox } = useKeptTools(board.id);
   const isMotionReduced = useReducedMotion();
   const { scale: pixelRatio } = useWindowDimensions();
   const loop = useSharedValue<FrameLoop | null>(null);
@@ -32,17 +33,13 @@ export function useBoardSession({ board, document, surface, clear, paper, finger
   const onViewRest = ({ x, y, zoom }: Camera) => notebook.updateBoard(board.id, { viewX: x, viewY: y, zoom });
   const screen = useMemo(() => surface && { size: surface.size, pixelRatio, paper }, [surface, pixelRatio, paper]);
   const { newId } = device;
-  const around = screen && clear && { screen, clear, fingersDraw, isMotionReduced, newId, onGesture, onViewRest };
+  const around = screen && clear && { screen, clear, ...habits, isMotionReduced, newId, onViewRest };
   const isLaidOut = around !== null;
 
   const open = useEffectEvent((opened: BoardDocument) => {
     if (!around || !surface) return null;
     const camera = { x: board.viewX, y: board.viewY, zoom: board.zoom };
-    const toolbox = createToolbox({
-      color: preferences.penColor,
-      pickedOn: preferences.penPickedOn,
-      width: preferences.penWidth,
-    });
+    const toolbox = toolboxAtOpening(opened.scene.size() === 0);
     const opening = { document: opened, loop, viewId: surface.viewId, camera, toolbox };
     const session: BoardSession = openBoardSession(opening, around, (state) => setLive({ session, state }));
     session.start();
@@ -53,6 +50,10 @@ export function useBoardSession({ board, document, surface, clear, paper, finger
   useEffect(() => {
     if (around) live?.session.adapt(around);
   });
+
+  const toolbox = live?.state.toolbox;
+  const keep = useEffectEvent(keepToolbox);
+  useEffect(() => toolbox && keep(toolbox), [toolbox]);
 
   return { loop, session: live?.session ?? null, state: live?.state ?? null };
 }

@@ -23,6 +23,9 @@ const LABEL_PADDING = { across: 0.8, down: 0.2 };
 const NARROWEST_WRAP = 1;
 /** A longer word is broken rather than widening its shape without end. */
 const WIDEST_WORD = 12;
+/** A shape that would grow taller than it is wide widens instead, up to lines of this length. */
+const WIDEST_GROWTH = 8;
+const WIDENING_STEP = 0.5;
 /** Keeps rounding from breaking a word that only just fits. */
 const WORD_SLACK = 0.05;
 
@@ -57,11 +60,14 @@ export function closedShape<Kind extends string>({ loop, labelRoom }: Figure): I
 
   function write(item: Fields, written: string, measure: MeasureText) {
     const em = labelSizeOf(item);
-    const isBlank = written.trim() === '';
-    const leastW = isBlank ? 0 : ((widestWordIn(written, measure) + LABEL_PADDING.across) * em) / labelRoom.across;
-    const wide = grownTo(item, leastW, 0);
-    const label = measureLabel(written, em, wrapOf(wide), measure);
-    return rebound({ ...grownTo(wide, 0, isBlank ? 0 : (label.h + LABEL_PADDING.down * em) / labelRoom.down), label });
+    if (written.trim() === '') return rebound({ ...item, label: measureLabel(written, em, wrapOf(item), measure) });
+    for (let wrap = widestWordIn(written, measure); ; wrap = Math.max(wrap, wrapOf(item)) + WIDENING_STEP) {
+      const wide = grownTo(item, ((wrap + LABEL_PADDING.across) * em) / labelRoom.across, 0);
+      const label = measureLabel(written, em, wrapOf(wide), measure);
+      const leastH = (label.h + LABEL_PADDING.down * em) / labelRoom.down;
+      const isLanky = leastH > Math.max(Math.abs(item.h), Math.abs(wide.w)) && wrap < WIDEST_GROWTH;
+      if (!isLanky) return rebound({ ...grownTo(wide, 0, leastH), label });
+    }
   }
 
   return {

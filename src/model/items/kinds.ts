@@ -24,7 +24,10 @@ export type BoardItem = UnboundedItem & Bounds;
 export type ClosedShape = FieldsOf<ClosedShapeKind> & Bounds;
 export type Connector = FieldsOf<ConnectorKind> & Bounds;
 
-export const isConnectorKind = (kind: string): kind is ConnectorKind => kind in CONNECTORS;
+export const CLOSED_SHAPE_KINDS = Object.keys(CLOSED_SHAPES) as ClosedShapeKind[];
+export const SHAPE_KINDS = Object.keys({ ...CLOSED_SHAPES, ...CONNECTORS }) as ShapeKind[];
+
+const isConnectorKind = (kind: string): kind is ConnectorKind => kind in CONNECTORS;
 export const isConnector = (item: BoardItem): item is Connector => item.kind in CONNECTORS;
 export const isClosedShape = (item: BoardItem): item is ClosedShape => item.kind in CLOSED_SHAPES;
 
@@ -38,6 +41,13 @@ export function remeasured(item: BoardItem, measure: MeasureText): BoardItem {
   const { text: textOf, writing } = kindOf(item);
   const block = textOf(item);
   return block && writing ? writing.measured(item, measure(block)) : item;
+}
+
+/** After a change of size or form: its text wraps afresh, and it grows to hold that. */
+export function relaidOut<Item extends BoardItem>(item: Item, measure: MeasureText): Item {
+  const { text: textOf, writing } = kindOf(item);
+  const block = textOf(item);
+  return block && writing ? writing.write(item, block.text, measure) : item;
 }
 
 /** A shape or line with no label, fill or attachment. */

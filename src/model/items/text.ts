@@ -1,6 +1,6 @@
 import { BOARD_TEXT_LIMIT, FONT_SIZE_RANGE, TEXT_WRAP_EMS, WRAP_RANGE } from '@/constants';
 import type { Bounds, Frame, Size } from '@/types';
-import { boundsOfFrame, loopAround } from '@/utils/geometry';
+import { boundsOfFrame, inflate, loopAround } from '@/utils/geometry';
 import { factorsWithin, placeX, placeY, scaleWithin } from '../placement';
 import { numberWithin, textOfLength } from '../schemas';
 import { frameMeets } from '../sweep';
@@ -15,6 +15,9 @@ export type TextFields = CommonFields &
 export type TextItem = TextFields & Bounds;
 
 export const isText = (item: CommonFields & { readonly kind: string }): item is TextFields => item.kind === 'text';
+
+/** In ems. */
+const ARROW_CLEARANCE = 0.15;
 
 const blockOf = ({ text, fontSize, wrap, x, y, w, h }: TextFields): TextBlock => ({
   text,
@@ -50,7 +53,7 @@ export const text: ItemKind<TextFields> = {
   extent: boundsOfFrame,
   outline: () => [],
   inkTool: () => 'pen',
-  body: (item) => loopAround(boundsOfFrame(item)),
+  body: (item) => loopAround(inflate(boundsOfFrame(item), ARROW_CLEARANCE * item.fontSize)),
   fill: () => null,
   text: blockOf,
   isHit: frameMeets,

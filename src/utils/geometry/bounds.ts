@@ -17,6 +17,10 @@ export function inflate({ minX, minY, maxX, maxY }: Bounds, margin: number): Bou
   return { minX: minX - margin, minY: minY - margin, maxX: maxX + margin, maxY: maxY + margin };
 }
 
+export function shiftBounds({ minX, minY, maxX, maxY }: Bounds, { x, y }: Point): Bounds {
+  return { minX: minX + x, minY: minY + y, maxX: maxX + x, maxY: maxY + y };
+}
+
 export function intersectionOf(a: Bounds, b: Bounds): Bounds {
   return {
     minX: Math.max(a.minX, b.minX),

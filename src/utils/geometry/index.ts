@@ -8,7 +8,8 @@ export {
   intersectionOf,
   joinBounds,
   overlaps,
+  shiftBounds,
   unionOf,
 } from './bounds';
-export { loopAround, loopHolds } from './polygons';
+export { distanceToLoop, exitFromLoop, loopAround, loopHolds } from './polygons';
 export { clamp, distanceBetween, squaredDistanceToSegment } from './scalars';

@@ -1,5 +1,5 @@
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { I18nManager, View, type ViewProps } from 'react-native';
 import { GestureDetector, usePanGesture, type GestureTouchEvent } from 'react-native-gesture-handler';
 import type { Point, Size } from '@/types';
 import { clamp } from '@/utils/geometry';
@@ -32,7 +32,13 @@ export function DragArea({ onMove, onRelease, children, ...rest }: DragAreaProps
   useFlingGuard(view);
   return (
     <GestureDetector gesture={gesture}>
-      <View ref={view} collapsable={false} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)} {...rest}>
+      <View
+        ref={view}
+        collapsable={false}
+        style={I18nManager.isRTL && { direction: 'ltr' }}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+        {...rest}
+      >
         {children}
       </View>
     </GestureDetector>

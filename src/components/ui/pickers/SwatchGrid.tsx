@@ -1,23 +1,22 @@
+import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { InkDot } from '../primitives/InkDot';
 import { toggleState } from '../primitives/toggleState';
 import { Touchable } from '../primitives/Touchable';
 
 /** The narrowest window in which eight swatches each get a 48 dp target. */
-const EIGHT_ACROSS_FROM = 404;
+const EIGHT_ACROSS_FROM = 388;
 
 type SwatchGridProps = {
   swatches: readonly { name: string; color: string }[];
   chosen: string;
-  shownAs: (color: string) => string;
+  renderDot: (color: string, size: number) => ReactNode;
   onPick: (color: string) => void;
 };
 
-export function SwatchGrid({ swatches, chosen, shownAs, onPick }: SwatchGridProps) {
-  const { width } = useWindowDimensions();
-  const columns = width >= EIGHT_ACROSS_FROM ? 'w-[12.5%]' : 'w-[16.66%]';
+export function SwatchGrid({ swatches, chosen, renderDot, onPick }: SwatchGridProps) {
+  const columns = useWindowDimensions().width >= EIGHT_ACROSS_FROM ? 'w-[12.5%]' : 'w-1/4';
   return (
-    <View className="-mx-2.5 flex-row flex-wrap">
+    <View className="-mx-[18px] flex-row flex-wrap">
       {swatches.map(({ name, color }) => (
         <Touchable
           key={name}
@@ -27,7 +26,7 @@ export function SwatchGrid({ swatches, chosen, shownAs, onPick }: SwatchGridProp
           {...toggleState(color === chosen)}
         >
           {color === chosen && <View className="absolute h-11 w-11 rounded-full border-2 border-primary" />}
-          <InkDot color={shownAs(color)} size={34} />
+          {renderDot(color, 38)}
         </Touchable>
       ))}
     </View>
