@@ -1,15 +1,10 @@
-import { kindOf, type BoardItem } from '@/model';
+import type { BoardItem } from '@/model';
 import type { Bounds, Size } from '@/types';
-import { centerOf, joinBounds } from '@/utils/geometry';
+import { boundsOfPoints, centerOf } from '@/utils/geometry';
+import { boxRound, weightOf, WRITING_WEIGHT, type AreaPart, type InkBox } from './inkBox';
 import { createInkGrid, joinPatches, rootOf, type Patch } from './inkGrid';
 import { inkPiecesOf } from './inkPieces';
 import { inReadingOrder } from './readingOrder';
-
-/** A box round some ink. `weight` is how much work it holds. */
-export type InkBox = Bounds & { readonly weight: number };
-
-/** An area, or as much of one as is shown at once. `patches` are small boxes that say where in it the ink lies. */
-export type AreaPart = InkBox & { readonly patches: readonly InkBox[] };
 
 /** A group of ink with blank space all round it. */
 export type Area = AreaPart & { readonly items: readonly BoardItem[] };
@@ -17,21 +12,8 @@ export type Area = AreaPart & { readonly items: readonly BoardItem[] };
 /** About a phone's width at 100%: ink that is further apart is never seen together while writing. */
 export const AREA_GAP = 400;
 
-// Weights are roughly units of line. The cap keeps one stray swipe, made while zoomed out, from outweighing a drawing.
-const HEAVIEST_LINE = 200;
-const LETTER_WEIGHT = 30;
-
 /** Items or patches. */
 const STEP_LENGTH = 256;
-
-/** Past this many parts, those that a long line only passes through are left out. */
-const MOST_BARE_PARTS = 12;
-
-function weightOf(item: BoardItem): number {
-  const span = item.maxX - item.minX + item.maxY - item.minY - 2 * item.width;
-  const letters = kindOf(item).text(item)?.text.length ?? 0;
-  return (span < 1 ? 1 : span > HEAVIEST_LINE ? HEAVIEST_LINE : span) + letters * LETTER_WEIGHT;
-}
 
 function addTo<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value) {
   const group = groups.get(key);
@@ -40,39 +22,31 @@ function addTo<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value) {
 }
 
 function* visitInSteps<Value>(values: readonly Value[], visit: (value: Value, index: number) => void) {
-  for (let start = 0; start < values.length; start += STEP_LENGTH) {
-    values.slice(start, start + STEP_LENGTH).forEach((value, offset) => visit(value, start + offset));
-    yield;
+  for (let index = 0; index < values.length; index++) {
+    visit(values[index], index);
+    if (index % STEP_LENGTH === 0) yield;
   }
 }
 
-const boxRound = (patches: readonly InkBox[]): AreaPart => ({
-  ...patches.reduce<Bounds>(joinBounds, patches[0]),
-  weight: patches.reduce((sum, patch) => sum + patch.weight, 0),
-  patches,
-});
+const cornersOf = ({ minX, minY, maxX, maxY }: Bounds) => [boundsOfPoints([minX, minY]), boundsOfPoints([maxX, maxY])];
 
 /** The work of `findAreas`, in short steps. */
 export function* areaSteps(items: readonly BoardItem[], gap = AREA_GAP): Generator<void, Area[]> {
   const grid = createInkGrid(gap);
-  const homes: Patch[] = [];
+  const homes = new Array<Patch>(items.length);
+  const large: number[] = [];
 
-  function fileSome() {
-    for (let effort = 0; effort < STEP_LENGTH && homes.length < items.length;) {
-      const item = items[homes.length];
-      const isSmall = item.maxX - item.minX <= gap && item.maxY - item.minY <= gap;
-      const home = isSmall
-        ? grid.add(item)
-        : inkPiecesOf(item, gap / 2)
-            .map(grid.add)
-            .reduce(joinPatches);
-      home.weight += weightOf(item);
-      homes.push(home);
-      effort += isSmall ? 1 : STEP_LENGTH;
-    }
+  yield* visitInSteps(items, (item, index) => {
+    if (item.maxX - item.minX > gap || item.maxY - item.minY > gap) large.push(index);
+    else (homes[index] = grid.add(item)).weight += weightOf(item);
+  });
+  for (const index of large) {
+    const item = items[index];
+    // Tracing is slow, and tells nothing new of a line that lies wholly over writing.
+    const pieces = grid.isFilledUnder(item, WRITING_WEIGHT) ? cornersOf(item) : inkPiecesOf(item, gap / 2);
+    (homes[index] = pieces.map(grid.add).reduce(joinPatches)).weight += weightOf(item);
+    yield;
   }
-
-  while (homes.length < items.length) yield fileSome();
   yield* visitInSteps(grid.patches, grid.joinNeighbours);
 
   const itemsByRoot = new Map<Patch, BoardItem[]>();
@@ -97,13 +71,8 @@ export function findAreas(items: readonly BoardItem[], gap = AREA_GAP): Area[] {
   return step.value;
 }
 
-/** No more than a dot or two, as a stray tap leaves. */
-export const isSpeck = ({ weight }: InkBox) => weight < LETTER_WEIGHT / 2;
-
-/** The one that holds the most work; the first of equals. */
-export function mainOf<Box extends InkBox>(boxes: readonly Box[]): Box | null {
-  return boxes.reduce<Box | null>((main, box) => (main && main.weight >= box.weight ? main : box), null);
-}
+/** Past this many parts, those that a long line only passes through are left out. */
+const MOST_BARE_PARTS = 12;
 
 /** An area cut into even parts of about `size` at most, in reading order. One that fits is its own only part. */
 export function partsOf(area: Area, size: Size): AreaPart[] {

@@ -54,6 +54,19 @@ export function createInkGrid(gap: number) {
       return patch;
     },
 
+    /** Whether every cell under the box, but for its rim, holds at least this weight. */
+    isFilledUnder({ minX, minY, maxX, maxY }: Bounds, weight: number): boolean {
+      const inX = Math.min(gap, maxX - minX) / 2;
+      const inY = Math.min(gap, maxY - minY) / 2;
+      for (let row = Math.floor((minY + inY) / gap); row * gap <= maxY - inY; row++) {
+        const columns = rows.get(row);
+        for (let column = Math.floor((minX + inX) / gap); column * gap <= maxX - inX; column++) {
+          if ((columns?.get(column)?.weight ?? 0) < weight) return false;
+        }
+      }
+      return true;
+    },
+
     /** Joins a patch to those after it that are less than the gap away. */
     joinNeighbours(a: Patch): void {
       for (let down = 0; down <= REACH; down++) {

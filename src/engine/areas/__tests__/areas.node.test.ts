@@ -27,6 +27,14 @@ describe('areas', () => {
     expect(findAreas([...word(0, 0), line(50, 50, 9000, 7000), ...word(9000, 7050)])).toHaveLength(1);
   });
 
+  test('a highlight across a page of writing belongs to it, and its points are never unpacked', () => {
+    const page = Array.from({ length: 30 }, (_, row) => word(0, row * 30, 50)).flat();
+    const highlight = { ...line(-30, 20, 1040, 850), points: 'unreadable' };
+    expect(findAreas([highlight, ...page])).toEqual([
+      expect.objectContaining({ minX: highlight.minX, maxX: highlight.maxX }),
+    ]);
+  });
+
   test.each([
     ['a dot', [dot(30_000, 0)]],
     ['several dots', [dot(30_000, 0), dot(30_010, 0), dot(30_020, 0), dot(30_030, 0)]],
