@@ -25,16 +25,10 @@ export function createScene(initial: readonly BoardItem[]) {
     if (item.z >= nextZ) nextZ = item.z + 1;
   }
 
-  function load(stored: readonly BoardItem[]): void {
-    stored.forEach(add);
-    grid.insert(stored);
-  }
-
-  load(initial);
+  initial.forEach(add);
+  grid.insert(initial);
 
   return {
-    /** Takes in more of a board that is still being read, and that nothing has looked at yet. */
-    load,
     size: () => byId.size,
     get: (id: string) => byId.get(id),
     /** In no particular order. */
