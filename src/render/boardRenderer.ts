@@ -1,17 +1,21 @@
+import type { SkImage } from '@shopify/react-native-skia';
 import { removing, type BoardDocument, type Display } from '@/engine';
 import type { BoardItem } from '@/model';
 import type { Camera } from '@/types';
 import { nextTask } from '@/utils/tasks';
 import { createOverlayLayer } from './overlay/overlayLayer';
-import { viewThrough, type Screen, type Sheet } from './paint/sheet';
+import { viewThrough, type Screen } from './paint/screen';
+import type { Recording } from './present/recording';
+import type { Sheet } from './present/sheet';
 import { createStandIns } from './standIns';
 import { createTileLayer } from './tiles/tileLayer';
 import type { Sight } from './tiles/tilePlan';
+import type { TileSheet } from './tiles/tileSheets';
 
 /** New sheets for the UI thread, which owns them from here on. Null leaves the last one up. */
 export type Delivery = {
-  readonly tiles: Sheet | null;
-  readonly overlay: Sheet | null;
+  readonly tiles: readonly TileSheet[] | null;
+  readonly overlay: readonly Sheet<Recording>[] | null;
   /** The tiles show every stroke up to this one. */
   readonly settledInk: number;
   /** The camera under which the delivery changes nothing on screen, if there is one. */
@@ -30,8 +34,11 @@ export function createBoardRenderer(
 ) {
   let { sight, screen } = initial;
   const shown = createStandIns(document.scene);
-  const tiles = createTileLayer(shown.query, sight, screen);
-  const overlay = createOverlayLayer(conceal);
+  // Images that have been replaced, which the stage may show until the next delivery.
+  const retired: SkImage[] = [];
+  const freeRetired = () => retired.splice(0).forEach((image) => image.dispose());
+  const tiles = createTileLayer(shown.query, sight, screen, retired);
+  const overlay = createOverlayLayer(conceal, retired);
   const view = () => viewThrough(sight.camera, screen);
   // While ink passes between a preview and the tiles, the old sheets stay up, so it is never missing or doubled.
   let isHandingOver = false;
@@ -64,6 +71,7 @@ export function createBoardRenderer(
       settledInk: ink.delivered,
       unseenFrom: isSeen ? null : sight.camera,
     });
+    freeRetired();
   }
 
   function workSlice() {
@@ -131,6 +139,7 @@ export function createBoardRenderer(
       unsubscribe();
       tiles.dispose();
       overlay.dispose();
+      freeRetired();
     },
   };
 }

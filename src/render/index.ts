@@ -1,6 +1,7 @@
 export { createBoardRenderer } from './boardRenderer';
 export type { Delivery } from './boardRenderer';
-export { clearStage, createStage, feedStage, receiveDelivery, recordFrame, sightOf } from './live/stage';
+export { clearStage, createStage, feedStage, receiveDelivery, sightOf } from './live/stage';
+export { recordFrame } from './live/recordFrame';
 export { showStage } from './live/showStage';
 export type { Stage } from './live/stage';
 export { splitIntoBatches } from './paint/batches';
@@ -8,5 +9,5 @@ export { brushFor } from './paint/brush';
 export type { Brush } from './paint/brush';
 export { createSurface } from './paint/createSurface';
 export { paintItems } from './paint/paintItems';
-export type { Screen } from './paint/sheet';
+export type { Screen } from './paint/screen';
 export type { Sight } from './tiles/tilePlan';

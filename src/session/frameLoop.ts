@@ -39,6 +39,7 @@ export function wakeLoop(loop: FrameLoop): void {
     const { stage } = loop;
     feedStage(stage, { type: 'tick' }, performance.now());
     if (stage.isStale) showStage(stage, loop.viewId);
+    stage.isStale = false;
     report(loop);
     loop.isAwake = needsTicks(stage.router);
     if (loop.isAwake) requestAnimationFrame(step);

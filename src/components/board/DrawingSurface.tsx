@@ -1,10 +1,10 @@
-import { Canvas, useCanvasRef } from '@shopify/react-native-skia';
 import { useRef, type ComponentRef } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useFlingGuard } from '@/components/ui';
 import type { SurfaceLayout } from '@/hooks/board';
 import type { FrameLoopRef } from '@/session';
+import { StageView, type StageHandle } from './surface/StageView';
 import { useBrowserSurface } from './useBrowserSurface';
 import { useTouchGesture } from './useTouchGesture';
 
@@ -14,17 +14,17 @@ type DrawingSurfaceProps = {
   onLayout: (layout: SurfaceLayout) => void;
 };
 
-/** The canvas has no children: the frame loop hands it each picture on the UI thread. */
 export function DrawingSurface({ loop, label, onLayout }: DrawingSurfaceProps) {
   const view = useRef<ComponentRef<typeof View>>(null);
-  const canvas = useCanvasRef();
+  const stage = useRef<StageHandle>(null);
   const gesture = useTouchGesture(loop);
   useBrowserSurface(view, loop);
   useFlingGuard(view);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     const { width, height } = layout;
-    if (canvas.current && width > 0) onLayout({ viewId: canvas.current.getNativeId(), size: { width, height } });
+    const viewId = stage.current?.viewId();
+    if (viewId !== undefined && width > 0) onLayout({ viewId, size: { width, height } });
   }
 
   return (
@@ -39,7 +39,7 @@ export function DrawingSurface({ loop, label, onLayout }: DrawingSurfaceProps) {
           style={StyleSheet.absoluteFill}
           onLayout={handleLayout}
         >
-          <Canvas ref={canvas} colorSpace="srgb" style={StyleSheet.absoluteFill} />
+          <StageView ref={stage} />
         </View>
       </GestureDetector>
     </View>

@@ -12,10 +12,6 @@ export function useBrowserSurface(view: RefObject<HTMLElement | null>, loop: Fra
     const element = view.current;
     if (!element) return;
 
-    // Skia paints sRGB values but labels the buffer P3, which would oversaturate every ink.
-    const context = element.querySelector('canvas')?.getContext('webgl2');
-    if (context) context.drawingBufferColorSpace = 'srgb';
-
     const onWheel = (event: WheelEvent) => {
       event.preventDefault();
       const unit = event.deltaMode === WheelEvent.DOM_DELTA_PIXEL ? 1 : PIXELS_A_LINE;

@@ -1,5 +1,6 @@
 import type { ISkiaViewApi } from '@shopify/react-native-skia';
-import { recordFrame, type Stage } from './stage';
+import { recordFrame } from './recordFrame';
+import type { Stage } from './stage';
 
 // Skia installs this global and does not export it. Its own Canvas shows each frame the same way.
 declare const globalThis: { SkiaViewApi: ISkiaViewApi };

@@ -1,25 +1,28 @@
-import { Skia, type SkPicture } from '@shopify/react-native-skia';
-import { PAPER_COLORS } from '@/constants';
+import type { SkPicture } from '@shopify/react-native-skia';
 import { createRouter, routeTouch, type Router, type TouchInput } from '@/engine';
 import type { Camera } from '@/types';
 import type { Delivery } from '../boardRenderer';
 import type { Brush } from '../paint/brush';
-import { drawSheet, enterView, recordPicture, viewThrough, type Screen, type Sheet } from '../paint/sheet';
+import { viewThrough, type Screen } from '../paint/screen';
+import type { PaintView } from '../paint/view';
+import { disposeRecording, type Recording } from '../present/recording';
+import type { Sheet } from '../present/sheet';
 import type { Sight } from '../tiles/tilePlan';
-import { disposeWetInk, drawWetInk, startWetInk, type WetInk } from './wetInk';
+import { levelsInView, type TileSheet } from '../tiles/tileSheets';
+import { disposeWetInk, startWetInk, type WetInk } from './wetInk';
 
 const SLIDE_AWAY_MS = 1000;
 
 /** All that the UI thread needs to answer a touch with a frame, however busy the JS thread is. */
-export type Stage = {
+export type Stage<Kind = Recording> = {
   readonly router: Router;
   screen: Screen;
   /** For the next stroke. */
   brush: Brush | null;
-  tiles: Sheet | null;
-  overlay: Sheet | null;
+  tiles: readonly TileSheet<Kind>[];
+  overlay: readonly Sheet<Kind>[];
   wet: WetInk[];
-  /** The picture on screen. */
+  /** The picture on a phone's screen. */
   frame: SkPicture | null;
   isStale: boolean;
 };
@@ -30,8 +33,8 @@ export function createStage(camera: Camera, screen: Screen): Stage {
     router: createRouter(camera),
     screen,
     brush: null,
-    tiles: null,
-    overlay: null,
+    tiles: [],
+    overlay: [],
     wet: [],
     frame: null,
     isStale: true,
@@ -59,12 +62,17 @@ export function feedStage(stage: Stage, input: TouchInput, time: number): void {
   stage.isStale ||= hasInkChanged || router.camera !== camera;
 }
 
-export function receiveDelivery(stage: Stage, { tiles, overlay, settledInk, unseenFrom }: Delivery): void {
+function replaceSheets(stage: Stage, { tiles, overlay }: Pick<Delivery, 'tiles' | 'overlay'>): void {
   'worklet';
-  if (tiles) stage.tiles?.picture.dispose();
-  if (overlay) stage.overlay?.picture.dispose();
+  if (tiles) stage.tiles.forEach(({ recording }) => disposeRecording(recording));
+  if (overlay) stage.overlay.forEach(({ recording }) => disposeRecording(recording));
   stage.tiles = tiles ?? stage.tiles;
   stage.overlay = overlay ?? stage.overlay;
+}
+
+export function receiveDelivery(stage: Stage, { tiles, overlay, settledInk, unseenFrom }: Delivery): void {
+  'worklet';
+  replaceSheets(stage, { tiles, overlay });
   dropWetInk(stage, (wet) => wet.ink.serial <= settledInk);
   const { x, y, zoom } = stage.router.camera;
   stage.isStale ||= !unseenFrom || unseenFrom.x !== x || unseenFrom.y !== y || unseenFrom.zoom !== zoom;
@@ -81,30 +89,15 @@ export function sightOf({ camera, motion, phase, contacts }: Router): Sight {
   };
 }
 
-/** In screen pixels. The caller disposes it. */
-export function recordFrame(stage: Stage): SkPicture {
+/** All that lies beneath the wet ink, bottom first. */
+export function sheetsInView<Kind>({ tiles, overlay }: Stage<Kind>, view: PaintView): Sheet<Kind>[] {
   'worklet';
-  const { screen, tiles, overlay } = stage;
-  const view = viewThrough(stage.router.camera, screen);
-  stage.isStale = false;
-  return recordPicture((canvas) => {
-    canvas.clear(Skia.Color(PAPER_COLORS[screen.paper]));
-    canvas.scale(1 / screen.pixelRatio, 1 / screen.pixelRatio);
-    if (tiles) drawSheet(canvas, tiles, view);
-    if (overlay) drawSheet(canvas, overlay, view);
-    for (const wet of stage.wet) {
-      enterView(canvas, wet.view, view);
-      drawWetInk(canvas, wet);
-      canvas.restore();
-    }
-  });
+  return levelsInView(tiles, view).concat(overlay);
 }
 
 export function clearStage(stage: Stage): void {
   'worklet';
-  stage.tiles?.picture.dispose();
-  stage.overlay?.picture.dispose();
-  stage.tiles = stage.overlay = null;
+  replaceSheets(stage, { tiles: [], overlay: [] });
   dropWetInk(stage, () => true);
   // The view may draw its last frame again as it slides away.
   setTimeout(() => stage.frame?.dispose(), SLIDE_AWAY_MS);

@@ -1,8 +1,9 @@
-import { BlendMode, type SkCanvas, type SkPaint } from '@shopify/react-native-skia';
+import { BlendMode, type SkPaint } from '@shopify/react-native-skia';
 import { UNSETTLED_POINTS, type LiveInk } from '@/engine';
 import { radiusAt, traceCurve } from '@/model';
 import { createPaint, type Brush } from '../paint/brush';
 import { CURVE_TOLERANCE, type PaintView } from '../paint/view';
+import type { Cel } from '../present/sheet';
 import { paintOverPatch, patchesUnder, type Patch, type Patches } from './wetPatches';
 
 /**
@@ -14,7 +15,7 @@ export type WetInk = {
   readonly view: PaintView;
   readonly solid: SkPaint;
   /** Lays the patches on the paper, so that a translucent ink has one even tone. */
-  readonly laying: SkPaint;
+  readonly brush: Brush;
   readonly patches: Patches;
   tail: Patch[];
   bakedUpTo: number;
@@ -25,9 +26,7 @@ const LONGEST_TAIL = { points: 24, patches: 4 };
 export function startWetInk(ink: LiveInk, brush: Brush, view: PaintView): WetInk {
   'worklet';
   const solid = createPaint({ color: brush.color, alpha: 1, blend: BlendMode.SrcOver });
-  const laying = createPaint(brush);
-  laying.setAntiAlias(false);
-  return { ink, view, solid, laying, patches: new Map(), tail: [], bakedUpTo: 0 };
+  return { ink, view, solid, brush, patches: new Map(), tail: [], bakedUpTo: 0 };
 }
 
 function clearPatches(wet: WetInk): void {
@@ -45,7 +44,6 @@ export function disposeWetInk(wet: WetInk): void {
   'worklet';
   clearPatches(wet);
   wet.solid.dispose();
-  wet.laying.dispose();
 }
 
 /** Paints from the baked part up to point `to` into each patch's `slot`, and gives those patches. */
@@ -62,7 +60,8 @@ function paintUpTo(wet: WetInk, to: number, slot: 'baked' | 'withTail'): Patch[]
   return touched;
 }
 
-export function drawWetInk(canvas: SkCanvas, wet: WetInk): void {
+/** Paints what the stroke has gained. The images are good until the next call. */
+export function wetCels(wet: WetInk): Cel[] {
   'worklet';
   if (wet.ink.isStraight) clearPatches(wet);
   const last = wet.ink.points.length / 2 - 1;
@@ -77,8 +76,10 @@ export function drawWetInk(canvas: SkCanvas, wet: WetInk): void {
     patch.withTail = null;
   }
   wet.tail = paintUpTo(wet, last, 'withTail');
+  const cels: Cel[] = [];
   wet.patches.forEach(({ x, y, baked, withTail }) => {
     const image = withTail ?? baked;
-    if (image) canvas.drawImage(image, x, y, wet.laying);
+    if (image) cels.push({ image, x, y });
   });
+  return cels;
 }

@@ -1,13 +1,15 @@
+import { BlendMode, type SkImage } from '@shopify/react-native-skia';
 import type { Floating, Mark } from '@/engine';
-import type { BoardItem } from '@/model';
+import { placeBounds, type BoardItem } from '@/model';
 import type { Job } from '../paint/paintInBatches';
-import { recordPicture, type Sheet } from '../paint/sheet';
 import type { PaintView } from '../paint/view';
-import { paintOverlay, type Overlay } from './paintOverlay';
+import { recordCels, type Recording } from '../present/recording';
+import type { Sheet } from '../present/sheet';
+import { recordOverlay, type Overlay } from './paintOverlay';
 import { paintSprite } from './sprite';
 
 /** Previews and selection marks. `onLifted` says that carried items can now be shown without their tiles. */
-export function createOverlayLayer(onLifted: (items: readonly BoardItem[]) => void) {
+export function createOverlayLayer(onLifted: (items: readonly BoardItem[]) => void, retired: SkImage[]) {
   let overlay: Overlay = { floating: null, sprite: null, dragMarks: null, selected: [], selectionMarks: () => [] };
   let lifting: Job | null = null;
   let hasNews = false;
@@ -27,7 +29,7 @@ export function createOverlayLayer(onLifted: (items: readonly BoardItem[]) => vo
   function dropSprite() {
     lifting?.return();
     lifting = null;
-    overlay.sprite?.image.dispose();
+    if (overlay.sprite) retired.push(overlay.sprite.image);
     update({ sprite: null });
   }
 
@@ -56,9 +58,15 @@ export function createOverlayLayer(onLifted: (items: readonly BoardItem[]) => vo
       return true;
     },
 
-    record(view: PaintView, pixelRatio: number): Sheet {
+    record(view: PaintView, pixelRatio: number): Sheet<Recording>[] {
       hasNews = false;
-      return { picture: recordPicture((canvas) => isEmpty() || paintOverlay(canvas, overlay, view, pixelRatio)), view };
+      const { sprite, floating } = overlay;
+      const drawn = recordOverlay(overlay, view, pixelRatio);
+      if (!sprite || !floating?.carried) return drawn;
+      const { placement } = floating.carried;
+      const { minX, minY } = placeBounds(sprite.area, placement);
+      const recording = recordCels([{ image: sprite.image, x: 0, y: 0 }], { alpha: 1, blend: BlendMode.SrcOver });
+      return [{ anchor: { x: minX, y: minY, scale: sprite.scale / placement.factor }, recording }, ...drawn];
     },
   };
 }

@@ -1,20 +1,15 @@
-import {
-  FilterMode,
-  MipmapMode,
-  PaintStyle,
-  Skia,
-  StrokeJoin,
-  type SkCanvas,
-  type SkPaint,
-} from '@shopify/react-native-skia';
+import { PaintStyle, Skia, StrokeJoin, type SkCanvas, type SkPaint } from '@shopify/react-native-skia';
 import { MARK_COLORS, PAPER_COLORS } from '@/constants';
 import { byDepth, type Floating, type Mark } from '@/engine';
-import { placeBounds, type BoardItem } from '@/model';
+import type { BoardItem } from '@/model';
 import type { Point } from '@/types';
+import { boundsOfPoints, inflate, intersectionOf, overlaps, unionOf } from '@/utils/geometry';
 import { drawPath } from '../paint/drawPath';
 import { addCenterLine } from '../paint/linePaths';
 import { paintItems } from '../paint/paintItems';
-import { pixelRect, type PaintView } from '../paint/view';
+import { touchedPixels, type PaintView } from '../paint/view';
+import { recordDrawing, type Recording } from '../present/recording';
+import type { Sheet } from '../present/sheet';
 import type { Sprite } from './sprite';
 
 /** Everything shown over the settled ink, but the live stroke. */
@@ -48,26 +43,34 @@ function paintMark(canvas: SkCanvas, mark: Mark, pens: Pens, view: PaintView) {
   }
 }
 
-function paintFloating(canvas: SkCanvas, { floating, sprite }: Overlay, view: PaintView) {
-  if (!floating) return;
-  if (floating.carried && sprite) {
-    const whole = { x: 0, y: 0, width: sprite.image.width(), height: sprite.image.height() };
-    const target = pixelRect(placeBounds(sprite.area, floating.carried.placement), view);
-    canvas.drawImageRectOptions(sprite.image, whole, target, FilterMode.Linear, MipmapMode.None);
-  }
-  paintItems(canvas, [...floating.edits.values()].filter((item) => item !== null).sort(byDepth), view);
-}
-
-export function paintOverlay(canvas: SkCanvas, overlay: Overlay, view: PaintView, pixelRatio: number): void {
+function paintMarks(canvas: SkCanvas, marks: readonly Mark[], view: PaintView, pixelRatio: number): void {
   const pens = { line: Skia.Paint(), fill: Skia.Paint(), pixelRatio };
   pens.fill.setColor(Skia.Color(PAPER_COLORS[view.paper]));
   pens.line.setColor(Skia.Color(MARK_COLORS[view.paper]));
   pens.line.setStyle(PaintStyle.Stroke);
   pens.line.setStrokeJoin(StrokeJoin.Round);
   pens.line.setStrokeWidth(MARK_WIDTH * pixelRatio);
-  paintFloating(canvas, overlay, view);
-  for (const mark of overlay.dragMarks ?? overlay.selectionMarks(view.scale / pixelRatio))
-    paintMark(canvas, mark, pens, view);
+  for (const mark of marks) paintMark(canvas, mark, pens, view);
   pens.line.dispose();
   pens.fill.dispose();
+}
+
+export function recordOverlay(overlay: Overlay, view: PaintView, pixelRatio: number): Sheet<Recording>[] {
+  const { area, scale } = view;
+  const marks = overlay.dragMarks ?? overlay.selectionMarks(scale / pixelRatio);
+  const items = [...(overlay.floating?.edits.values() ?? [])].filter((item) => item !== null).sort(byDepth);
+  const reachOf = (mark: Mark) =>
+    inflate(
+      boundsOfPoints('at' in mark ? [mark.at.x, mark.at.y] : mark.points),
+      ('radius' in mark ? mark.radius : 0) + (12 * pixelRatio) / scale,
+    );
+  const reach = unionOf([...items, ...marks.map(reachOf)]);
+  if (!reach || !overlaps(reach, area)) return [];
+  const part = touchedPixels(intersectionOf(reach, area), view);
+  const recording = recordDrawing((canvas) => {
+    canvas.translate(-part.x, -part.y);
+    paintItems(canvas, items, view);
+    paintMarks(canvas, marks, view, pixelRatio);
+  }, part);
+  return [{ anchor: { x: area.minX + part.x / scale, y: area.minY + part.y / scale, scale }, recording }];
 }

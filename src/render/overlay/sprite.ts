@@ -6,7 +6,7 @@ import { paintInBatches } from '../paint/paintInBatches';
 import { EDGE_BLEED, type PaintView } from '../paint/view';
 
 /** Items painted once, to be carried about as one image. */
-export type Sprite = { readonly image: SkImage; readonly area: Bounds };
+export type Sprite = { readonly image: SkImage; readonly area: Bounds; readonly scale: number };
 
 const MOST_PIXELS = 4e6;
 const LONGEST_SIDE = 4096;
@@ -25,5 +25,5 @@ export function* paintSprite(items: readonly BoardItem[], view: PaintView): Gene
   const size = { width: Math.ceil(across * scale), height: Math.ceil(down * scale) };
   const area = { minX, minY, maxX: minX + size.width / scale, maxY: minY + size.height / scale };
   const image = yield* paintInBatches(near, { area, scale, paper: view.paper }, { size });
-  return image && { image, area };
+  return image && { image, area, scale };
 }

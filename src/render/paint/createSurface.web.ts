@@ -1,9 +1,12 @@
 import type { SkSurface } from '@shopify/react-native-skia';
 import { JsiSkSurface } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkSurface';
 
+/** `pixels` gives the surface's own memory, one number to a pixel, good until Skia is next called. */
+type OpenSurface = SkSurface & { pixels(): Int32Array };
+
 /** Premultiplied, as on phones. `Skia.Surface.Make` is not on the web, and paints and uploads more slowly for it. */
-export function createSurface(width: number, height: number): SkSurface | null {
-  const pixels = CanvasKit.Malloc(Uint8Array, width * height * 4);
+export function createSurface(width: number, height: number): OpenSurface | null {
+  const pixels = CanvasKit.Malloc(Int32Array, width * height);
   const format = {
     colorType: CanvasKit.ColorType.RGBA_8888,
     alphaType: CanvasKit.AlphaType.Premul,
@@ -16,11 +19,12 @@ export function createSurface(width: number, height: number): SkSurface | null {
     CanvasKit.Free(pixels);
     return null;
   }
-  raster.getCanvas().clear(CanvasKit.TRANSPARENT);
-  const surface = new JsiSkSurface(CanvasKit, raster);
-  surface.dispose = () => {
-    raster.delete();
-    CanvasKit.Free(pixels);
-  };
-  return surface;
+  pixels.toTypedArray().fill(0);
+  return Object.assign(new JsiSkSurface(CanvasKit, raster), {
+    pixels: () => pixels.toTypedArray() as Int32Array,
+    dispose() {
+      raster.delete();
+      CanvasKit.Free(pixels);
+    },
+  });
 }

@@ -4,7 +4,7 @@ import type { BoardItem } from '@/model';
 import type { Bounds } from '@/types';
 import { inflate, intersectionOf } from '@/utils/geometry';
 import { paintInBatches, type Job } from '../paint/paintInBatches';
-import type { Screen } from '../paint/sheet';
+import type { Screen } from '../paint/screen';
 import { EDGE_BLEED, touchedPixels } from '../paint/view';
 import { paintDotGrid } from './dotGrid';
 
@@ -12,6 +12,8 @@ export const TILE_PIXELS = 256;
 
 export type Tile = {
   readonly scale: number;
+  readonly column: number;
+  readonly row: number;
   readonly area: Bounds;
   /** Opaque, with the paper and its dots. It may be out of date. */
   image: SkImage | null;
@@ -28,7 +30,7 @@ export type ItemSource = (area: Bounds) => readonly BoardItem[];
 export const isCurrent = (tile: Tile) => !tile.damage && !tile.job && tile.additions.length === 0;
 
 /** Brings the image up to what was asked of the tile when the job began. */
-export function* repaintTile(tile: Tile, itemsIn: ItemSource, { paper, pixelRatio }: Screen): Job {
+export function* repaintTile(tile: Tile, itemsIn: ItemSource, { paper, pixelRatio }: Screen, retired: SkImage[]): Job {
   const { image, additions, area, scale } = tile;
   const damage = image ? tile.damage : area;
   const view = { area, scale, paper };
@@ -52,6 +54,6 @@ export function* repaintTile(tile: Tile, itemsIn: ItemSource, { paper, pixelRati
       canvas.drawImage(image, 0, 0);
     },
   });
-  image?.dispose();
+  if (image) retired.push(image);
   tile.image = painted;
 }

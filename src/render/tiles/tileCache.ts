@@ -22,7 +22,7 @@ export function createTileCache() {
     const key = `${scale} ${column} ${row}`;
     const span = TILE_PIXELS / scale;
     const area = { minX: column * span, minY: row * span, maxX: (column + 1) * span, maxY: (row + 1) * span };
-    const tile = tiles.get(key) ?? { scale, area, image: null, damage: area, additions: [], job: null };
+    const tile = tiles.get(key) ?? { scale, column, row, area, image: null, damage: area, additions: [], job: null };
     tiles.delete(key);
     tiles.set(key, tile);
     return tile;

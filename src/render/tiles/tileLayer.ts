@@ -1,15 +1,16 @@
+import { BlendMode, type SkImage } from '@shopify/react-native-skia';
 import { ZOOM_RANGE } from '@/constants';
 import { inflate } from '@/utils/geometry';
-import { viewThrough, type Screen, type Sheet } from '../paint/sheet';
-import { composeTiles } from './composeTiles';
+import type { Screen } from '../paint/screen';
 import { isCurrent, repaintTile, TILE_PIXELS, type ItemSource, type Tile } from './tile';
 import { createTileCache } from './tileCache';
 import { areaAtZoom, planTiles, type Sight, type TilePlan } from './tilePlan';
+import { recordLevel, scalesAtHand, type TileSheet } from './tileSheets';
 
 const isZoomSteady = ({ isZooming, heading }: Sight) => !isZooming && !heading;
 
 /** The settled ink: decides which tile to paint next, and records what there is to show. */
-export function createTileLayer(itemsIn: ItemSource, initialSight: Sight, initialScreen: Screen) {
+export function createTileLayer(itemsIn: ItemSource, initialSight: Sight, initialScreen: Screen, retired: SkImage[]) {
   const cache = createTileCache();
   let sight = initialSight;
   let screen = initialScreen;
@@ -51,20 +52,23 @@ export function createTileLayer(itemsIn: ItemSource, initialSight: Sight, initia
     step(): boolean {
       const tile = nextTile();
       if (!tile) return false;
-      tile.job ??= repaintTile(tile, itemsIn, screen);
+      tile.job ??= repaintTile(tile, itemsIn, screen, retired);
       if (!tile.job.next().done) return true;
       tile.job = null;
       if (news !== 'onScreen') news = plan.visible.includes(tile) ? 'onScreen' : 'offScreen';
       return true;
     },
 
-    record(): Sheet {
+    record(): TileSheet[] {
       news = 'none';
       dropUnwanted();
       // Reaches as far as the camera could get before the next recording.
       const margin = (2 * TILE_PIXELS) / (ZOOM_RANGE.min * screen.pixelRatio);
       const region = inflate(areaAtZoom(sight.camera, ZOOM_RANGE.min, screen), margin);
-      return composeTiles(cache.all(), region, viewThrough(sight.camera, screen), isZoomSteady(sight));
+      const all = cache.all();
+      return scalesAtHand(all, sight.camera.zoom * screen.pixelRatio).map((scale) =>
+        recordLevel(all, scale, region, { alpha: 1, blend: BlendMode.Src }),
+      );
     },
   };
 }

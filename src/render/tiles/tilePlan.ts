@@ -2,7 +2,7 @@ import { ZOOM_RANGE } from '@/constants';
 import { visibleArea } from '@/engine';
 import type { Bounds, Camera } from '@/types';
 import { centerOf, distanceBetween, inflate } from '@/utils/geometry';
-import { viewThrough, type Screen } from '../paint/sheet';
+import { viewThrough, type Screen } from '../paint/screen';
 import { TILE_PIXELS, type Tile } from './tile';
 import type { TileCache } from './tileCache';
 

@@ -1,0 +1,13 @@
+import { Skia, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
+
+// A picture drops what lies outside its bounds.
+const EVERYWHERE = { x: -1e8, y: -1e8, width: 2e8, height: 2e8 };
+
+export function recordPicture(draw: (canvas: SkCanvas) => void): SkPicture {
+  'worklet';
+  const recorder = Skia.PictureRecorder();
+  draw(recorder.beginRecording(EVERYWHERE));
+  const picture = recorder.finishRecordingAsPicture();
+  recorder.dispose();
+  return picture;
+}

@@ -1,0 +1,32 @@
+import { BlendMode, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
+import type { Size } from '@/types';
+import { createSurface } from '../paint/createSurface.web';
+import { cutOut } from './browser/imageData';
+import type { Cel, Laying } from './sheet';
+
+/** Each cel becomes a canvas, which the browser moves and stacks. */
+export type Recording = { readonly cels: readonly Cel<SkImage | ImageData>[]; readonly laying: Laying };
+
+const PIECE_PIXELS = 128;
+
+export const recordCels = (cels: readonly Cel[], laying: Laying): Recording => ({ cels, laying });
+
+/** Marks are mostly empty space, so only the pieces that hold something go to the browser. */
+export function recordDrawing(draw: (canvas: SkCanvas) => void, { width, height }: Size): Recording {
+  const cels: Cel<ImageData>[] = [];
+  const surface = createSurface(width, height);
+  if (surface) {
+    draw(surface.getCanvas());
+    const pixels = surface.pixels();
+    for (let y = 0; y < height; y += PIECE_PIXELS) {
+      for (let x = 0; x < width; x += PIECE_PIXELS) {
+        const image = cutOut(pixels, width, { x, y, width: PIECE_PIXELS, height: PIECE_PIXELS });
+        if (image) cels.push({ image, x, y });
+      }
+    }
+    surface.dispose();
+  }
+  return { cels, laying: { alpha: 1, blend: BlendMode.SrcOver } };
+}
+
+export function disposeRecording(): void {}
