@@ -5,7 +5,6 @@ import { like, readScreen } from './support/pixels';
 import { expect, test } from './support/test';
 
 const BOX = { kind: 'rect', x: 60, y: 200, w: 120, h: 80 };
-const field = (page) => page.getByRole('textbox', { name: 'Board text' });
 const blackInk = async (page) => (await readScreen(page)).boundsOf(like('#26201A', 40), OPEN_CANVAS);
 
 test('a shape shows while it is dragged, and a near-circle snaps', async ({ page, touch }) => {
@@ -61,4 +60,22 @@ test('a lasso selects what it encloses, which follows the finger and can be reco
   await page.keyboard.press('Escape');
   await expect(page.getByText('2 selected')).toBeHidden();
   await expect.poll(blueInk).toEqual(near({ x: 109, y: 349, width: 122, height: 82 }));
+});
+
+test('a filled shape is copied into another board', async ({ page, touch }) => {
+  await openBoardWith(page, [{ ...BOX, color: '#3965D5FF' }]);
+  await control(page, 'Select').tap();
+  await touch.tap({ x: 120, y: 240 });
+  for (const action of ['Fill', 'Copy']) {
+    await control(page, 'More actions').tap();
+    await page.getByRole('menu').getByText(action, { exact: true }).tap();
+  }
+  await control(page, 'Back').tap();
+  await control(page, 'New board').tap();
+  await expectItems(page, 0);
+  await control(page, 'Select').tap();
+  await control(page, 'Paste').tap();
+  await expectItems(page, 1);
+  const tint = async () => (await readScreen(page)).count(like('#E3E7F1', 3), OPEN_CANVAS);
+  await expect.poll(tint).toBeGreaterThan(4 * 100 * 60);
 });

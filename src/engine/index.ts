@@ -1,7 +1,8 @@
 export * from './scene';
 export * from './touch';
 export * from './view';
-export { extentOf, lone, MARKS_MARGIN, plusesOf } from './geometry/handles';
+export { PLUS_MARGIN, plusesOf } from './diagram/pluses';
+export { extentOf, lone } from './geometry/handles';
 export { createEditor } from './tools/editor';
 export type { EditorState } from './tools/editor';
 export { createToolbox, ERASER_WAYS, shownStyle, TOOL_NAMES } from './tools/toolbox';

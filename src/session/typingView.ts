@@ -1,4 +1,4 @@
-import { MARKS_MARGIN, type Draft, type Scene } from '@/engine';
+import { PLUS_MARGIN, type Draft, type Scene } from '@/engine';
 import { isClosedShape } from '@/model';
 import type { Bounds, Camera } from '@/types';
 import { clamp, containsBounds, inflate } from '@/utils/geometry';
@@ -45,7 +45,7 @@ export function createTypingView(scene: Scene, viewer: Viewer) {
       const { x, y, zoom } = viewer.camera();
       if (!shape || !isClosedShape(shape) || fontSize * zoom < LEGIBLE_TEXT) return false;
       const area = viewer.area();
-      const wanted = inflate(shape, MARKS_MARGIN / zoom);
+      const wanted = inflate(shape, PLUS_MARGIN / zoom);
       const least = { x: wanted.maxX - area.maxX, y: wanted.maxY - area.maxY };
       const most = { x: wanted.minX - area.minX, y: wanted.minY - area.minY };
       if (least.x > most.x || least.y > most.y) return false;

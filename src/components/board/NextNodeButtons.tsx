@@ -10,7 +10,7 @@ type NextNodeButtonsProps = { session: BoardSession; state: SessionState };
 export function NextNodeButtons({ session, state: { selected, camera } }: NextNodeButtonsProps) {
   return (
     <TouchPlane>
-      {plusesOf(selected, camera.zoom).map(({ side, at }) => {
+      {plusesOf(session.scene, selected, camera.zoom).map(({ side, at }) => {
         const { x, y } = toScreen(camera, at);
         return (
           <Touchable

@@ -1,7 +1,6 @@
-import { isClosedShape, isConnector, isText, kindOf, type BoardItem } from '@/model';
+import { isConnector, isText, kindOf, type BoardItem } from '@/model';
 import type { Bounds, Point } from '@/types';
 import { centerOf, containsPoint, distanceBetween, inflate, loopAround, unionOf } from '@/utils/geometry';
-import { SIDE_HEADINGS, type Side } from '../diagram/nextNode';
 import { endsOf } from '../diagram/routing';
 import type { Mark } from '../tools/display';
 
@@ -11,9 +10,6 @@ const SMALLEST_BOX = 44;
 export const HANDLE_REACH = 24;
 /** Inside the box a handle reaches less far, leaving room to move a small selection. */
 const INNER_REACH = 12;
-const PLUS_GAP = 26;
-/** How far the marks round a shape reach. */
-export const MARKS_MARGIN = BOX_GAP + PLUS_GAP + 10;
 
 /** Items, bottom first, with what they cover. */
 export type Selected = { readonly items: readonly BoardItem[]; readonly extent: Bounds };
@@ -67,18 +63,6 @@ export function handleAt(selected: Selected, at: Point, zoom: number): Handle | 
   return gapTo(nearest) <= Math.min(isInBox ? INNER_REACH : HANDLE_REACH, 0.7 * fromMiddle) ? nearest : null;
 }
 
-/** Where the buttons that add the next node lie, round a lone shape. */
-export function plusesOf(items: readonly BoardItem[], zoom: number): { side: Side; at: Point }[] {
-  const shape = lone(items, isClosedShape);
-  if (!shape) return [];
-  const ring = inflate(selectionBox(kindOf(shape).extent(shape), zoom), PLUS_GAP / zoom);
-  const { x, y } = centerOf(ring);
-  return (Object.keys(SIDE_HEADINGS) as Side[]).map((side) => {
-    const heading = SIDE_HEADINGS[side];
-    return { side, at: { x: x + heading.x * (ring.maxX - x), y: y + heading.y * (ring.maxY - y) } };
-  });
-}
-
 export const boxMark = (extent: Bounds, zoom: number): Mark => ({
   type: 'outline',
   points: loopAround(selectionBox(extent, zoom)),
@@ -88,6 +72,3 @@ export function handleMarks(selected: Selected, zoom: number): Mark[] {
   const handles = handlesOf(selected, zoom).map(({ at }): Mark => ({ type: 'handle', at }));
   return lone(selected.items, isConnector) ? handles : [boxMark(selected.extent, zoom), ...handles];
 }
-
-export const plusMarks = (selected: Selected, zoom: number) =>
-  plusesOf(selected.items, zoom).map(({ at }): Mark => ({ type: 'plus', at }));

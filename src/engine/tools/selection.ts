@@ -1,5 +1,7 @@
 import type { BoardItem } from '@/model';
-import { extentOf, handleMarks, plusMarks, type Selected } from '../geometry/handles';
+import { plusesOf } from '../diagram/pluses';
+import { extentOf, handleMarks, type Selected } from '../geometry/handles';
+import type { Mark } from './display';
 import type { ToolContext } from './toolContext';
 
 export type Selection = ReturnType<typeof createSelection>;
@@ -8,6 +10,9 @@ export type Selection = ReturnType<typeof createSelection>;
 export function createSelection({ document, display }: ToolContext, isTyping: () => boolean, onChange: () => void) {
   let items: readonly BoardItem[] = [];
   let selected: Selected | null = null;
+
+  const plusMarks = (shown: Selected, zoom: number) =>
+    plusesOf(document.scene, shown.items, zoom).map(({ at }): Mark => ({ type: 'plus', at }));
 
   function show() {
     const [shown, hasHandles] = [selected, !isTyping()];

@@ -1,0 +1,87 @@
+import { expectItems, openNewBoard } from './support/board';
+import { control } from './support/control';
+import { line } from './support/paths';
+import { around, like, readScreen } from './support/pixels';
+import { expect, test } from './support/test';
+
+const SIDES = ['above', 'below', 'left', 'right'];
+
+test.use({ viewport: { width: 360, height: 640 } });
+
+test('an eight-node flow chart takes under 25 taps and drags, and moving a node takes two', async ({ page, touch }) => {
+  const field = page.getByRole('textbox', { name: 'Board text' });
+  let actions = 0;
+
+  async function act(action) {
+    await expect(page.getByTestId('tap-shield')).toBeHidden();
+    await action();
+    actions++;
+  }
+  const press = (name) => act(() => control(page, name).tap());
+
+  async function write(text) {
+    await expect(field).toBeFocused();
+    await expect(field).toHaveValue('');
+    await page.keyboard.type(text);
+  }
+
+  /** From the buttons round the shape that is being labelled. */
+  async function nodeBox() {
+    const [above, below, left, right] = await Promise.all(
+      SIDES.map((side) => control(page, `Add shape ${side}`).boundingBox()),
+    );
+    const [top, start] = [above.y + 57, left.x + 57];
+    return { top, left: start, x: (left.x + right.x) / 2 + 24, y: (above.y + below.y) / 2 + 24 };
+  }
+
+  async function add(side, text, kind?) {
+    await press(`Add shape ${side}`);
+    await write(text);
+    if (kind) await press(kind);
+    await expect.poll(async () => (await nodeBox()).y).toBeLessThan(500);
+    await expect.poll(async () => (await nodeBox()).x).toBeLessThan(264);
+  }
+
+  await openNewBoard(page);
+  await press('Shape');
+  await act(() => touch.stroke(line({ x: 50, y: 110 }, { x: 150, y: 156 })));
+  await act(() => touch.tap({ x: 100, y: 133 }));
+  await write('Wake up');
+  await add('below', 'Look out');
+  await add('below', 'Rain?', 'Diamond');
+  await add('right', 'Walk', 'Rectangle');
+  const walk = await nodeBox();
+  await act(() => touch.tap({ x: walk.left - 34, y: walk.y }));
+  await write('no');
+  await act(() => touch.tap({ x: walk.left - 118, y: walk.y }));
+  await expect(field).toHaveValue('Rain?');
+  await add('below', 'Take a coat', 'Rectangle');
+  const coat = await nodeBox();
+  await act(() => touch.tap({ x: coat.x, y: coat.top - 34 }));
+  await write('yes');
+  await act(() => touch.tap(coat));
+  await expect(field).toHaveValue('Take a coat');
+  await add('below', 'Bus');
+  await add('below', 'Read');
+  await add('right', 'School', 'Ellipse');
+  const school = await nodeBox();
+  await press('Done');
+  await expectItems(page, 15);
+  expect(actions).toBeLessThanOrEqual(25);
+
+  await control(page, 'Select').tap();
+  const held = { x: school.x, y: school.y - 20 };
+  await touch.tap(held);
+  await expect(page.getByText('1 selected')).toBeVisible();
+  await touch.down(held);
+  await touch.move({ x: held.x, y: held.y - 168 });
+  const inkAt = async (spot) => (await readScreen(page)).count(like('#26201A', 60), around(spot, 4));
+  await expect.poll(() => inkAt({ x: school.x - 84, y: school.y - 84 })).toBeGreaterThan(10);
+  await expect.poll(() => inkAt({ x: school.x - 84, y: school.y })).toBe(0);
+  await touch.up();
+
+  await control(page, 'Back').tap();
+  await page.getByRole('tab', { name: 'Search' }).tap();
+  await page.getByLabel('Search notes and boards').fill('coat');
+  await expect(page.getByRole('button', { name: /^Board/ })).toContainText('Take a coat');
+});
