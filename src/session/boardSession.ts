@@ -98,6 +98,7 @@ export function openBoardSession(opening: Opening, initial: Surroundings, onStat
     const role = touchRole(sight.camera.zoom);
     const brush = role.kind === 'ink' ? brushFor(role.style.tool, role.style, around.screen.paper) : null;
     stage.setRules({ role, fingersDraw: around.fingersDraw }, brush);
+    if (!document.isWhole()) return;
     const isContentOutOfView = scene.size() > 0 && !scene.hasItemIn(visibleArea(sight.camera, around.screen.size));
     onState({ ...state, camera: sight.camera, isContentOutOfView });
   }
@@ -118,12 +119,17 @@ export function openBoardSession(opening: Opening, initial: Surroundings, onStat
       hasNewState = true;
     }
     renderer.look({ sight, screen: around.screen });
-    for (const gesture of report.gestures) {
+    // Strokes drawn while the board is still being read stay wet until then.
+    document.whenWhole(() => handleAll(report.gestures));
+  }
+
+  function handleAll(gestures: readonly Gesture[]) {
+    for (const gesture of gestures) {
       handle(gesture);
       if (gesture.type === 'inked') renderer.inkCommitted(gesture.serial);
       around.onGesture(gesture);
     }
-    if (report.gestures.length > 0) renderer.catchUp();
+    if (gestures.length > 0) renderer.catchUp();
     publishState();
   }
 
@@ -170,7 +176,10 @@ export function openBoardSession(opening: Opening, initial: Surroundings, onStat
       publishState();
     },
 
-    start: showOutcome,
+    start(): void {
+      showOutcome();
+      document.whenWhole(publishState);
+    },
 
     close(): void {
       stopListening();

@@ -11,15 +11,15 @@ export type Carried = { readonly items: readonly BoardItem[]; readonly placement
 
 export const NO_CHANGE: Change = new Map();
 
-function changeOf(items: readonly BoardItem[], edit: (item: BoardItem) => BoardItem | null): Change {
+function changeOf(items: readonly BoardItem[], edit: (item: BoardItem) => BoardItem | null) {
   const change = new Map<string, BoardItem | null>();
   items.forEach((item) => change.set(item.id, edit(item)));
   return change;
 }
 
-export const putting = (items: readonly BoardItem[]) => changeOf(items, (item) => item);
-export const removing = (items: readonly BoardItem[]) => changeOf(items, () => null);
-export const placing = ({ items, placement }: Carried) =>
+export const putting = (items: readonly BoardItem[]): Change => changeOf(items, (item) => item);
+export const removing = (items: readonly BoardItem[]): Change => changeOf(items, () => null);
+export const placing = ({ items, placement }: Carried): Change =>
   changeOf(items, (item) => kindOf(item).place(item, placement));
 
 /** Has the effect of making one and then the other. */
@@ -30,10 +30,19 @@ export function mergeChanges(first: Change, second: Change): Change {
   return merged;
 }
 
+/** An update leaves its two states at the same place in a swap, so moving thousands of items looks up no id. */
+const unpaired = (items: readonly BoardItem[], others: readonly BoardItem[]) =>
+  others.length === 0 ? items : items.filter((item, index) => item.id !== others[index]?.id);
+
 /** The change that takes a swap back. */
-export const reversing = ({ before, after }: Swap) => mergeChanges(removing(after), putting(before));
+export function reversing({ before, after }: Swap): Change {
+  const change = changeOf(unpaired(after, before), () => null);
+  before.forEach((item) => change.set(item.id, item));
+  return change;
+}
 
 export function writesFor({ before, after }: Swap): ItemWrites {
-  const kept = new Set(after.map((item) => item.id));
-  return { put: after, removedIds: before.map((item) => item.id).filter((id) => !kept.has(id)) };
+  const kept = new Set(unpaired(after, before).map((item) => item.id));
+  const leftIds = unpaired(before, after).map((item) => item.id);
+  return { put: after, removedIds: kept.size === 0 ? leftIds : leftIds.filter((id) => !kept.has(id)) };
 }

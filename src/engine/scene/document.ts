@@ -11,10 +11,15 @@ export type BoardDocument = ReturnType<typeof createDocument>;
 
 const isEmpty = ({ before, after }: Swap) => before.length === 0 && after.length === 0;
 
-/** An open board's items and history. Every edit, undo and redo reaches listeners as one swap. */
-export function createDocument(items: readonly BoardItem[]) {
+/**
+ * An open board's items and history. Every edit, undo and redo reaches listeners as one swap. A large board starts as
+ * a `glimpse` of its view, which is only for painting: nothing may edit or ask it until it is whole.
+ */
+export function createDocument(items: readonly BoardItem[], extent: 'whole' | 'glimpse' = 'whole') {
   const scene = createScene(items);
   const listeners = new Set<SwapListener>();
+  const waiting: (() => void)[] = [];
+  let isWhole = extent === 'whole';
 
   function apply(change: Change, cause: 'edit' | 'measuring' = 'edit'): Swap {
     const top = scene.nextZ();
@@ -36,6 +41,20 @@ export function createDocument(items: readonly BoardItem[]) {
   return {
     ...history,
     scene,
+    isWhole: () => isWhole,
+
+    /** Acts at once on a whole board. Otherwise the acts wait, in order. */
+    whenWhole(act: () => void): void {
+      if (isWhole) act();
+      else waiting.push(act);
+    },
+
+    /** Tells listeners what has been read into the scene since the glimpse. */
+    complete(read: Swap): void {
+      listeners.forEach((listener) => listener(read, 'measuring'));
+      isWhole = true;
+      waiting.splice(0).forEach((act) => act());
+    },
 
     commit(change: Change, run?: object): void {
       const swap = apply(withDependents(scene, change));

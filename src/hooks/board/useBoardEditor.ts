@@ -33,10 +33,10 @@ export function useBoardEditor({ board, document, focusItemId, onTouch }: Inputs
   function onGesture({ type }: Gesture): void {
     if (type === 'stylus') fingers.noticeStylus();
     if (type === 'straightened' || type === 'hold') device.lightHaptic();
-    if ((type !== 'undo' && type !== 'redo') || !preferences.undoByTouch) return;
+    if ((type !== 'undo' && type !== 'redo') || !preferences.undoByTouch || !session) return;
     const isPossible = type === 'undo' ? document?.canUndo() : document?.canRedo();
     setNotice({ text: isPossible ? { undo: 'Undone', redo: 'Redone' }[type] : `Nothing to ${type}` });
-    session?.[type]();
+    session[type]();
   }
 
   const { fingersDraw } = fingers;
@@ -68,8 +68,8 @@ export function useBoardEditor({ board, document, focusItemId, onTouch }: Inputs
   useEffect(() => {
     if (!document) return;
     let isEdited = false;
-    document.subscribe(() => (isEdited = true));
-    return () => leave(document, isEdited);
+    document.subscribe((_, cause) => (isEdited ||= cause !== 'measuring'));
+    return () => document.whenWhole(() => leave(document, isEdited));
   }, [document]);
 
   return {

@@ -39,7 +39,7 @@ export function useBoardSession({ board, document, surface, clear, paper, ...hab
   const open = useEffectEvent((opened: BoardDocument) => {
     if (!around || !surface) return null;
     const camera = { x: board.viewX, y: board.viewY, zoom: board.zoom };
-    const toolbox = toolboxAtOpening(opened.scene.size() === 0);
+    const toolbox = toolboxAtOpening(opened.isWhole() && opened.scene.size() === 0);
     const opening = { document: opened, loop, viewId: surface.viewId, camera, toolbox };
     const session: BoardSession = openBoardSession(opening, around, (state) => setLive({ session, state }));
     session.start();
