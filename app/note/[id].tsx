@@ -6,10 +6,16 @@ import { useStoredNote } from '@/hooks/notes';
 import { useGoBack } from '@/hooks/shell';
 
 export default function NoteRoute() {
-  const { id, fresh, folder } = useLocalSearchParams<{ id: string; fresh?: string; folder?: string }>();
+  const { id, fresh, folder, at } = useLocalSearchParams<{
+    id: string;
+    fresh?: string;
+    folder?: string;
+    at?: string;
+  }>();
   const stored = useStoredNote(id, fresh !== undefined, folder ?? null);
   const leave = useGoBack('/');
 
+  const foundAt = at && /^\d+$/.test(at) ? Number(at) : undefined;
   const back = { label: 'Back', onPress: leave };
 
   switch (stored.status) {
@@ -26,6 +32,6 @@ export default function NoteRoute() {
         />
       );
     case 'ready':
-      return <NoteEditor key={id} opened={stored.note} onLeave={leave} />;
+      return <NoteEditor key={id} opened={stored.note} foundAt={foundAt} onLeave={leave} />;
   }
 }

@@ -1,12 +1,18 @@
 import { useMemo } from 'react';
 
 import { ExportSheet, type ExportRequest } from '@/components/export';
-import { Dialog } from '@/components/ui';
+import { Dialog, type MenuItem } from '@/components/ui';
 import type { Folder } from '@/types';
 
 import { FolderSheet } from './folders/FolderSheet';
 
-export type NoteOverlay = 'menu' | 'folder' | 'export' | 'delete' | null;
+export type NoteOverlay = 'menu' | 'folder' | 'png' | 'pdf' | 'share' | 'delete' | null;
+
+export const exportItems = (open: (overlay: NoteOverlay) => void): MenuItem[] => [
+  { label: 'Export PNG', icon: 'image', onPress: () => open('png') },
+  { label: 'Export PDF', icon: 'document', onPress: () => open('pdf') },
+  { label: 'Share', icon: 'share', onPress: () => open('share') },
+];
 
 type Props = {
   shown: NoteOverlay;
@@ -19,10 +25,10 @@ type Props = {
 
 /** What a note's menu opens, in the list and in the editor. */
 export function NoteOverlays({ shown, note, folders, onMove, onDelete, onClose }: Props) {
-  const request = useMemo<ExportRequest | null>(
-    () => (shown === 'export' ? { kind: 'note', noteId: note.id, format: 'pdf' } : null),
-    [shown, note.id],
-  );
+  const request = useMemo((): ExportRequest | null => {
+    if (shown === 'share') return { kind: 'note', noteId: note.id, format: 'pdf' };
+    return shown === 'png' || shown === 'pdf' ? { kind: 'note', noteId: note.id, format: shown } : null;
+  }, [shown, note.id]);
 
   return (
     <>

@@ -1,9 +1,10 @@
+export { useAwaitsHardwareBackspace } from './useAwaitsHardwareBackspace';
 export { useBackspaceAtStart } from './useBackspaceAtStart';
 export { useFolderActions } from './useFolderActions';
 export { useFolders } from './useFolders';
+export { useIsRestyling } from './useIsRestyling';
 export { useNativeText } from './useNativeText';
 export { useNoteActions } from './useNoteActions';
 export { useNoteRows } from './useNoteRows';
 export { useOpenNote } from './useOpenNote';
-export { useRestyleCount } from './useRestyleCount';
 export { useStoredNote } from './useStoredNote';

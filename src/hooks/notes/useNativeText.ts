@@ -5,6 +5,7 @@ import {
   findChange,
   sizeOfChange,
   textOf,
+  UNSEEN,
   type Field,
   type FieldSelection,
   type SpanEditor,
@@ -18,11 +19,18 @@ type Options = {
   editor: SpanEditor;
   field: Field;
   placement: FieldSelection | null;
+  /** What the input shows before the field's text: `UNSEEN`, or nothing. */
+  lead: string;
   input: RefObject<TextInputInstance | null>;
 };
 
+const shifted = ({ start, end }: TextRange, by: number) => ({
+  start: Math.max(0, start + by),
+  end: Math.max(0, end + by),
+});
+
 /** Keeps a native input, which edits its own text first and reports later, in step with one field of the editor. */
-export function useNativeText({ editor, field, placement, input }: Options) {
+export function useNativeText({ editor, field, placement, lead, input }: Options) {
   const { key } = field;
   const reported = useRef({ text: textOf(field.spans), caret: 0 });
   const nativeSelection = useRef<TextRange | null>(null);
@@ -47,19 +55,20 @@ export function useNativeText({ editor, field, placement, input }: Options) {
 
   // Commands can overtake new text on their way to the native view, so the selection follows a frame later.
   useEffect(() => {
-    if (!placement) return;
+    if (editor.getState().selection?.key !== key) return;
     isPlacing.current = true;
-    input.current?.focus();
+    if (placement) input.current?.focus();
     const frame = requestAnimationFrame(() => {
       const { selection } = editor.getState();
-      if (selection?.key === key) input.current?.setSelection(selection.start, selection.end);
+      if (selection?.key === key)
+        input.current?.setSelection(selection.start + lead.length, selection.end + lead.length);
       isPlacing.current = false;
     });
     return () => {
       cancelAnimationFrame(frame);
       isPlacing.current = false;
     };
-  }, [editor, input, key, placement]);
+  }, [editor, input, key, placement, lead]);
 
   /** A key pressed before a rewrite arrived was applied to the old text. It is moved to the editor's caret. */
   function changeFrom(native: string, caret: number) {
@@ -76,17 +85,24 @@ export function useNativeText({ editor, field, placement, input }: Options) {
   }
 
   function onChange({ nativeEvent }: TextInputChangeEvent) {
-    const caret = nativeEvent.selection?.end ?? nativeEvent.text.length;
-    editor.replaceText(key, changeFrom(nativeEvent.text, caret));
-    reported.current = { text: nativeEvent.text, caret };
-    if (currentText() !== nativeEvent.text) setEcho(nativeEvent.text);
+    // A lead that was taken away may not have left the native text yet.
+    const isLed = nativeEvent.text.startsWith(UNSEEN) && (lead !== '' || !currentText().startsWith(UNSEEN));
+    const typed = nativeEvent.text.slice(isLed ? UNSEEN.length : 0);
+    const selection = nativeEvent.selection && shifted(nativeEvent.selection, typed.length - nativeEvent.text.length);
+    const caret = selection?.end ?? typed.length;
+    if (lead && nativeEvent.text === currentText() && caret === 0) editor.deleteAtStart(key);
+    else editor.replaceText(key, changeFrom(typed, caret));
+    reported.current = { text: typed, caret };
+    if (lead + currentText() !== nativeEvent.text) setEcho(nativeEvent.text);
     // A correction behind the caret leaves the caret where it was, and no selection is reported.
-    else if (nativeEvent.selection) editor.select(key, nativeEvent.selection);
+    else if (selection) editor.select(key, selection);
   }
 
-  function onSelectionChange({ nativeEvent: { selection } }: TextInputSelectionChangeEvent) {
+  function onSelectionChange({ nativeEvent }: TextInputSelectionChangeEvent) {
+    const selection = shifted(nativeEvent.selection, -lead.length);
     nativeSelection.current = selection;
     if (isPlacing.current || !input.current?.isFocused()) return;
+    if (nativeEvent.selection.end < lead.length) input.current.setSelection(lead.length, lead.length);
     // Until a rewrite arrives, the offsets are those of the old text.
     if (reported.current.text !== currentText() && selection.end === reported.current.caret) return;
     editor.select(key, selection);

@@ -20,6 +20,6 @@ export function useNoteActions() {
   return {
     togglePin: (note: NoteSummary) => change(note.id, pinToggled(note)),
     move: (note: NoteSummary, folderId: string | null) => change(note.id, { folderId }),
-    remove: (note: NoteSummary) => void notebook.deleteNote(note.id),
+    remove: (note: { id: string }) => void notebook.deleteNote(note.id),
   };
 }

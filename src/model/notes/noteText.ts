@@ -9,14 +9,17 @@ export function plainTextOf(body: readonly RichBlock[]): string {
   return body.map((block) => block.spans.map((span) => span.text).join('')).join('\n');
 }
 
+const hasText = (block: RichBlock) => block.spans.some((span) => /\S/.test(span.text));
+
+/** Enter leaves an empty item at the end of a list, which is nothing to do. */
 function countChecks(body: readonly RichBlock[]): Pick<Note, 'checkTotal' | 'checkDone'> {
-  const checks = body.filter((block) => block.type === 'check');
+  const checks = body.filter((block) => block.type === 'check' && hasText(block));
   return { checkTotal: checks.length, checkDone: checks.filter((block) => block.checked).length };
 }
 
 /** White space and checkboxes with no text are not content. */
 export function isEmptyNote({ title, body }: Pick<NoteDraft, 'title' | 'body'>): boolean {
-  return !/\S/.test(title) && !body.some((block) => block.spans.some((span) => /\S/.test(span.text)));
+  return !/\S/.test(title) && !body.some(hasText);
 }
 
 /** Without blank lines and runs of spaces. */

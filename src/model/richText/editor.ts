@@ -1,5 +1,4 @@
 import { HISTORY_LIMIT } from '@/constants';
-import type { RichBlock } from '@/types';
 
 import { bodyOf } from './fields';
 import { toggleChecklist, toggleMark, toggleTick } from './formatting';
@@ -9,21 +8,28 @@ import {
   focusEnd,
   focusField,
   focusNeighbour,
-  openBody,
+  openNote,
   placeSelection,
   select,
   type EditorState,
+  type NoteContent,
   type TextRange,
 } from './state';
-import type { TextChange } from './textChange';
+import { findChange, type TextChange } from './textChange';
+import { retitle } from './title';
 import { deleteAtEnd, deleteAtStart, replaceText } from './typing';
 
 export type EditKind = 'typing' | 'now';
 export type SpanEditor = ReturnType<typeof createSpanEditor>;
 
-/** Holds the state of one open note, and reports each new body with how soon it should be saved. */
-export function createSpanEditor(body: readonly RichBlock[], onEdit: (body: RichBlock[], kind: EditKind) => void) {
-  let state = openBody(body);
+const isEdit = (from: EditorState, to: EditorState) => from.fields !== to.fields || from.title !== to.title;
+
+const isKeystroke = ({ start, end, text }: TextChange) =>
+  end - start <= Math.max(1, 2 * text.length) && /^\S{0,8}$/.test(text);
+
+/** Holds the state of one open note, and reports each edit with how soon it should be saved. */
+export function createSpanEditor(opened: NoteContent, onEdit: (content: NoteContent, kind: EditKind) => void) {
+  let state = openNote(opened);
   let isMidWord = false;
   const past: EditorState[] = [];
   const future: EditorState[] = [];
@@ -31,9 +37,9 @@ export function createSpanEditor(body: readonly RichBlock[], onEdit: (body: Rich
 
   function show(next: EditorState, kind: EditKind = 'now') {
     if (next === state) return;
-    const isEdit = next.fields !== state.fields;
+    const before = state;
     state = next;
-    if (isEdit) onEdit(bodyOf(state.fields), kind);
+    if (isEdit(before, next)) onEdit({ title: next.title, body: bodyOf(next.fields) }, kind);
     listeners.forEach((listener) => listener());
   }
 
@@ -44,7 +50,7 @@ export function createSpanEditor(body: readonly RichBlock[], onEdit: (body: Rich
 
   /** The keystrokes of one word are undone together. */
   function edit(next: EditorState, kind: EditKind, isWordPart = false) {
-    if (next.fields !== state.fields) {
+    if (isEdit(state, next)) {
       if (!(isMidWord && isWordPart)) past.push(state);
       if (past.length > HISTORY_LIMIT) past.shift();
       future.length = 0;
@@ -73,14 +79,21 @@ export function createSpanEditor(body: readonly RichBlock[], onEdit: (body: Rich
     focusEnd: () => move(focusEnd(state)),
     focusNeighbour: (key: number, step: -1 | 1) => move(focusNeighbour(state, key, step)),
 
+    retitle(typed: string) {
+      const next = retitle(state, typed);
+      if (isEdit(state, next)) edit(next, 'typing', isKeystroke(findChange(state.title, typed)));
+      else move(next);
+    },
     replaceText: (key: number, change: TextChange) =>
-      edit(replaceText(state, key, change), 'typing', /^\S{0,8}$/.test(change.text)),
+      edit(replaceText(state, key, change), 'typing', isKeystroke(change)),
     deleteAtStart: (key: number) => edit(deleteAtStart(state, key), 'typing'),
     deleteAtEnd: (key: number) => edit(deleteAtEnd(state, key), 'typing'),
     toggleMark: (mark: Mark) => edit(toggleMark(state, mark), 'now'),
     toggleChecklist: () => edit(toggleChecklist(state), 'now'),
     toggleTick: (key: number) => edit(toggleTick(state, key), 'now'),
 
+    canUndo: () => past.length > 0,
+    canRedo: () => future.length > 0,
     undo: () => travel(past, future),
     redo: () => travel(future, past),
   };

@@ -1,4 +1,4 @@
-import { blocksOf, checkItemOf, locate, paragraphOf } from './fields';
+import { blocksOf, checkItemOf, extentOf, locate, paragraphOf } from './fields';
 import { marksAt, NO_MARKS, sliceSpans, spliceSpans, visibleSpans, type Mark, type Marks } from './spans';
 import { focusEnd, indexOfField, placeSelection, rewriteFields, withField, type EditorState } from './state';
 
@@ -31,10 +31,20 @@ export function toggleMark(state: EditorState, mark: Mark): EditorState {
   return placeSelection(withField(state, index, { ...field, spans: spliceSpans(field.spans, start, end, marked) }));
 }
 
-/** Gives every selected line a box, or takes it from the item that has the caret. */
+/** An empty last line is used for it. */
+function appendItem(state: EditorState): EditorState {
+  const last = state.fields.length - 1;
+  const blocks = blocksOf(state.fields[last]);
+  const kept = blocks[blocks.length - 1].spans.length > 0 ? blocks : blocks.slice(0, -1);
+  const caret = extentOf(kept);
+  const selection = { key: state.fields[last].key, start: caret, end: caret };
+  return rewriteFields(state, { first: last, last, lines: [...kept, checkItemOf([])], selection });
+}
+
+/** Gives every selected line a box, or takes it from the item that has the caret. With no caret it adds an item. */
 export function toggleChecklist(state: EditorState): EditorState {
   const { selection } = state;
-  if (!selection) return toggleChecklist(focusEnd(state));
+  if (!selection) return appendItem(state);
   const index = indexOfField(state, selection.key);
   const blocks = blocksOf(state.fields[index]);
   const firstLine = locate(blocks, selection.start).index;

@@ -1,7 +1,8 @@
 export { createSpanEditor, type EditKind, type SpanEditor } from './editor';
-export { blocksOf, type Field } from './fields';
+export { blocksOf, locate, type Field } from './fields';
 export { windowFields } from './fieldWindow';
 export { activeMarks, isInChecklist } from './formatting';
-export { lengthOf, NO_MARKS, textOf, type Mark, type Marks } from './spans';
+export { lengthOf, NO_MARKS, sliceSpans, textOf, type Mark, type Marks } from './spans';
 export type { FieldSelection, TextRange } from './state';
-export { cleanText, findChange, sizeOfChange, type TextChange } from './textChange';
+export { findChange, sizeOfChange, UNSEEN, type TextChange } from './textChange';
+export { continuesStyle } from './typing';

@@ -1,4 +1,4 @@
-import type { RichBlock } from '@/types';
+import type { NoteDraft, RichBlock } from '@/types';
 import type { TextRange } from '@/utils/text';
 
 import { blocksOf, extentOf, groupBlocks, locate, paragraphOf, type Field } from './fields';
@@ -7,7 +7,10 @@ import { lengthOf, type Marks } from './spans';
 export type { TextRange };
 export type FieldSelection = TextRange & { readonly key: number };
 
+export type NoteContent = Pick<NoteDraft, 'title' | 'body'>;
+
 export type EditorState = {
+  readonly title: string;
   /** Never empty. */
   readonly fields: readonly Field[];
   readonly selection: FieldSelection | null;
@@ -18,10 +21,10 @@ export type EditorState = {
   readonly nextKey: number;
 };
 
-export function openBody(body: readonly RichBlock[]): EditorState {
+export function openNote({ title, body }: NoteContent): EditorState {
   const lines = body.length > 0 ? body.flatMap(blocksOf) : [paragraphOf([])];
   const fields = groupBlocks(lines).map((field, key) => ({ ...field, key }));
-  return { fields, selection: null, nextMarks: null, placement: null, nextKey: fields.length };
+  return { title, fields, selection: null, nextMarks: null, placement: null, nextKey: fields.length };
 }
 
 export const indexOfField = (state: EditorState, key: number) => state.fields.findIndex((field) => field.key === key);

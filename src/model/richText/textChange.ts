@@ -28,5 +28,12 @@ export function findChange(before: string, after: string, caret = after.length):
 
 export const sizeOfChange = ({ start, end, text }: TextChange) => end - start + text.length;
 
+/** Takes up no room. A phone's input may be led by one, which is no part of the note. */
+export const UNSEEN = '\uFEFF';
+
 /** Pasted text brings other systems' line breaks, and SQLite cuts text at a NUL. */
-export const cleanText = (text: string) => text.replace(/\r\n?|[\u2028\u2029]/g, '\n').replaceAll('\0', '');
+export const cleanText = (text: string) =>
+  text
+    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+    .replaceAll('\0', '')
+    .replaceAll(UNSEEN, '');

@@ -1,7 +1,21 @@
+import type { Span } from '@/types';
+
 import { blocksOf, checkItemOf, extentOf, FIELD_LENGTH, paragraphOf } from './fields';
-import { lengthOf, marksAt, marksOf, spliceSpans, splitLines, tidySpans, visibleSpans } from './spans';
+import {
+  lengthOf,
+  marksAt,
+  marksOf,
+  NO_MARKS,
+  sameMarks,
+  sliceSpans,
+  spliceSpans,
+  splitLines,
+  textOf,
+  tidySpans,
+  visibleSpans,
+} from './spans';
 import { indexOfField, rewriteFields, withField, type EditorState } from './state';
-import { cleanText, type TextChange } from './textChange';
+import { cleanText, findChange, type TextChange } from './textChange';
 
 /** Typing, deleting, pasting, autocorrect and composition all arrive here. */
 export function replaceText(state: EditorState, key: number, change: TextChange): EditorState {
@@ -37,6 +51,17 @@ export function replaceText(state: EditorState, key: number, change: TextChange)
     field.type === 'check' ? checkItemOf(part, field.checked && line === ticked) : paragraphOf(part),
   );
   return rewriteFields(next, { ...place, lines, selection });
+}
+
+/** Whether an input that styles new text like the character before it has got from `before` to `after` by itself. */
+export function continuesStyle(before: readonly Span[], after: readonly Span[]): boolean {
+  const { start, end, text } = findChange(textOf(before), textOf(after));
+  const [neighbour = NO_MARKS] = sliceSpans(before, Math.max(0, start - 1), start + 1);
+  const shown = spliceSpans(before, start, end, [{ ...neighbour, text }]);
+  return (
+    shown.length === after.length &&
+    shown.every((span, at) => span.text === after[at].text && sameMarks(span, after[at]))
+  );
 }
 
 function joinFields(state: EditorState, key: number, first: number): EditorState {

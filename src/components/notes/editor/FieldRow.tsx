@@ -4,13 +4,14 @@ import { View } from 'react-native';
 import { Icon, Touchable } from '@/components/ui';
 import { textOf } from '@/model/richText';
 
+import { FoundLine, type Found } from './FoundLine';
 import { SpanInput } from './SpanInput';
 import type { SpanInputProps } from './spanInputProps';
 
-type Props = Omit<SpanInputProps, 'label'> & { onHeight: (key: number, height: number) => void };
+type Props = Omit<SpanInputProps, 'label'> & { found?: Found; onHeight: (key: number, height: number) => void };
 
 /** The input keeps its place in the tree with or without a box, so gaining one does not remount it. */
-export const FieldRow = memo(function FieldRow({ onHeight, ...input }: Props) {
+export const FieldRow = memo(function FieldRow({ found, onHeight, ...input }: Props) {
   const { editor, field } = input;
   const isItem = field.type === 'check';
 
@@ -30,7 +31,10 @@ export const FieldRow = memo(function FieldRow({ onHeight, ...input }: Props) {
           />
         </Touchable>
       )}
-      <SpanInput {...input} label={isItem ? 'Checklist item' : 'Note text'} />
+      <View className="flex-1 flex-row">
+        {found && <FoundLine field={field} found={found} />}
+        <SpanInput {...input} label={isItem ? 'Checklist item' : 'Note text'} />
+      </View>
     </View>
   );
 });

@@ -6,14 +6,15 @@ import type { NoteDraft } from '@/types';
 import { formatDate } from '@/utils/format';
 import { isEmptyNote } from '@/model/notes';
 
-import { NoteOverlays, type NoteOverlay } from '../NoteOverlays';
+import { exportItems, NoteOverlays, type NoteOverlay } from '../NoteOverlays';
 import { FormatBar } from './FormatBar';
+import { HistoryButtons } from './HistoryButtons';
 import { NotePage } from './NotePage';
 import { TitleInput } from './TitleInput';
 
-type Props = { opened: NoteDraft; onLeave: () => void };
+type Props = { opened: NoteDraft; foundAt?: number; onLeave: () => void };
 
-export function NoteEditor({ opened, onLeave }: Props) {
+export function NoteEditor({ opened, foundAt, onLeave }: Props) {
   const note = useOpenNote(opened);
   const { folders } = useFolders();
   const [overlay, setOverlay] = useState<NoteOverlay>(null);
@@ -24,6 +25,9 @@ export function NoteEditor({ opened, onLeave }: Props) {
   const close = () => setOverlay(null);
   const opener = (next: NoteOverlay) => () => setOverlay(next);
 
+  // An empty note is not stored, so there is nothing to ask or to keep.
+  const askToDelete = () => (note.isEmpty() ? onLeave() : setOverlay('delete'));
+
   function remove() {
     note.remove();
     onLeave();
@@ -32,19 +36,15 @@ export function NoteEditor({ opened, onLeave }: Props) {
   return (
     <Screen>
       <DetailHeader onBack={onLeave}>
+        <HistoryButtons editor={editor} />
         <IconButton label="More options" icon="more" onPress={opener('menu')} />
       </DetailHeader>
       <NotePage
         editor={editor}
+        foundAt={foundAt}
         heading={
           <>
-            <TitleInput
-              title={details.title}
-              autoFocus={isEmptyNote(opened)}
-              onChange={note.rename}
-              onFocus={editor.deselect}
-              onEnter={editor.focusStart}
-            />
+            <TitleInput editor={editor} autoFocus={isEmptyNote(opened)} />
             <AppText variant="caption" tone="onSurfaceVariant" className="pb-4">
               {[formatDate(opened.updatedAt), folderName].filter(Boolean).join(' · ')}
             </AppText>
@@ -57,9 +57,8 @@ export function NoteEditor({ opened, onLeave }: Props) {
         anchor={overlay === 'menu' ? 'header' : null}
         onClose={close}
         items={[
-          { label: 'Export PDF', icon: 'document', onPress: opener('export') },
-          { label: 'Share', icon: 'share', onPress: opener('export') },
-          { label: 'Delete', icon: 'trash', destructive: true, onPress: opener('delete') },
+          ...exportItems(setOverlay),
+          { label: 'Delete', icon: 'trash', destructive: true, onPress: askToDelete },
         ]}
       />
       <NoteOverlays

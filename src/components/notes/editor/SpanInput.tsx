@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import { Platform, Text, TextInput, type TextInputInstance } from 'react-native';
 
-import { useBackspaceAtStart, useNativeText, useRestyleCount } from '@/hooks/notes';
+import { useAwaitsHardwareBackspace, useBackspaceAtStart, useIsRestyling, useNativeText } from '@/hooks/notes';
 import { TYPEFACES, usePalette } from '@/theme';
-import { NO_MARKS } from '@/model/richText';
+import { NO_MARKS, UNSEEN } from '@/model/richText';
 
 import type { SpanInputProps } from './spanInputProps';
 import { BODY_FONT_SIZE, BODY_LINE_HEIGHT, inkRoleOf, paddingOf, spanStyle } from './spanStyle';
@@ -11,14 +11,17 @@ import { BODY_FONT_SIZE, BODY_LINE_HEIGHT, inkRoleOf, paddingOf, spanStyle } fro
 export function SpanInput({ editor, field, placement, label, placeholder }: SpanInputProps) {
   const { colors } = usePalette();
   const input = useRef<TextInputInstance>(null);
-  const restyles = useRestyleCount(field);
-  const native = useNativeText({ editor, field, placement, input });
+  const isRestyling = useIsRestyling(field);
+  // A placeholder marks a lone paragraph, at whose start Backspace has nothing to do.
+  const awaitsBackspace = useAwaitsHardwareBackspace(editor, field.key) && !placeholder;
+  const lead = isRestyling || awaitsBackspace ? UNSEEN : '';
+  const native = useNativeText({ editor, field, placement, lead, input });
   const backspace = useBackspaceAtStart(editor, field.key);
-  const spans = native.echo === null ? field.spans : [{ ...NO_MARKS, text: native.echo }];
+  const leadSpans = lead ? [{ ...NO_MARKS, text: lead }] : [];
+  const spans = native.echo === null ? [...leadSpans, ...field.spans] : [{ ...NO_MARKS, text: native.echo }];
 
   return (
     <TextInput
-      key={Platform.OS === 'ios' ? restyles : 0}
       ref={input}
       aria-label={label}
       multiline

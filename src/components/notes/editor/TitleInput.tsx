@@ -1,32 +1,21 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { Platform, TextInput, type TextInputInstance } from 'react-native';
 
-import { TITLE_LIMIT } from '@/constants';
 import { usePalette } from '@/theme';
-import { cleanText, findChange } from '@/model/richText';
+import type { SpanEditor } from '@/model/richText';
 
-type Props = {
-  title: string;
-  autoFocus: boolean;
-  onChange: (title: string) => void;
-  onFocus: () => void;
-  onEnter: () => void;
-};
+type Props = { editor: SpanEditor; autoFocus: boolean };
 
 /** Multiline so that a long title wraps, though it holds no line break. */
-export function TitleInput({ title, autoFocus, onChange, onFocus, onEnter }: Props) {
+export function TitleInput({ editor, autoFocus }: Props) {
   const { colors } = usePalette();
   const input = useRef<TextInputInstance>(null);
+  const title = useSyncExternalStore(editor.subscribe, () => editor.getState().title);
 
   // On the web the input's own mount effect puts the caret back at 0, behind any key typed before it has run.
   useEffect(() => {
     if (autoFocus && Platform.OS === 'web') input.current?.focus();
   }, [autoFocus]);
-
-  function changeText(text: string) {
-    if (findChange(title, text).text === '\n') onEnter();
-    else onChange(cleanText(text).replaceAll('\n', ' '));
-  }
 
   return (
     <TextInput
@@ -37,15 +26,14 @@ export function TitleInput({ title, autoFocus, onChange, onFocus, onEnter }: Pro
       multiline
       scrollEnabled={false}
       disableFullscreenUI
-      maxLength={TITLE_LIMIT}
       returnKeyType="next"
       submitBehavior="submit"
       placeholder="Title"
       placeholderTextColor={colors.onSurfaceVariant}
       cursorColor={colors.primary}
-      onChangeText={changeText}
-      onFocus={onFocus}
-      onSubmitEditing={onEnter}
+      onChangeText={editor.retitle}
+      onFocus={editor.deselect}
+      onSubmitEditing={editor.focusStart}
       className="min-h-12 px-0 py-1 font-hand text-[28px] leading-10 text-on-surface web:caret-primary web:outline-none web:[field-sizing:content]"
     />
   );

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { TYPEFACES } from '@/theme';
 import type { Field, Marks } from '@/model/richText';
 
@@ -8,7 +10,13 @@ const CHECK_ROW_HEIGHT = 48;
 export function spanStyle({ bold, italic, underline }: Marks) {
   const upright = bold ? TYPEFACES.sansBold : TYPEFACES.sans;
   const slanted = bold ? TYPEFACES.sansBoldItalic : TYPEFACES.sansItalic;
-  return { fontFamily: italic ? slanted : upright, textDecorationLine: underline ? 'underline' : 'none' } as const;
+  const style = {
+    fontFamily: italic ? slanted : upright,
+    textDecorationLine: underline ? 'underline' : 'none',
+  } as const;
+  if (Platform.OS !== 'web') return style;
+  // The weight and the second family are for scripts that the typeface lacks.
+  return { ...style, fontFamily: `${style.fontFamily}, sans-serif`, fontWeight: bold ? 'bold' : 'normal' } as const;
 }
 
 export const inkRoleOf = (field: Field) => (field.checked ? 'onSurfaceVariant' : 'onSurface');

@@ -6,7 +6,7 @@ import type { Folder, NoteSummary, Point } from '@/types';
 import { shownTitle } from '@/model/notes';
 
 import { CardList } from '../CardList';
-import { NoteOverlays, type NoteOverlay } from '../NoteOverlays';
+import { exportItems, NoteOverlays, type NoteOverlay } from '../NoteOverlays';
 import { NoteRow } from './NoteRow';
 
 function withHeadings(notes: readonly NoteSummary[]) {
@@ -62,7 +62,7 @@ export function NoteList({ notes, folders, onOpen, onEndReached }: Props) {
                 onPress: () => actions.togglePin(held.note),
               },
               { label: 'Move to folder', icon: 'folderMove', onPress: () => setOverlay('folder') },
-              { label: 'Export', icon: 'share', onPress: () => setOverlay('export') },
+              ...exportItems(setOverlay),
               { label: 'Delete', icon: 'trash', destructive: true, onPress: () => setOverlay('delete') },
             ]}
           />

@@ -27,9 +27,9 @@ const anyStep = fc.oneof(
 );
 const anySteps = fc.array(anyStep, { maxLength: 40, size: 'max' });
 
-function open(body) {
+function open(body, title = '') {
   const saves = [];
-  const editor = createSpanEditor(body, (saved, kind) => saves.push({ body: saved, kind }));
+  const editor = createSpanEditor({ title, body }, (saved, kind) => saves.push({ ...saved, kind }));
   editor.focusStart();
   const type = (text) => {
     const { key, start, end } = editor.getState().selection;
@@ -158,6 +158,71 @@ describe('the span model', () => {
     note.editor.toggleMark('bold');
     note.editor.toggleTick(0);
     expect(note.saves.map((save) => save.kind)).toEqual(['typing', 'now', 'now']);
+  });
+});
+
+describe('Checklist with no caret', () => {
+  test.each([
+    ['after a paragraph', [paragraph(span('a')), paragraph(span('b'))], [paragraph(span('a')), paragraph(span('b'))]],
+    ['after an item', [item('milk', true)], [item('milk', true)]],
+    ['on an empty last line', [paragraph(span('a')), paragraph()], [paragraph(span('a'))]],
+    ['in place of an empty item', [item('')], []],
+  ])('starts an item %s, ready for typing', (_, body, kept) => {
+    const note = open(body);
+    note.editor.deselect();
+    note.editor.toggleChecklist();
+    note.type('new');
+    expect(note.body()).toEqual([...kept, item('new')]);
+  });
+});
+
+describe('the title', () => {
+  const lines = (note) => note.body().map(({ spans }) => textOf(spans));
+
+  test.each([
+    ['its first line', `Plan\r\n${'x'.repeat(300)}\nend`, 'Plan', ['x'.repeat(300), 'end']],
+    ['whole words', 'words '.repeat(40), 'words '.repeat(33), ['words '.repeat(7)]],
+    ['whole characters', `${'x'.repeat(199)}😀y`, 'x'.repeat(199), ['😀y']],
+  ])('keeps of a long paste %s, and the body takes the rest and the caret', (_, pasted, title, rest) => {
+    const note = open([]);
+    note.editor.retitle(pasted);
+    expect([note.saves.at(-1).title, lines(note)]).toEqual([title, rest]);
+    note.type('!');
+    expect(lines(note).at(-1)).toBe(`${rest.at(-1)}!`);
+  });
+
+  test('loses nothing of a paste, of itself or of the body, and one undo takes the paste back', async () => {
+    const words = (maxLength) => fc.string({ unit: fc.constantFrom('a', 'bc', ' ', '😀'), maxLength, size: 'max' });
+    const letters = (...texts) => [...texts.join('').replace(/\s/g, '')].sort();
+    await fc.assert(
+      fc.property(words(50), fc.array(words(150), { maxLength: 3 }), words(50), anyBody, (head, parts, tail, body) => {
+        const note = open(body, head + tail);
+        const before = lines(note);
+        note.editor.retitle(head + parts.join('\n') + tail);
+        const { title } = note.editor.getState();
+        expect(title.length).toBeLessThanOrEqual(200);
+        expect(title).not.toContain('\n');
+        expect(letters(title, ...lines(note))).toEqual(letters(head, ...parts, tail, ...before));
+        note.editor.undo();
+        expect([note.editor.getState().title, lines(note)]).toEqual([head + tail, before]);
+      }),
+      RUNS,
+    );
+  });
+
+  test('hands the caret to the body on Enter, also when it is full', () => {
+    const note = open([], 'x'.repeat(200));
+    note.editor.deselect();
+    note.editor.retitle(`${'x'.repeat(200)}\n`);
+    note.type('body');
+    expect(note.saves).toEqual([{ title: 'x'.repeat(200), body: [paragraph(span('body'))], kind: 'typing' }]);
+  });
+
+  test('comes back with one undo when it is wiped straight after typing', () => {
+    const { editor } = open([]);
+    ['L', 'La', 'Lab', ''].forEach(editor.retitle);
+    editor.undo();
+    expect([editor.getState().title, editor.canUndo(), editor.canRedo()]).toEqual(['Lab', true, true]);
   });
 });
 

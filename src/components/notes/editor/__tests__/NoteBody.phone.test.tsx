@@ -1,8 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform, TextInput } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { TYPEFACES } from '@/theme';
-import { createSpanEditor } from '@/model/richText';
+import { createSpanEditor, UNSEEN } from '@/model/richText';
 
 import { NoteBody } from '../NoteBody';
 
@@ -13,13 +14,14 @@ const BOLD = { bold: true };
 
 const inputs = () => screen.getAllByLabelText(/^(Note text|Checklist item)$/);
 const shownText = (node) => (typeof node === 'string' ? node : node.children.map(shownText).join(''));
+const showKeyboard = (height) => useKeyboardState.mockImplementation((pick) => pick({ isVisible: height > 0, height }));
 const wait = (ms) => act(() => jest.advanceTimersByTime(ms));
 
 /** Replays the events of React Native's text input, in the order in which it sends them. */
 async function openNote(body) {
   let saved = body;
   let eventCount = 0;
-  const editor = createSpanEditor(body, (next) => (saved = next));
+  const editor = createSpanEditor({ title: '', body }, (next) => (saved = next.body));
   await render(<NoteBody editor={editor} scrollTop={0} />);
   const focused = () =>
     inputs()[editor.getState().fields.findIndex(({ key }) => key === editor.getState().selection.key)];
@@ -52,6 +54,7 @@ async function openNote(body) {
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
+  showKeyboard(300);
   TextInput.prototype.isFocused.mockReturnValue(true);
   TextInput.prototype.setSelection = jest.fn();
 });
@@ -100,7 +103,7 @@ test.each([
   const input = note.focused();
   for (const step of steps) {
     await note.change(`<${step}>`, 1 + step.length);
-    expect(shownText(note.focused())).toBe(`<${step}>`);
+    expect(shownText(note.focused()).replace(UNSEEN, '')).toBe(`<${step}>`);
   }
   expect(note.focused()).toBe(input);
   expect(note.saved()).toEqual([paragraph(span('<'), span(steps.at(-1), BOLD), span('>'))]);
@@ -199,14 +202,84 @@ describe('a checklist', () => {
   });
 });
 
-test('formatting text with emoji mounts the input afresh on iOS only, and keeps the selection', async () => {
-  const note = await openNote([paragraph(span('hi 😀'))]);
-  await note.tap(0, 0);
-  await note.select(0, 2);
-  const input = note.focused();
-  await note.press(() => note.editor.toggleMark('underline'));
+describe('in a field with an emoji, where iOS takes new styles only with new text', () => {
+  const lead = Platform.OS === 'ios' ? UNSEEN : '';
 
-  expect(note.focused() !== input).toBe(Platform.OS === 'ios');
-  expect(screen.getByText('hi')).toHaveStyle({ textDecorationLine: 'underline' });
-  expect(TextInput.prototype.setSelection).toHaveBeenLastCalledWith(0, 2);
+  test('formatting sends a text that differs for a moment, and keeps the input and the selection', async () => {
+    const note = await openNote([paragraph(span('hi 😀'))]);
+    await note.tap(0, 0);
+    await note.select(0, 2);
+    const input = note.focused();
+    await act(() => note.editor.toggleMark('underline'));
+    expect(shownText(input)).toBe(`${lead}hi 😀`);
+    await wait(100);
+    await wait(100);
+
+    expect(shownText(input)).toBe('hi 😀');
+    expect(screen.getByText('hi')).toHaveStyle({ textDecorationLine: 'underline' });
+    expect(TextInput.prototype.setSelection).toHaveBeenLastCalledWith(0, 2);
+  });
+
+  test('the first bold letter does so too, the next ones do not, and a key pressed meanwhile is kept', async () => {
+    const note = await openNote([paragraph(span('😀 '))]);
+    await note.tap(0, 3);
+    await note.press(() => note.editor.toggleMark('bold'));
+    await note.change('😀 b');
+    expect(shownText(note.focused())).toBe(`${lead}😀 b`);
+    await note.change(`${lead}😀 bi`);
+    await wait(100);
+    await note.change('😀 big');
+
+    expect(shownText(note.focused())).toBe('😀 big');
+    expect(note.saved()).toEqual([paragraph(span('😀 '), span('big', BOLD))]);
+  });
+
+  test('a word that is being composed is left alone until it ends', async () => {
+    const note = await openNote([paragraph(span('😀'))]);
+    await note.tap(0, 2);
+    await note.press(() => note.editor.toggleMark('bold'));
+    for (const text of ['😀ㅎ', '😀하', '😀한']) {
+      await note.change(text);
+      expect(shownText(note.focused())).toBe(text);
+    }
+    await note.change('😀한 ');
+    expect(shownText(note.focused())).toBe(`${lead}😀한 `);
+  });
+});
+
+describe('with a hardware keyboard', () => {
+  const lead = Platform.OS === 'android' ? UNSEEN : '';
+  /** Android only deletes what lies before the caret. iOS reports the key. */
+  const backspaceAtStart = (note) =>
+    lead ? note.change(shownText(note.focused()).replace(UNSEEN, ''), 0) : note.key('Backspace');
+
+  beforeEach(() => showKeyboard(0));
+
+  test('Backspace at the start removes the box, then joins the line to the one above', async () => {
+    const note = await openNote([item('one'), item('two')]);
+    await note.tap(1, 0);
+    await wait(500);
+    await backspaceAtStart(note);
+    await wait(300);
+    expect(note.saved()).toEqual([item('one'), paragraph(span('two'))]);
+    await backspaceAtStart(note);
+    await wait(300);
+    expect(note.saved()).toEqual([item('onetwo')]);
+  });
+
+  test('typing, selecting and Enter save only what was typed', async () => {
+    const note = await openNote([item('')]);
+    await note.tap(0, 0);
+    await wait(500);
+    await wait(100);
+    await note.change(`${lead}ab`);
+    await note.select(lead.length, lead.length + 1);
+    await note.press(() => note.editor.toggleMark('bold'));
+    await note.change(`${lead}ab\n`);
+    await wait(500);
+
+    expect(note.saved()).toEqual([{ ...item(''), spans: [span('a', BOLD), span('b')] }, item('')]);
+    expect(inputs().map(shownText)).toEqual(['ab', lead]);
+    expect(TextInput.prototype.setSelection).toHaveBeenLastCalledWith(lead.length, lead.length);
+  });
 });

@@ -4,12 +4,6 @@ import { spanStyle } from '../spanStyle';
 
 const lookOf = ({ bold, italic, underline }: Span) => `${bold ? 'b' : ''}${italic ? 'i' : ''}${underline ? 'u' : ''}`;
 
-/** The weight and the second family are for scripts that the typeface lacks. */
-function webStyle(span: Span) {
-  const style = spanStyle(span);
-  return { ...style, fontFamily: `${style.fontFamily}, sans-serif`, fontWeight: span.bold ? 'bold' : 'normal' };
-}
-
 function createLine(spans: readonly Span[]) {
   const line = document.createElement('div');
   line.dir = 'auto';
@@ -17,7 +11,7 @@ function createLine(spans: readonly Span[]) {
   for (const span of spans) {
     const element = line.appendChild(document.createElement('span'));
     element.dataset.look = lookOf(span);
-    Object.assign(element.style, webStyle(span));
+    Object.assign(element.style, spanStyle(span));
     element.textContent = span.text;
   }
   return line;
