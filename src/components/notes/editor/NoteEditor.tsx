@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { AppText, DetailHeader, IconButton, Menu, Screen } from '@/components/ui';
 import { useFolders, useOpenNote } from '@/hooks/notes';
+import { useToday } from '@/hooks/shell';
 import type { NoteDraft } from '@/types';
 import { formatDate } from '@/utils/format';
 import { isEmptyNote } from '@/model/notes';
@@ -17,6 +18,7 @@ type Props = { opened: NoteDraft; foundAt?: number; onLeave: () => void };
 export function NoteEditor({ opened, foundAt, onLeave }: Props) {
   const note = useOpenNote(opened);
   const { folders } = useFolders();
+  const today = useToday();
   const [overlay, setOverlay] = useState<NoteOverlay>(null);
 
   const { details, editor } = note;
@@ -46,7 +48,7 @@ export function NoteEditor({ opened, foundAt, onLeave }: Props) {
           <>
             <TitleInput editor={editor} autoFocus={isEmptyNote(opened)} />
             <AppText variant="caption" tone="onSurfaceVariant" className="pb-4">
-              {[formatDate(opened.updatedAt), folderName].filter(Boolean).join(' · ')}
+              {[formatDate(opened.updatedAt, today), folderName].filter(Boolean).join(' · ')}
             </AppText>
           </>
         }

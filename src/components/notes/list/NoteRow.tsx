@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText, Icon, PaperCard } from '@/components/ui';
+import { useToday } from '@/hooks/shell';
 import type { NoteSummary, Point } from '@/types';
 import { formatDate } from '@/utils/format';
 import { shownTitle } from '@/model/notes';
@@ -12,7 +13,7 @@ type Props = { note: NoteSummary; folderName?: string; onPress: () => void; onMe
 export function NoteRow({ note, folderName, onPress, onMenu }: Props) {
   const title = shownTitle(note.title, note.preview);
   const preview = note.preview === title ? '' : note.preview;
-  const date = formatDate(note.updatedAt);
+  const date = formatDate(note.updatedAt, useToday());
   const hasChecks = note.checkTotal > 0;
   const progress = hasChecks && `${note.checkDone} of ${note.checkTotal} done`;
   const label = [title, note.pinned && 'pinned', progress, folderName, date, preview].filter(Boolean).join(', ');

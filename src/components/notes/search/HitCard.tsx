@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText, PaperCard, type IconName } from '@/components/ui';
+import { useToday } from '@/hooks/shell';
 import type { SearchHit } from '@/types';
 import { formatDate } from '@/utils/format';
 
@@ -11,7 +12,7 @@ type Props = { hit: SearchHit; icon: IconName; query: string; onPress: () => voi
 
 export function HitCard({ hit, icon, query, onPress }: Props) {
   const excerpt = hit.excerpt === hit.title ? '' : hit.excerpt;
-  const date = formatDate(hit.updatedAt);
+  const date = formatDate(hit.updatedAt, useToday());
 
   return (
     <PaperCard id={hit.id} label={[hit.title, date, excerpt].filter(Boolean).join(', ')} onPress={onPress}>

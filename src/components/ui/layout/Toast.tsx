@@ -4,16 +4,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../primitives/AppText';
 import { Button } from '../primitives/Button';
 import { useIsWindowShort } from './useIsWindowShort';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
-// Above the tab bar, the create button and the tool tray.
-const CLEARANCE = { upright: 156, sideways: 132 };
+// Above the tab bar, the create button and the tool tray, or the bar that rides on the keyboard.
+const CLEARANCE = { upright: 156, sideways: 132, keyboard: 76 };
 
 type ToastProps = { message: { text: string; action?: { label: string; onPress: () => void } } };
 
 /** One with no action lets touches through. */
 export function Toast({ message }: ToastProps) {
   const { text, action } = message;
-  const bottom = useSafeAreaInsets().bottom + CLEARANCE[useIsWindowShort() ? 'sideways' : 'upright'];
+  const keyboardHeight = useKeyboardHeight();
+  const aboveBars = useSafeAreaInsets().bottom + CLEARANCE[useIsWindowShort() ? 'sideways' : 'upright'];
+  const bottom = keyboardHeight > 0 ? keyboardHeight + CLEARANCE.keyboard : aboveBars;
 
   // Phones do not read out an alert by themselves.
   useEffect(() => AccessibilityInfo.announceForAccessibility(message.text), [message]);
