@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, ProgressBar, useBackClose } from '@/components/ui';
+import { Button, ProgressBar, useBackClose, useKeyboardHeight } from '@/components/ui';
 import { PAPER_COLORS } from '@/constants';
 import { shownStyle, type BoardDocument } from '@/engine';
 import { useBoardEditor, useBoardKeys } from '@/hooks/board';
@@ -16,7 +16,6 @@ import { TextOverlay } from './TextOverlay';
 import { ToolTray } from './tray/ToolTray';
 import type { Drawer } from './tray/trayProps';
 import { useTrayLayout } from './tray/useTrayLayout';
-import { useKeyboardHeight } from './useKeyboardHeight';
 
 type BoardEditorProps = {
   board: Board;

@@ -1,5 +1,0 @@
-import { useKeyboardState } from 'react-native-keyboard-controller';
-
-export function useKeyboardHeight(): number {
-  return useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
-}
