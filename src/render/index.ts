@@ -10,4 +10,7 @@ export type { Brush } from './paint/brush';
 export { createSurface } from './paint/createSurface';
 export { paintItems } from './paint/paintItems';
 export type { Screen } from './paint/screen';
+export { paintPaper } from './paper/paintPaper';
+export { rulingOf } from './paper/ruling';
+export type { Ruling } from './paper/ruling';
 export type { Sight } from './tiles/tilePlan';

@@ -1,12 +1,11 @@
-import { ClipOp, Skia, type SkImage } from '@shopify/react-native-skia';
-import { PAPER_COLORS } from '@/constants';
+import { ClipOp, type SkImage } from '@shopify/react-native-skia';
 import type { BoardItem } from '@/model';
 import type { Bounds } from '@/types';
 import { inflate, intersectionOf } from '@/utils/geometry';
 import { paintInBatches, type Job } from '../paint/paintInBatches';
 import type { Screen } from '../paint/screen';
 import { EDGE_BLEED, touchedPixels } from '../paint/view';
-import { paintDotGrid } from './dotGrid';
+import { paintPaper } from '../paper/paintPaper';
 
 export const TILE_PIXELS = 256;
 
@@ -30,10 +29,10 @@ export type ItemSource = (area: Bounds) => readonly BoardItem[];
 export const isCurrent = (tile: Tile) => !tile.damage && !tile.job && tile.additions.length === 0;
 
 /** Brings the image up to what was asked of the tile when the job began. */
-export function* repaintTile(tile: Tile, itemsIn: ItemSource, { paper, pixelRatio }: Screen, retired: SkImage[]): Job {
+export function* repaintTile(tile: Tile, itemsIn: ItemSource, screen: Screen, retired: SkImage[]): Job {
   const { image, additions, area, scale } = tile;
   const damage = image ? tile.damage : area;
-  const view = { area, scale, paper };
+  const view = { area, scale, paper: screen.paper };
   tile.damage = null;
   tile.additions = [];
 
@@ -44,8 +43,7 @@ export function* repaintTile(tile: Tile, itemsIn: ItemSource, { paper, pixelRati
     size: { width: TILE_PIXELS, height: TILE_PIXELS },
     before(canvas) {
       if (image && !damage) return canvas.drawImage(image, 0, 0);
-      canvas.clear(Skia.Color(PAPER_COLORS[paper]));
-      paintDotGrid(canvas, view, pixelRatio);
+      paintPaper(canvas, view, screen);
     },
     // Painting inside a clip would shade edges differently, so the undamaged pixels are put back instead.
     after(canvas) {
