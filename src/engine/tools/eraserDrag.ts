@@ -1,17 +1,45 @@
-import type { BoardItem } from '@/model';
+import { kindOf, type BoardItem, type Sweep } from '@/model';
 import type { Point } from '@/types';
+import { remainsOf } from '../erasing/remains';
 import { itemsUnder } from '../geometry/hitTest';
-import { removing } from '../scene/change';
-import type { Drag, ToolContext } from './toolContext';
+import { createScene } from '../scene/scene';
+import { strokesAlong } from './commitInk';
+import type { EraserWay } from './toolbox';
+import type { Drag, Stamp, ToolContext } from './toolContext';
 
-export function startEraserDrag({ document, display, pending }: ToolContext, start: Point, radius: number): Drag {
-  const erased = new Set<BoardItem>();
+/** What takes the place of a touched item, or null if it is spared. */
+type Erasure = (item: BoardItem, sweep: Sweep, stamp: Stamp) => BoardItem[] | null;
+
+const ERASURES: Record<EraserWay, Erasure> = {
+  whole: () => [],
+  highlighter: (item) => (kindOf(item).inkTool(item) === 'highlighter' ? [] : null),
+  part(item, sweep, stamp) {
+    const { color, pickedOn, width, z, createdAt } = item;
+    const style = { color, pickedOn, width, tool: kindOf(item).inkTool(item) };
+    const inItsLayer = () => ({ ...stamp(), z, createdAt });
+    return remainsOf(item, sweep)?.flatMap((line) => strokesAlong(line, style, inItsLayer)) ?? null;
+  },
+};
+
+export function startEraserDrag(context: ToolContext, start: Point, radius: number, way: EraserWay = 'whole'): Drag {
+  const { document, display, pending, stamp } = context;
+  const erased = new Set<string>();
+  // What this drag has left of the strokes that it cut, which it may cut again.
+  const pieces = createScene([]);
   let from = start;
 
   function move(to: Point) {
-    const touched = itemsUnder(document.scene, { from, to, radius }).filter((item) => !erased.has(item));
-    touched.forEach((item) => erased.add(item));
-    pending.add(removing(touched));
+    const sweep = { from, to, radius };
+    const change = new Map<string, BoardItem | null>();
+    for (const item of [...itemsUnder(document.scene, sweep), ...itemsUnder(pieces, sweep)]) {
+      const left = erased.has(item.id) ? null : ERASURES[way](item, sweep, stamp);
+      if (!left) continue;
+      erased.add(item.id);
+      change.set(item.id, null);
+      left.forEach((piece) => change.set(piece.id, piece));
+    }
+    pieces.apply(change);
+    pending.add(change);
     display.mark([{ type: 'ring', at: to, radius }]);
     from = to;
   }

@@ -1,10 +1,15 @@
-import { ZOOM_RANGE } from '@/constants';
+import { COORDINATE_LIMIT, ZOOM_RANGE } from '@/constants';
 import type { Bounds, Camera, Point, Size } from '@/types';
 import { clamp } from '@/utils/geometry';
 
+function withinLimit(coordinate: number, room: number): number {
+  'worklet';
+  return clamp(coordinate, -COORDINATE_LIMIT, COORDINATE_LIMIT - room);
+}
+
 export function toCanvas(camera: Camera, screen: Point): Point {
   'worklet';
-  return { x: camera.x + screen.x / camera.zoom, y: camera.y + screen.y / camera.zoom };
+  return { x: withinLimit(camera.x + screen.x / camera.zoom, 0), y: withinLimit(camera.y + screen.y / camera.zoom, 0) };
 }
 
 export function toScreen(camera: Camera, canvas: Point): Point {
@@ -22,6 +27,14 @@ export function pinCamera(canvas: Point, screen: Point, wantedZoom: number): Cam
 export function panCamera({ x, y, zoom }: Camera, dx: number, dy: number): Camera {
   'worklet';
   return { x: x - dx / zoom, y: y - dy / zoom, zoom };
+}
+
+/** The same camera, unless it shows places too far out to be stored. */
+export function confineCamera(camera: Camera, viewport: Size): Camera {
+  'worklet';
+  const x = withinLimit(camera.x, viewport.width / camera.zoom);
+  const y = withinLimit(camera.y, viewport.height / camera.zoom);
+  return x === camera.x && y === camera.y ? camera : { x, y, zoom: camera.zoom };
 }
 
 export function visibleArea({ x, y, zoom }: Camera, viewport: Size): Bounds {

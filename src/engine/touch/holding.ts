@@ -1,25 +1,20 @@
-import { straightened } from './liveInk';
+import type { Point } from '@/types';
+import { dropFigure, holdFigure } from './heldFigure';
 import type { Router } from './routerState';
-import { emitAt } from './toolTouch';
+import { startDrag } from './toolTouch';
 
 const LASSO_REST_MS = 400;
 const SHAPE_REST_MS = 550;
 
-function hold(router: Router): void {
+function hold(router: Router, at: Point): void {
   'worklet';
-  if (!router.ink) {
-    router.phase = 'drag';
-    return emitAt(router, 'hold', router.contacts[0].start);
-  }
-  const line = straightened(router.ink);
-  router.drawn = router.ink;
-  router.ink = line ?? router.ink;
-  if (line) router.gestures.push({ type: 'straightened' });
+  if (!router.ink) startDrag(router, 'hold');
+  else if (!router.held) holdFigure(router, router.ink, at);
 }
 
-function takeHoldBack(router: Router): void {
+function takeHoldBack(router: Router, at: Point): void {
   'worklet';
-  router.ink = router.drawn;
+  if (router.held?.at === at) dropFigure(router);
   if (router.ink) return;
   router.phase = 'undecided';
   router.gestures.push({ type: 'dragCancel' });
@@ -29,8 +24,10 @@ function takeHoldBack(router: Router): void {
 export function reviewHold(router: Router, time: number): void {
   'worklet';
   const { rest } = router;
-  if (!rest || rest.isHeld === time - rest.since >= (router.ink ? SHAPE_REST_MS : LASSO_REST_MS)) return;
-  rest.isHeld = !rest.isHeld;
-  if (rest.isHeld) hold(router);
-  else takeHoldBack(router);
+  if (!rest) return;
+  const isHeld = time - rest.since >= (router.ink ? SHAPE_REST_MS : LASSO_REST_MS);
+  if (isHeld === rest.isHeld) return;
+  rest.isHeld = isHeld;
+  if (isHeld) hold(router, rest.at);
+  else takeHoldBack(router, rest.at);
 }

@@ -1,23 +1,24 @@
+import { ZOOM_RANGE } from '@/constants';
 import type { Point } from '@/types';
 import { distanceBetween } from '@/utils/geometry';
+import { meanOf, middleOf } from '../recognition/paths';
 import { pinCamera, toCanvas } from './camera';
 import { TRAIL_MS } from './motion';
 import type { Contact, Router } from './routerState';
 
 // In screen pixels. Fingers any closer would make the zoom jump.
 const SMALLEST_SPREAD = 8;
+// A pinch is past the limit once the fingers have closed this much further, unless they open again.
+const PAST_LIMIT = { squeeze: 0.6, reopening: 1.2 };
 
 function centroidOf(contacts: readonly Contact[]): Point {
   'worklet';
-  const x = contacts.reduce((sum, { at }) => sum + at.x, 0) / contacts.length;
-  const y = contacts.reduce((sum, { at }) => sum + at.y, 0) / contacts.length;
-  return { x, y };
+  return middleOf(contacts.map(({ at }) => at));
 }
 
 function spreadOf(contacts: readonly Contact[], center: Point): number {
   'worklet';
-  const mean = contacts.reduce((sum, { at }) => sum + distanceBetween(at, center), 0) / contacts.length;
-  return Math.max(SMALLEST_SPREAD, mean);
+  return Math.max(SMALLEST_SPREAD, meanOf(contacts.map(({ at }) => distanceBetween(at, center))));
 }
 
 /** Takes hold of the board where the fingers are now. */
@@ -40,4 +41,24 @@ export function followGrip(router: Router, time: number): void {
   const x = last.x + center.x - (grip.canvas.x - before.x) * before.zoom;
   const y = last.y + center.y - (grip.canvas.y - before.y) * before.zoom;
   router.trail = [...router.trail.filter((mark) => time - mark.time <= TRAIL_MS), { x, y, time }];
+}
+
+/**
+ * At either end of the zoom's range the fingers slip, so that turning back answers at once. This waits for the frame:
+ * fingers are reported one by one, so their spread is only true once all have moved.
+ */
+export function slipGrip(router: Router): void {
+  'worklet';
+  const { grip, camera, contacts } = router;
+  if (contacts.length < 2) return;
+  const spread = spreadOf(contacts, centroidOf(contacts));
+  const excess = (grip.zoom * spread) / grip.spread / camera.zoom;
+  if (camera.zoom !== (excess > 1 ? ZOOM_RANGE.max : ZOOM_RANGE.min)) return;
+  router.squeeze *= Math.min(1, excess);
+  router.grip = { canvas: grip.canvas, spread, zoom: camera.zoom };
+}
+
+export function isPinchedPastLimit({ squeeze, camera }: Router): boolean {
+  'worklet';
+  return squeeze < PAST_LIMIT.squeeze && camera.zoom < ZOOM_RANGE.min * PAST_LIMIT.reopening;
 }
