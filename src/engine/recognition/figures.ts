@@ -17,7 +17,7 @@ const EVEN_SLACK = 0.1;
 /** How closely an ellipse's x and y may go together before it is meant to be tilted. */
 const STEEPEST_LEAN = 0.5;
 // In degrees.
-const STEEPEST_TILT = 18;
+const STEEPEST_TILT = 21;
 const RIGHT_ANGLE_SLACK = 15;
 
 function frameAround({ x, y }: Point, width: number, height: number): Frame {
@@ -86,10 +86,9 @@ export function fourSidedFigure(corners: readonly Point[]): Figure | null {
   'worklet';
   const [sideTilt, diagonalTilt] = [tiltOf(corners, 1), tiltOf(corners, 2)];
   const skew = meanOf(turnsRound(corners, 1).map((turn) => Math.abs(Math.abs(turn) - 90)));
-  if (sideTilt <= STEEPEST_TILT && skew <= 1.5 * RIGHT_ANGLE_SLACK) return uprightFigure('rect', corners);
-  const [isFirstLevel, isSecondLevel] = [0, 1].map(
-    (i) => Math.abs(corners[i].x - corners[i + 2].x) > Math.abs(corners[i].y - corners[i + 2].y),
-  );
-  if (diagonalTilt <= STEEPEST_TILT && isFirstLevel !== isSecondLevel) return uprightFigure('diamond', corners);
+  const isLevel = (from: Point, to: Point) => Math.abs(to.x - from.x) > Math.abs(to.y - from.y);
+  const isCross = isLevel(corners[0], corners[2]) !== isLevel(corners[1], corners[3]);
+  if (sideTilt <= STEEPEST_TILT && !(isCross && diagonalTilt < sideTilt)) return uprightFigure('rect', corners);
+  if (diagonalTilt <= STEEPEST_TILT && isCross) return uprightFigure('diamond', corners);
   return skew <= RIGHT_ANGLE_SLACK ? polygonFigure('rect', corners, null) : null;
 }

@@ -35,8 +35,9 @@ function asLine(path: readonly Point[], zoom: number): Figure | null {
 
 function asClosedFigure(path: readonly Point[], zoom: number): Figure | null {
   'worklet';
+  if (lengthOf(path) * zoom < SMALLEST_FIGURE.long) return null;
   const even = resampled(path, SAMPLES);
-  const loop = even.length === SAMPLES ? closedLoop(even) : null;
+  const loop = closedLoop(even);
   if (!loop) return null;
   const axes = axesOfLoop(loop);
   if (!(2 * axes.long * zoom >= SMALLEST_FIGURE.long && 2 * axes.short * zoom >= SMALLEST_FIGURE.short)) return null;

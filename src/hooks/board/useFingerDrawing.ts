@@ -1,14 +1,11 @@
-import { useState } from 'react';
+import { z } from 'zod';
+import { useRemembered } from '../shell/useRemembered';
 
-type Choice = 'noStylus' | 'stylusOnly' | 'both';
-
-// Outlives a board, so that the wrist does not draw on the next one before the stylus lands.
-let lastChoice: Choice = 'noStylus';
+const CHOICE = z.enum(['noStylus', 'stylusOnly', 'both']).catch('noStylus');
 
 /** Fingers draw until a stylus is seen; after that, the user decides. */
 export function useFingerDrawing() {
-  const [choice, setChoice] = useState(lastChoice);
-  const choose = (next: Choice) => setChoice((lastChoice = next));
+  const [choice, choose] = useRemembered('fingerDrawing', CHOICE);
   return {
     hasStylus: choice !== 'noStylus',
     fingersDraw: choice !== 'stylusOnly',
