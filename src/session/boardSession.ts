@@ -12,6 +12,7 @@ import type { BoardItem, TextBlock } from '@/model';
 import { brushFor, createBoardRenderer, type Screen, type Sight } from '@/render';
 import { measureText, onFontArrival } from '@/render/text';
 import type { Bounds, Camera } from '@/types';
+import { createWatched } from '@/utils/createWatched';
 import { wrapEach } from '@/utils/wrapEach';
 import type { FrameLoopRef, Report } from './frameLoop';
 import { openStageLink } from './stageLink';
@@ -80,6 +81,8 @@ export function openBoardSession(opening: Opening, initial: Surroundings, onStat
     handle,
     state: editorState,
     touchRole,
+    remeasure,
+    setText,
     ...editor
   } = createEditor(
     { ...tools, view: () => ({ area: viewer.area(), zoom: viewer.camera().zoom }) },
@@ -88,6 +91,7 @@ export function openBoardSession(opening: Opening, initial: Surroundings, onStat
   );
   const view = createViewControls(scene, viewer);
   const typingView = createTypingView(scene, viewer);
+  const isStylusDown = createWatched(false);
   const zoom = createZoomWatch(camera.zoom);
 
   function publishState() {
@@ -97,7 +101,7 @@ export function openBoardSession(opening: Opening, initial: Surroundings, onStat
     typingView.follow(state.draft);
     const role = touchRole(sight.camera.zoom);
     const brush = role.kind === 'ink' ? brushFor(role.style.tool, role.style, around.screen.paper) : null;
-    stage.setRules({ role, fingersDraw: around.fingersDraw }, brush);
+    stage.setRules({ role, fingersDraw: around.fingersDraw, viewport: around.screen.size }, brush);
     if (!document.isWhole()) return;
     const isContentOutOfView = scene.size() > 0 && !scene.hasItemIn(visibleArea(sight.camera, around.screen.size));
     onState({ ...state, camera: sight.camera, isContentOutOfView });
@@ -125,6 +129,7 @@ export function openBoardSession(opening: Opening, initial: Surroundings, onStat
 
   function handleAll(gestures: readonly Gesture[]) {
     for (const gesture of gestures) {
+      if (gesture.type === 'stylus' || gesture.type === 'stylusUp') isStylusDown.set(gesture.type === 'stylus');
       handle(gesture);
       if (gesture.type === 'inked') renderer.inkCommitted(gesture.serial);
       around.onGesture(gesture);
@@ -142,17 +147,30 @@ export function openBoardSession(opening: Opening, initial: Surroundings, onStat
     if (swap) view.reveal(swap.after.length > 0 ? swap.after : swap.before);
   }
 
-  const { remeasure, ...commands } = wrapEach(
-    { ...editor, undo: () => reveal(editor.undo()), redo: () => reveal(editor.redo()) },
-    { after: showOutcome },
-  );
-  const stopListening = onFontArrival(remeasure);
+  const edits = { ...editor, undo: () => reveal(editor.undo()), redo: () => reveal(editor.redo()) };
+  const commands = wrapEach(edits, (call) => {
+    // The writing hand may have landed on a button just before the stylus came down.
+    if (isStylusDown.get()) return;
+    call();
+    showOutcome();
+  });
+
+  const stopListening = onFontArrival(() => {
+    remeasure();
+    showOutcome();
+  });
 
   return {
     ...view,
     ...commands,
     scene,
-    zoom,
+    isStylusDown,
+    zoomPercent: zoom.percent,
+
+    setText(text: string): void {
+      setText(text);
+      showOutcome();
+    },
 
     followCaret(block: TextBlock, offset: number): void {
       if (!typingView.showShape(block.fontSize)) view.followCaret(block, offset);

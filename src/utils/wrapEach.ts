@@ -1,18 +1,11 @@
-type Around = { before?(): void; after?(): void };
-
-/** The same functions, each with a step before it or after it. */
+/** The same functions, each called through `wrap`. */
 export function wrapEach<Functions extends Record<string, (...args: never[]) => unknown>>(
   functions: Functions,
-  { before, after }: Around,
+  wrap: (call: () => unknown) => unknown,
 ): Functions {
   const wrapped = Object.entries(functions).map(([name, run]) => [
     name,
-    (...args: never[]) => {
-      before?.();
-      const result = run(...args);
-      after?.();
-      return result;
-    },
+    (...args: never[]) => wrap(() => run(...args)),
   ]);
   return Object.fromEntries(wrapped);
 }

@@ -10,6 +10,7 @@ import { BoardCaption } from './BoardCaption';
 import { BoardHeader } from './BoardHeader';
 import { ClearArea } from './ClearArea';
 import { DrawingSurface } from './DrawingSurface';
+import { HandGuard } from './HandGuard';
 import { BoardPopups, type BoardUpdate, type Popup } from './menu/BoardPopups';
 import { NextNodeButtons } from './NextNodeButtons';
 import { TextOverlay } from './TextOverlay';
@@ -74,8 +75,10 @@ export function BoardEditor({ board, document, focusItemId, onUpdate, onBack }: 
         />
       )}
       {live && <NextNodeButtons session={live.session} state={live.state} />}
-      <BoardHeader title={board.title} session={session} onOpen={(name) => setPopup({ name })} onBack={onBack} />
-      {isAtTop && tray}
+      <HandGuard session={session}>
+        <BoardHeader title={board.title} session={session} onOpen={(name) => setPopup({ name })} onBack={onBack} />
+        {isAtTop && tray}
+      </HandGuard>
       <ClearArea onLayout={editor.setClear}>
         {state ? (
           <BoardCaption state={state} notice={editor.notice} />
@@ -94,7 +97,7 @@ export function BoardEditor({ board, document, focusItemId, onUpdate, onBack }: 
           />
         )}
       </ClearArea>
-      {!isAtTop && tray}
+      <HandGuard session={session}>{!isAtTop && tray}</HandGuard>
       {live && <BoardPopups {...live} popup={popup} board={board} onPopup={setPopup} onUpdate={onUpdate} />}
     </View>
   );

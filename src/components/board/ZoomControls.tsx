@@ -5,7 +5,7 @@ import type { BoardSession } from '@/session';
 type ZoomControlsProps = { session: BoardSession };
 
 export function ZoomControls({ session }: ZoomControlsProps) {
-  const percent = useSyncExternalStore(session.zoom.subscribe, session.zoom.percent);
+  const percent = useSyncExternalStore(session.zoomPercent.subscribe, session.zoomPercent.get);
   return (
     <>
       <Touchable

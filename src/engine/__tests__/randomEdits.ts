@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { CLOSED_SHAPE_KINDS, SHAPE_KINDS } from '@/model';
+import { line } from './hand';
 
 const spot = fc.tuple(fc.integer({ min: 0, max: 200 }), fc.integer({ min: 0, max: 200 }));
 const path = fc.array(spot, { minLength: 1, maxLength: 6 });
@@ -64,7 +65,15 @@ const ACTIONS = {
   },
   restyle: (hand, style) => hand.editor.restyle(style),
   command: (hand, name) => hand.editor[name](),
-  eraserWay: (hand, eraserWay) => hand.editor.choose({ eraserWay }),
+  erase(hand, [eraserWay, spots]) {
+    hand.editor.choose({ tool: 'eraser', eraserWay });
+    hand.stroke(spots);
+  },
+  holdShape(hand, [tool, [x, y], sides]) {
+    hand.editor.choose({ tool });
+    const corner = (i) => [x + 60 * Math.cos((2 * Math.PI * i) / sides), y + 50 * Math.sin((2 * Math.PI * i) / sides)];
+    hand.stroke(Array.from({ length: sides }, (_, i) => line(corner(i), corner(i + 1), 4)).flat(), { holdLast: 700 });
+  },
   tapAndDrag(hand, [from, to]) {
     hand.editor.choose({ tool: 'select' });
     hand.editor.deselect();
@@ -114,7 +123,8 @@ export const randomEdits = fc.array(
         { fontSize: 40 },
       ),
     ),
-    step('eraserWay', fc.constantFrom('whole', 'part', 'highlighter')),
+    { weight: 2, arbitrary: step('erase', fc.tuple(fc.constantFrom('whole', 'part', 'highlighter'), path)) },
+    step('holdShape', fc.tuple(fc.constantFrom('pen', 'highlighter'), spot, fc.constantFrom(3, 4, 24))),
     { weight: 7, arbitrary: step('command', fc.constantFrom(...COMMANDS)) },
     { weight: 3, arbitrary: step('tapAndDrag', fc.tuple(spot, spot)) },
     {

@@ -4,7 +4,8 @@ import { inflate } from '@/utils/geometry';
 import { wrapEach } from '@/utils/wrapEach';
 import { HANDLE_REACH, selectionBox } from '../geometry/handles';
 import { byDepth } from '../scene/scene';
-import type { Gesture, TouchRole } from '../touch/routerState';
+import type { Gesture } from '../touch/gestures';
+import type { TouchRole } from '../touch/routerState';
 import { commitInk } from './commitInk';
 import { startEraserDrag } from './eraserDrag';
 import { startLassoDrag } from './lassoDrag';
@@ -67,9 +68,12 @@ export function createEditor(given: EditorContext, initial: Toolbox, onChange: (
     onChange();
   }
 
+  const startErasing = (at: Point, zoom: number) =>
+    startEraserDrag(context, at, toolbox.eraserWidth / 2 / zoom, toolbox.eraserWay);
+
   function startDrag(at: Point, zoom: number): Drag | null {
-    const { tool, shape, pen, eraserWidth } = toolbox;
-    if (tool === 'eraser') return startEraserDrag(context, at, eraserWidth / 2 / zoom);
+    const { tool, shape, pen } = toolbox;
+    if (tool === 'eraser') return startErasing(at, zoom);
     if (tool === 'shape') return startShapeDrag(context, { kind: shape, ...pen }, at, zoom, () => taps.tap(at, zoom));
     const selected = selection.current();
     return selected && startSelectionDrag(context, selected, at, zoom);
@@ -79,9 +83,10 @@ export function createEditor(given: EditorContext, initial: Toolbox, onChange: (
     switch (gesture.type) {
       case 'inked':
         settle();
-        return commitInk(context, gesture.style, gesture.samples);
+        return commitInk(context, gesture.style, gesture.samples, gesture.tidying);
       case 'tap':
         return taps.tap(gesture.at, gesture.zoom);
+      case 'lassoStart':
       case 'hold': {
         const { at, zoom } = gesture;
         settle();
@@ -91,6 +96,11 @@ export function createEditor(given: EditorContext, initial: Toolbox, onChange: (
       case 'dragStart':
         settle();
         drag = startDrag(gesture.at, gesture.zoom);
+        return;
+      case 'eraseStart':
+        settle();
+        selection.set([]);
+        drag = startErasing(gesture.at, gesture.zoom);
         return;
       case 'dragMove':
         return drag?.move(gesture.at);
@@ -125,7 +135,10 @@ export function createEditor(given: EditorContext, initial: Toolbox, onChange: (
 
   return {
     handle,
-    ...wrapEach(whenSettled, { before: settle }),
+    ...wrapEach(whenSettled, (call) => {
+      settle();
+      return call();
+    }),
     addNode: taps.addNode,
     setText: typing.setText,
     finishTyping: typing.finish,

@@ -7,6 +7,7 @@ import type { Board, Bounds } from '@/types';
 import { paperFor } from '@/model/ink';
 import { useThumbnailRefresh } from '../export';
 import { useBoardSession, type SurfaceLayout } from './useBoardSession';
+import { useEdgeBackGuard } from './useEdgeBackGuard';
 import { useFingerDrawing } from './useFingerDrawing';
 
 const NOTICE_MS = 900;
@@ -25,12 +26,14 @@ export function useBoardEditor({ board, document, focusItemId, onTouch }: Inputs
   const { preferences } = usePreferences();
   const paper = paperFor(board.background, usePalette().scheme);
   const fingers = useFingerDrawing();
+  const guardBack = useEdgeBackGuard();
   const refreshThumbnail = useThumbnailRefresh();
   const [surface, setSurface] = useState<SurfaceLayout | null>(null);
   const [clear, setClear] = useState<Bounds | null>(null);
   const [notice, setNotice] = useState<{ text: string } | null>(null);
 
   function onGesture({ type }: Gesture): void {
+    if (type === 'interrupted') guardBack();
     if (type === 'stylus') fingers.noticeStylus();
     if (type === 'straightened' || type === 'hold') device.lightHaptic();
     if ((type !== 'undo' && type !== 'redo') || !preferences.undoByTouch || !session) return;

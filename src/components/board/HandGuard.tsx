@@ -1,0 +1,14 @@
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { BoardSession } from '@/session';
+import { createWatched } from '@/utils/createWatched';
+
+const NO_STYLUS = createWatched(false);
+
+type HandGuardProps = { session: BoardSession | null; children: ReactNode };
+
+/** While the stylus is down, a touch on these controls is the writing hand. */
+export function HandGuard({ session, children }: HandGuardProps) {
+  const { subscribe, get } = session?.isStylusDown ?? NO_STYLUS;
+  return <View pointerEvents={useSyncExternalStore(subscribe, get) ? 'none' : 'box-none'}>{children}</View>;
+}
