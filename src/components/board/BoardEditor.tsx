@@ -77,8 +77,8 @@ export function BoardEditor({ board, document, focusItemId, onUpdate, onBack }: 
       {live && <NextNodeButtons session={live.session} state={live.state} />}
       <HandGuard session={session}>
         <BoardHeader title={board.title} session={session} onOpen={(name) => setPopup({ name })} onBack={onBack} />
-        {isAtTop && tray}
       </HandGuard>
+      {isAtTop && tray}
       <ClearArea onLayout={editor.setClear}>
         {state ? (
           <BoardCaption state={state} notice={editor.notice} />
@@ -97,7 +97,7 @@ export function BoardEditor({ board, document, focusItemId, onUpdate, onBack }: 
           />
         )}
       </ClearArea>
-      <HandGuard session={session}>{!isAtTop && tray}</HandGuard>
+      {!isAtTop && tray}
       {live && <BoardPopups {...live} popup={popup} board={board} onPopup={setPopup} onUpdate={onUpdate} />}
     </View>
   );

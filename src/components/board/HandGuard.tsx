@@ -5,10 +5,14 @@ import { createWatched } from '@/utils/createWatched';
 
 const NO_STYLUS = createWatched(false);
 
-type HandGuardProps = { session: BoardSession | null; children: ReactNode };
+type HandGuardProps = { session: BoardSession | null; className?: string; children: ReactNode };
 
 /** While the stylus is down, a touch on these controls is the writing hand. */
-export function HandGuard({ session, children }: HandGuardProps) {
+export function HandGuard({ session, className, children }: HandGuardProps) {
   const { subscribe, get } = session?.isStylusDown ?? NO_STYLUS;
-  return <View pointerEvents={useSyncExternalStore(subscribe, get) ? 'none' : 'box-none'}>{children}</View>;
+  return (
+    <View className={className} pointerEvents={useSyncExternalStore(subscribe, get) ? 'none' : 'box-none'}>
+      {children}
+    </View>
+  );
 }

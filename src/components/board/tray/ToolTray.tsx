@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { IconButton, Panel } from '@/components/ui';
 import { TOOL_LABELS } from '@/constants';
 import { TOOL_NAMES, type ToolName } from '@/engine';
+import { HandGuard } from '../HandGuard';
 import { InkChoices } from './InkChoices';
 import { SizeDrawer } from './SizeDrawer';
 import { ToolChoices } from './ToolChoices';
@@ -21,7 +22,7 @@ export function ToolTray(props: TrayProps) {
   }
 
   return (
-    <View pointerEvents="box-none" className={`items-center gap-1 ${isAtTop ? 'flex-col-reverse pt-2' : 'pb-2'}`}>
+    <HandGuard session={session} className={`items-center gap-1 ${isAtTop ? 'flex-col-reverse pt-2' : 'pb-2'}`}>
       {drawer && (
         <Panel className="flex-row items-center px-0.5">
           {drawer === 'size' ? <SizeDrawer shown={shown} onRestyle={session.restyle} /> : <InkChoices {...props} />}
@@ -54,6 +55,6 @@ export function ToolTray(props: TrayProps) {
           </View>
         </Panel>
       )}
-    </View>
+    </HandGuard>
   );
 }
