@@ -15,6 +15,7 @@ const shared = {
   modulePathIgnorePatterns: ['<rootDir>/bench/node_modules', '<rootDir>/build', '<rootDir>/dist'],
   transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
 };
+const globals = '<rootDir>/jest/idleCallback.js';
 const aliases = { '^@/assets/(.*)$': '<rootDir>/assets/$1', '^@/(.*)$': '<rootDir>/src/$1' };
 
 const phone = (platform) => ({
@@ -24,7 +25,7 @@ const phone = (platform) => ({
   testMatch: ['**/__tests__/*.phone.test.ts?(x)'],
   resolver: 'react-native-reanimated/jest/resolver',
   testEnvironment: '<rootDir>/jest/phoneEnvironment.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],
+  setupFiles: [globals, 'react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/jest/phoneMocks.js', '<rootDir>/jest/seed.js'],
   moduleNameMapper: {
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
@@ -47,7 +48,7 @@ const node = {
   },
   transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')}).*\\.[jt]sx?$`],
   moduleNameMapper: { '^@shopify/react-native-skia$': '<rootDir>/jest/skia.js', ...aliases },
-  setupFiles: ['<rootDir>/jest/canvaskit.js'],
+  setupFiles: [globals, '<rootDir>/jest/canvaskit.js'],
   setupFilesAfterEnv: ['<rootDir>/jest/seed.js'],
 };
 
