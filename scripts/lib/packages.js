@@ -17,9 +17,10 @@ function isInstalled(folder) {
 
 function installPackages(folder) {
   if (isInstalled(folder)) return;
-  console.log(`Installing the packages of ${folder}`);
+  console.log(`Installing the packages of ${folder}. This takes a minute or two, once.`);
   // Not `npm ci`, which would first delete the Node that may be running this script.
-  const command = 'npm install --no-save --include=dev --no-audit --no-fund';
+  // Warnings are off because hundreds of packages ask for the newer Node, which is among them.
+  const command = 'npm install --no-save --include=dev --no-audit --no-fund --loglevel=error';
   if (!succeeds(command, [], { cwd: folder, shell: true })) fail('The packages could not be installed.');
 }
 

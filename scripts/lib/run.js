@@ -21,9 +21,10 @@ const succeeds = (command, args, options) =>
   spawnSync(command, args, { cwd: ROOT, stdio: 'inherit', ...options }).status === 0;
 
 /** Runs one of TOOLS, or a script of the project, with Expo's telemetry and online checks off. */
-const toolSucceeds = (tool, args = [], env = {}) =>
+const toolSucceeds = (tool, args = [], env = {}, options = {}) =>
   succeeds(NODE, [path.join(ROOT, TOOLS[tool] ?? tool), ...args], {
     env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', ...env },
+    ...options,
   });
 
 function runTool(tool, args = [], env = {}) {
