@@ -4,6 +4,9 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>%WEB_TITLE%</title>
+    <meta name="theme-color" content="#f8f1e4" />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icons/192.png" />
     <style>
       html,
       body,
@@ -33,7 +36,12 @@
           theme = JSON.parse(localStorage.preferences).theme;
         } catch {}
         const isDark = theme === 'dark' || (theme !== 'light' && matchMedia('(prefers-color-scheme: dark)').matches);
-        document.documentElement.dataset.scheme = isDark ? 'dark' : 'light';
+        const root = document.documentElement;
+        // An installed app's status bar follows the page.
+        new MutationObserver(() => {
+          document.querySelector('[name=theme-color]').content = getComputedStyle(root).backgroundColor;
+        }).observe(root, { attributeFilter: ['data-scheme'] });
+        root.dataset.scheme = isDark ? 'dark' : 'light';
       }
     </script>
   </head>

@@ -1,11 +1,11 @@
-// Draws the app's icons, splash mark and paper grain into assets/. Run it with `node scripts/artwork.js`.
+// Draws the app's icons, splash mark and paper grain into assets/ and public/. Run it with `node scripts/artwork.js`.
 const { writeFileSync } = require('node:fs');
 const path = require('node:path');
 const initCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
 const { PNG } = require('pngjs');
 const { light, dark } = require('../src/theme/palette.json');
 
-const save = (name, bytes) => writeFileSync(path.join(__dirname, '..', 'assets', name), bytes);
+const save = (name, bytes) => writeFileSync(path.join(__dirname, '..', name), bytes);
 
 // The mark is a tilted page with one line of writing that runs off it as a loop of ink. Its square is 100 units wide.
 const PAGE = [24, 18, 72, 82];
@@ -80,8 +80,11 @@ async function main() {
     'splash-light.png': { size: 640, fill: 1, colors: onLight },
     'splash-dark.png': { size: 640, fill: 1, colors: onDark },
   };
-  for (const [name, picture] of Object.entries(pictures)) save(`images/${name}`, render(kit, picture));
-  save('textures/grain.png', grain(128));
+  for (const [name, picture] of Object.entries(pictures)) save(`assets/images/${name}`, render(kit, picture));
+  const webIcons = { 192: { size: 192 }, 512: { size: 512 }, maskable: { size: 512, fill: 0.8 } };
+  for (const [name, picture] of Object.entries(webIcons))
+    save(`public/icons/${name}.png`, render(kit, { ...pictures['icon.png'], ...picture }));
+  save('assets/textures/grain.png', grain(128));
 }
 
 main();

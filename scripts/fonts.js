@@ -1,4 +1,5 @@
 // Skia on the web knows no system fonts, so the web app carries its own fallbacks in public/fonts.
+const { createHash } = require('node:crypto');
 const { copyFileSync, existsSync, mkdirSync, readFileSync, rmSync, statSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
 const fontkit = require('fontkit');
@@ -23,6 +24,14 @@ const PACKAGES = [
   ...['sc', 'jp', 'kr'].map((region) => ({ name: `noto-sans-${region}`, subsets: /\d/ })),
 ];
 
+/** Browsers keep a font for good, so its name changes with its contents. */
+function writeFont(file, bytes) {
+  const { name, ext } = path.parse(file);
+  const written = `${name}-${createHash('sha256').update(bytes).digest('hex').slice(0, 8)}${ext}`;
+  writeFileSync(path.join(target, written), bytes);
+  return written;
+}
+
 function copyPackage({ name, subsets }) {
   const from = (file) => installed('@fontsource', name, file);
   copyFileSync(from('LICENSE'), path.join(target, `${name}-LICENSE.txt`));
@@ -30,8 +39,7 @@ function copyPackage({ name, subsets }) {
     .filter((subset) => subsets.test(subset))
     .map((subset) => {
       const file = `${name}-${subset.replace(/[[\]]/g, '')}-400-normal.woff2`;
-      copyFileSync(from(`files/${file}`), path.join(target, file));
-      return file;
+      return writeFont(file, readFileSync(from(`files/${file}`)));
     });
 }
 
@@ -56,13 +64,9 @@ function withoutTable(font, tag) {
 // One file, because a joined emoji needs all its parts in one font. Skia never reads the 20 MB SVG table.
 function copyEmoji() {
   const from = (file) => installed('@expo-google-fonts/noto-color-emoji', file);
-  const file = 'noto-color-emoji.ttf';
   copyFileSync(from('LICENSE_FONT'), path.join(target, 'noto-color-emoji-LICENSE.txt'));
-  writeFileSync(
-    path.join(target, file),
-    withoutTable(readFileSync(from('400Regular/NotoColorEmoji_400Regular.ttf')), 'SVG '),
-  );
-  return file;
+  const whole = readFileSync(from('400Regular/NotoColorEmoji_400Regular.ttf'));
+  return writeFont('noto-color-emoji.ttf', withoutTable(whole, 'SVG '));
 }
 
 function charactersIn(file) {
@@ -76,6 +80,7 @@ function copyFonts() {
   const sources = [__filename, path.join(root, 'package-lock.json')];
   if (existsSync(indexFile) && sources.every((file) => changedAt(file) < changedAt(indexFile))) return;
 
+  console.log('Preparing the fonts for the browser.');
   rmSync(target, { recursive: true, force: true });
   mkdirSync(target, { recursive: true });
   const files = [...PACKAGES.flatMap(copyPackage), copyEmoji()];

@@ -8,19 +8,27 @@ import { watchProblems, type Problems } from './problems';
 import { createStylus, type Stylus } from './stylus';
 import { createTouch, type Touch } from './touch';
 
-type Fixtures = { problems: Problems; touch: Touch; stylus: Stylus; device: Device };
+type Fixtures = {
+  /** The folder that is served. */
+  site: string;
+  host: { origin: string; close(): void };
+  origin: string;
+  problems: Problems;
+  touch: Touch;
+  stylus: Stylus;
+  device: Device;
+};
 
-const WEB_BUILD = process.env.WEB_BUILD ?? path.join(__dirname, '../../dist');
+export const WEB_BUILD = process.env.WEB_BUILD ?? path.join(__dirname, '../../dist');
 
-export const test = base.extend<Fixtures, { origin: string }>({
-  origin: [
-    async ({}, use) => {
-      const server = await serveFolder(WEB_BUILD);
-      await use(server.origin);
-      server.close();
-    },
-    { scope: 'worker' },
-  ],
+export const test = base.extend<Fixtures>({
+  site: WEB_BUILD,
+  host: async ({ site }, use) => {
+    const host = await serveFolder(site);
+    await use(host);
+    host.close();
+  },
+  origin: ({ host }, use) => use(host.origin),
   baseURL: ({ origin }, use) => use(origin),
 
   problems: async ({ origin }, use) => {

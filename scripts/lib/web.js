@@ -13,6 +13,7 @@ function stageWebFiles() {
 function buildWeb(folder = WEB_BUILD, ...flags) {
   stageWebFiles();
   runTool('expo', ['export', '--platform', 'web', '--output-dir', folder, ...flags]);
+  runTool('scripts/service-worker.js', [folder]);
 }
 
 module.exports = { buildWeb, stageWebFiles, WEB_BUILD };

@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { claimDatabase, onLeavingForeground, openDatabase } from '@/platform/database';
+import { claimDatabase, lifetime, openDatabase } from '@/platform/database';
 import { createNotebook, createWriteQueue, NewerDatabaseError, openSqlStore, type Notebook } from '@/storage';
 
 export type OpenProblem = 'failed' | 'newerVersion' | 'otherTab';
@@ -36,16 +36,18 @@ export function NotebookProvider({ children, renderProblem }: NotebookProviderPr
     } else if (typeof outcome === 'string') {
       opening = null;
     } else {
-      const stopListening = onLeavingForeground(outcome.flush);
+      const stopListening = lifetime.onForegroundChange(outcome.flush);
+      const stopGuarding = lifetime.guardClosing(outcome.hasSaveFailed);
       return () => {
         stopListening();
+        stopGuarding();
         void outcome.flush();
       };
     }
   }, [outcome]);
 
   if (outcome === null) return null;
-  if (typeof outcome === 'string') return renderProblem(outcome, () => setOutcome(null));
+  if (typeof outcome === 'string') return renderProblem(outcome, () => lifetime.startAgain(() => setOutcome(null)));
   return <NotebookContext value={outcome}>{children}</NotebookContext>;
 }
 

@@ -1,3 +1,3 @@
 export { claimDatabase } from './claimDatabase';
-export { onLeavingForeground } from './onLeavingForeground';
+export { lifetime } from './lifetime';
 export { openDatabase } from './openDatabase';
