@@ -7,11 +7,18 @@ export const WRAP_RANGE = { min: 1, max: 200 } as const;
 export const TEXT_WRAP_EMS = 24;
 
 /** Doubles still resolve a hundredth of a unit this far out, and no finger can pan there. */
-export const COORDINATE_LIMIT = 1e12;
+export const COORDINATE_LIMIT = 2e12;
+/** A view stays well inside that, so that there is room to draw. */
+export const VIEW_LIMIT = 1e12;
 export const STROKE_POINT_LIMIT = 5000;
 export const BOARD_TEXT_LIMIT = 2000;
 export const TITLE_LIMIT = 200;
 export const FOLDER_NAME_LIMIT = 60;
+export const PLACE_LIMIT = 200;
+export const PLACE_NAME_LIMIT = 60;
 export const HISTORY_LIMIT = 100;
+export const VERSION_LIMIT = 10;
+/** How long earlier versions and deleted records are kept. */
+export const KEPT_DAYS = 30;
 export const RECENT_COLOR_LIMIT = 8;
 export const PAGE_ROWS = 50;

@@ -18,6 +18,16 @@ export const numbersFrom = (min: number, max: number) =>
     { error: `must be a list of numbers from ${min} to ${max}`, abort: true },
   );
 
+const SHORT_LIST = 32;
+
+/** A long list is checked only up to its first bad entry: describing a million faults takes a gigabyte. */
+export const listOf = <Entry extends z.ZodType>(entry: Entry) =>
+  z.preprocess((values) => {
+    if (!Array.isArray(values) || values.length <= SHORT_LIST) return values;
+    const firstBad = values.findIndex((value) => !entry.safeParse(value).success);
+    return firstBad < 0 ? values : values.slice(0, firstBad + 1);
+  }, z.array(entry).readonly());
+
 // Ids end up in routes and file names.
 export const idSchema = z
   .string()

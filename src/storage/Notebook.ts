@@ -4,6 +4,9 @@ import type {
   BackupJob,
   BackupReport,
   Board,
+  BoardVersion,
+  CarriedPreferences,
+  DeletedRecord,
   Folder,
   FolderDeleteMode,
   FolderSummary,
@@ -13,16 +16,16 @@ import type {
   NotePageRequest,
   NoteSummary,
   Page,
+  RecordRef,
   RestoreReport,
   SearchResults,
 } from '@/types';
 
 /**
  * What screens read and write. Edits are queued and never throw: a failed write stays queued, raises the banner and
- * is retried on the next change. Reads include queued edits.
+ * is retried on the next change and on a timer. Reads include queued edits, and leave out what is in Recently deleted.
  */
 export type Notebook = {
-  /** A null `folderId` lists every note. */
   listNotes(page: NotePageRequest): Promise<Page<NoteSummary>>;
   /** Rejects when the stored note is damaged. */
   getNote(id: string): Promise<Note | null>;
@@ -32,6 +35,7 @@ export type Notebook = {
 
   listFolders(): Promise<readonly FolderSummary[]>;
   saveFolder(folder: Folder): void;
+  /** With `delete`, the folder and its notes go to Recently deleted. */
   deleteFolder(id: string, mode: FolderDeleteMode): Promise<void>;
 
   listBoards(after: string | null): Promise<Page<Board>>;
@@ -45,17 +49,40 @@ export type Notebook = {
 
   /** In no particular order. */
   loadItems(boardId: string): Promise<LoadedItems>;
-  /** Written 500 ms after the first unsaved edit, together with the board's `updatedAt`. */
+  /** Starts the write at once. It is stored whole or not at all, and sets the board's `updatedAt`. */
   saveItems(boardId: string, writes: ItemWrites): void;
 
-  /** Up to `limit` notes and as many boards, newest first. A blank query gives a few of the most recent. */
+  /** For when a board opens: its next change keeps it, as it was until then, as a version. */
+  beginSitting(boardId: string): void;
+  /** Newest first. */
+  listVersions(boardId: string): Promise<readonly BoardVersion[]>;
+  loadVersion(version: BoardVersion): Promise<LoadedItems>;
+  /** The copy takes the version's items, paper and places. Rejects when it cannot be written. */
+  copyVersion(version: BoardVersion, copy: Board): Promise<void>;
+  clearVersions(boardId: string): Promise<void>;
+
+  /** Newest first. */
+  listDeleted(): Promise<readonly DeletedRecord[]>;
+  /** A folder comes back with the notes that went with it, and a note brings its folder back. */
+  restoreDeleted(record: RecordRef): Promise<void>;
+  /** Lists change at once. Resolves when the files have been cleared too. */
+  deleteForGood(record: RecordRef): Promise<void>;
+  emptyDeleted(): Promise<void>;
+
+  /**
+   * What holds every word of the query, newest first: up to `limit` notes, boards, and texts on each board. A blank
+   * query gives a few of the most recent.
+   */
   search(query: string, limit: number): Promise<SearchResults>;
   bytesUsed(): Promise<number>;
+  /** The earliest known time, after this one, at which a stored note or board was made or changed. */
+  oldestChangeSince(time: number): Promise<number | null>;
 
   /** Streams everything, queued edits included, to `stage`. */
   writeBackup<File>(
     stage: (chunks: AsyncIterable<string>) => Promise<File>,
     job: BackupJob,
+    preferences?: CarriedPreferences,
   ): Promise<{ file: File; report: BackupReport }>;
   /** Only adds, and adds all or nothing. Rejects with a message that can be shown. */
   restoreBackup(file: BackupFile, job: BackupJob): Promise<RestoreReport>;
@@ -64,5 +91,7 @@ export type Notebook = {
   flush(): Promise<boolean>;
   /** True from a failed write until everything queued is on disk. The topic `saving` announces a change. */
   hasSaveFailed(): boolean;
+  /** True while writing has gone on for over a second. The topic `saving` announces a change. */
+  isBusy(): boolean;
   subscribe(topic: NotebookTopic, listener: () => void): () => void;
 };

@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { listOf } from '@/model/schemas';
 
 const span = z.object({ text: z.string(), bold: z.boolean(), italic: z.boolean(), underline: z.boolean() });
 
-export const bodySchema = z
-  .array(z.object({ type: z.enum(['paragraph', 'check']), checked: z.boolean(), spans: z.array(span).readonly() }))
-  .readonly();
+export const bodySchema = listOf(
+  z.object({ type: z.enum(['paragraph', 'check']), checked: z.boolean(), spans: listOf(span) }),
+);

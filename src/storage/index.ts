@@ -1,5 +1,5 @@
 export { NewerDatabaseError } from './errors';
 export type { Notebook } from './Notebook';
-export { createNotebook } from './queue/createNotebook';
+export { createNotebook } from './notebook/createNotebook';
 export { createWriteQueue, type WriteQueue } from './queue/createWriteQueue';
 export { openSqlStore } from './sql/openSqlStore';

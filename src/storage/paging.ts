@@ -1,5 +1,5 @@
 import { PAGE_ROWS } from '@/constants';
-import type { Board, Folder, NoteSummary, Page } from '@/types';
+import type { Board, Folder, NotePageRequest, NoteSummary, Page } from '@/types';
 
 /** Lists run from the greatest key to the least: pinned first, then by time, then by id. */
 export type ListKey = readonly [pinned: number, time: number, id: string];
@@ -10,6 +10,9 @@ export const recencyKey = (row: Pick<Board, 'id' | 'updatedAt'>): ListKey => [0,
 
 export const noteKey = (note: Omit<NoteSummary, 'preview'>): ListKey =>
   note.pinned ? [1, note.pinnedAt ?? note.updatedAt, note.id] : recencyKey(note);
+
+export const isListedBy = ({ folderId, unfiled }: NotePageRequest, note: Pick<NoteSummary, 'folderId'>): boolean =>
+  note.folderId === folderId || (folderId === null && !unfiled);
 
 /** Without a cursor, a key that is above every row's. */
 export const readCursor = (after: string | null): ListKey =>
@@ -35,4 +38,10 @@ export function rowsBetween<Row>(rows: readonly Row[], keyOf: KeyOf<Row>, after:
 export function toPage<Row>(rows: readonly Row[], keyOf: KeyOf<Row>): Page<Row> {
   const next = rows.length > PAGE_ROWS ? JSON.stringify(keyOf(rows[PAGE_ROWS - 1])) : null;
   return { rows: rows.slice(0, PAGE_ROWS), next };
+}
+
+/** Gives rows that are not stored yet their place in a stored page. */
+export function mergePage<Row>(stored: Page<Row>, edited: Row[], keyOf: KeyOf<Row>, after: string | null) {
+  const rows = inListOrder([...stored.rows, ...rowsBetween(edited, keyOf, after, stored.next)], keyOf);
+  return { rows, next: stored.next };
 }

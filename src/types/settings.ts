@@ -12,3 +12,6 @@ export type Preferences = {
   /** What each feature keeps between launches, under its own name. */
   readonly remembered: Readonly<Record<string, unknown>>;
 };
+
+/** Those that a backup takes to another device. */
+export type CarriedPreferences = Omit<Preferences, 'remembered'>;

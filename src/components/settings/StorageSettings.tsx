@@ -1,12 +1,14 @@
 import { Dialog, ProgressBar, SettingGroup, PreferenceLine } from '@/components/ui';
 import { useBackup, useStorageUsed } from '@/hooks/data';
-import { formatBytes } from '@/utils/format';
+import { useLastBackup } from '@/hooks/data/useLastBackup';
+import { formatBytes, formatDate } from '@/utils/format';
 
 const JOB_TITLES = { backup: 'Backing up', restore: 'Restoring' };
 
 export function StorageSettings() {
   const { data: bytes, failed } = useStorageUsed();
   const { job, result, backUp, restore, cancel, dismiss } = useBackup();
+  const [lastBackupAt] = useLastBackup();
   const whileUnknown = failed ? 'Unknown' : '';
 
   return (
@@ -16,6 +18,11 @@ export function StorageSettings() {
           icon="storage"
           label="Storage used"
           value={bytes === undefined ? whileUnknown : formatBytes(bytes)}
+        />
+        <PreferenceLine
+          icon="history"
+          label="Last backup"
+          value={lastBackupAt === null ? 'Never' : formatDate(lastBackupAt)}
         />
         <PreferenceLine icon="download" label="Back up to a file" onPress={backUp} />
         <PreferenceLine icon="upload" label="Restore from a file" onPress={restore} />

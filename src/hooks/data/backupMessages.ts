@@ -8,12 +8,14 @@ function listCounts({ notes, boards, folders }: RecordCounts): string {
   return parts.join(', ').replace(/, (?!.*, )/, ' and ');
 }
 
-export function describeRestore({ added, copies, skipped }: RestoreReport): string {
+export function describeRestore({ added, copies, skipped }: RestoreReport, hasSettings: boolean): string {
   const additions = listCounts(added);
+  if (!additions && hasSettings) return 'Your settings are back. Nothing else was missing.';
   if (!additions) return skipped > 0 ? 'Everything in this backup was already here.' : 'This backup is empty.';
   const sentences = [`Added ${additions}.`];
   if (copies > 0) sentences.push(`${copies} differed from yours and came as ${copies === 1 ? 'a copy' : 'copies'}.`);
   if (skipped > 0) sentences.push(`Skipped ${skipped} that you already had.`);
+  if (hasSettings) sentences.push('Your settings came too.');
   return sentences.join(' ');
 }
 

@@ -1,9 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
+import { choicesToAdopt } from '@/model/preferences';
 import { pickBackupFile } from '@/platform/backupFiles';
 import { output, type Destination, type StagedFile } from '@/platform/output';
 import { useNotebook } from '@/providers/NotebookProvider';
+import { usePreferences } from '@/providers/PreferencesProvider';
 import type { BackupJob, BackupReport } from '@/types/notebook';
 import { describeBackup, describeRestore } from './backupMessages';
+import { useLastBackup } from './useLastBackup';
 
 type Progress = { readonly kind: 'backup' | 'restore'; readonly fraction: number | null };
 type Result = {
@@ -27,6 +30,8 @@ function describeFailure(kind: Progress['kind'], error: unknown): Result {
 /** Runs one backup or restore at a time. Show `job` modally, because the notebook is busy until it ends. */
 export function useBackup() {
   const notebook = useNotebook();
+  const { preferences, setPreferences } = usePreferences();
+  const [, setLastBackupAt] = useLastBackup();
   const [job, setJob] = useState<Progress | null>(null);
   const [result, setResult] = useState<Result | null>(null);
   const running = useRef<AbortController | null>(null);
@@ -50,13 +55,14 @@ export function useBackup() {
     const delivery = await file.deliver(destination).catch(() => null);
     if (delivery === 'dismissed') return;
     if (delivery) {
+      setLastBackupAt(Date.now());
       return setResult({
         title: delivery === 'saved' ? 'Backup saved' : 'Backup made',
         message: describeBackup(report),
       });
     }
     const share = { label: 'Share', onPress: () => void deliver(file, report, 'share') };
-    const canShare = destination === 'save' && output.destinations.includes('share');
+    const canShare = destination === 'save' && output.destinationsFor('jsonl').includes('share');
     const message = canShare ? 'You can share the file instead.' : 'Please try again.';
     setResult({ title: "Couldn't save the backup", message, action: canShare ? share : undefined });
   }
@@ -66,6 +72,7 @@ export function useBackup() {
       const { file, report } = await notebook.writeBackup(
         (chunks) => output.stageFile({ name: backupName(), type: 'jsonl' }, chunks),
         backupJob,
+        preferences,
       );
       if (!backupJob.signal.aborted) await deliver(file, report, 'save');
     });
@@ -74,7 +81,11 @@ export function useBackup() {
     const file = await pickBackupFile();
     if (!file) return;
     await run('restore', async (restoreJob) => {
-      setResult({ title: 'Restored', message: describeRestore(await notebook.restoreBackup(file, restoreJob)) });
+      const report = await notebook.restoreBackup(file, restoreJob);
+      const adopted = report.preferences ? choicesToAdopt(preferences, report.preferences) : {};
+      const hasSettings = Object.keys(adopted).length > 0;
+      if (hasSettings) setPreferences(adopted);
+      setResult({ title: 'Restored', message: describeRestore(report, hasSettings) });
     });
   }
 

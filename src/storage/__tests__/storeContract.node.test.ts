@@ -1,8 +1,10 @@
 import { completeNote } from '@/model/notes';
-import { foldQuery } from '@/utils/text';
+import { searchWords } from '@/utils/text';
 import { StoreWriteError } from '../errors';
 import { allRows, openTestNotebook, STORE_KINDS } from './support/notebooks';
 import { adding, block, board, folder, idsOf, label, note, stroke, strokes } from './support/records';
+
+const NO_NOTES = { ids: [], folderIds: [] };
 
 describe.each(STORE_KINDS)('the %s store', (kind) => {
   let store;
@@ -10,10 +12,15 @@ describe.each(STORE_KINDS)('the %s store', (kind) => {
   beforeEach(async () => ({ store, failWrites } = await openTestNotebook(kind)));
 
   const save = (...notes) => store.saveNotes(notes.map(completeNote));
-  const listed = (folderId = null) => allRows((after) => store.listNotes({ folderId, after }));
+  const listed = (folderId = null, unfiled = false) =>
+    allRows((after) => store.listNotes({ folderId, unfiled, after }, NO_NOTES));
+  const erase = async (kind, id, spared = []) => {
+    while (await store.erase({ kind, id }, spared));
+  };
   const found = async (query) => {
-    const { notes, boards } = await store.search(foldQuery(query), 10);
-    return [...idsOf(notes), ...boards.map((match) => `${match.board.id}/${match.text?.id ?? ''}`)];
+    const search = { words: searchWords(query), limit: 10 };
+    const [notes, boards] = [await store.searchNotes(search, NO_NOTES), await store.searchBoards(search, [])];
+    return [...idsOf(notes), ...boards.map((match) => `${match.board.id}/${idsOf(match.texts)}`)];
   };
 
   test('lists pinned notes by when they were pinned, then the rest by when they changed', async () => {
@@ -30,11 +37,11 @@ describe.each(STORE_KINDS)('the %s store', (kind) => {
     const ids = Array.from({ length: 100 }, (_, index) => `r${index}`);
     await save(...ids.map((id, index) => note(id, index < 60 ? { pinned: true, pinnedAt: 5 } : {})));
     for (const id of ids) await store.saveBoard(board(id));
-    const first = await store.listNotes({ folderId: null, after: null });
+    const first = await store.listNotes({ folderId: null, after: null }, NO_NOTES);
     expect(first.rows).toHaveLength(50);
-    expect((await store.listNotes({ folderId: null, after: first.next })).next).toBeNull();
+    expect((await store.listNotes({ folderId: null, after: first.next }, NO_NOTES)).next).toBeNull();
     expect(idsOf(await listed()).sort()).toEqual([...ids].sort());
-    expect(idsOf(await allRows(store.listBoards))).toEqual([...ids].sort().reverse());
+    expect(idsOf(await allRows((after) => store.listBoards(after, [])))).toEqual([...ids].sort().reverse());
   });
 
   test('a row carries the preview and the check counts', async () => {
@@ -44,14 +51,15 @@ describe.each(STORE_KINDS)('the %s store', (kind) => {
   });
 
   test.each([
-    ['unfile', ['c', 'b', 'a']],
-    ['delete', ['c', 'b']],
-  ])('deleting a folder with "%s" leaves %j unfiled', async (mode, left) => {
+    ['deleting', ['c', 'b', 'a']],
+    ['erasing', ['c', 'b']],
+  ])('%s a folder leaves %j unfiled', async (way, left) => {
     await store.saveFolder(folder('work'));
     await save(note('a', { folderId: 'work' }), note('b', { folderId: 'work' }), note('c'));
     expect(await store.listFolders([])).toMatchObject([{ id: 'work', noteCount: 2 }]);
     expect(idsOf(await listed('work'))).toEqual(['b', 'a']);
-    await store.deleteFolder('work', mode, ['b']);
+    expect(idsOf(await listed(null, true))).toEqual(['c']);
+    await (way === 'deleting' ? store.deleteFolder('work') : erase('folder', 'work', ['b']));
     expect(await store.listFolders([])).toEqual([]);
     expect(await listed()).toMatchObject(left.map((id) => ({ id, folderId: null })));
     expect(await found('about')).toEqual(left);
@@ -86,7 +94,7 @@ describe.each(STORE_KINDS)('the %s store', (kind) => {
     await store.duplicateBoard('a', board('b'));
     await store.saveItems('b', { put: [], removedIds: ['s'] });
     expect((await store.loadItems('a')).items).toHaveLength(2);
-    await store.deleteBoard('a');
+    await erase('board', 'a');
     expect((await store.loadItems('a')).items).toEqual([]);
     expect((await store.loadItems('b')).items).toEqual([label('t', 'Roadmap')]);
     expect(await found('road')).toEqual(['b/t']);
@@ -101,7 +109,7 @@ describe.each(STORE_KINDS)('the %s store', (kind) => {
     expect(await store.listFolders([])).toMatchObject([{ name: text }]);
     expect((await store.getNotes(['n'])).get('n')).toMatchObject({ title: text, plainText: text });
     expect(await store.getBoard('b')).toMatchObject({ title: text });
-    expect(await store.loadTexts('b')).toEqual([{ id: 't', text }]);
+    expect(await store.loadTexts('b')).toEqual([{ id: 't', z: 0, text }]);
     expect(await found('tail')).toEqual(['n', 'b/t']);
     expect(await found('a\0b\ud83d')).toEqual(['n', 'b/t']);
   });
@@ -124,7 +132,7 @@ describe.each(STORE_KINDS)('the %s store', (kind) => {
     await store.saveBoard(board('b', { title: 'Plan' }));
     await store.saveItems('b', adding(stroke('s'), label('t2', 'Road two'), label('t1', 'Road one')));
     expect([await found('road'), await found('plan'), await found(''), await found('stroke')]).toEqual([
-      ['b/t1'],
+      ['b/t1,t2'],
       ['b/'],
       ['b/'],
       [],

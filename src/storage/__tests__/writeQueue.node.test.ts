@@ -1,10 +1,9 @@
 import * as fc from 'fast-check';
 import { anyBoard, anyFolder, anyItem, anyNote, anyText, idFrom } from './support/arbitraries';
-import { allRows, contentsOf, openTestNotebook, STORE_KINDS } from './support/notebooks';
+import { allRows, contentsOf, openTestNotebook, settled, STORE_KINDS, withQuietClock } from './support/notebooks';
 import { adding, block, board, folder, idsOf, note, stroke } from './support/records';
 
-beforeEach(() => jest.useFakeTimers({ now: 5000 }));
-afterEach(() => jest.useRealTimers());
+withQuietClock();
 
 describe.each(STORE_KINDS)('the write queue over the %s store', (kind) => {
   let notebook, store, failWrites, relaunch;
@@ -14,14 +13,27 @@ describe.each(STORE_KINDS)('the write queue over the %s store', (kind) => {
     await notebook.flush();
   });
 
-  const storedItems = async () => idsOf((await relaunch().loadItems('b')).items);
+  const storedItems = async () => idsOf((await (await relaunch()).loadItems('b')).items);
 
-  test('steady writing is on disk 500 ms after each stroke', async () => {
-    for (let count = 1; count <= 33; count++) {
-      notebook.saveItems('b', adding(stroke(`s${count}`)));
-      await jest.advanceTimersByTimeAsync(300);
-      expect((await storedItems()).length).toBe(count - (count % 2));
+  test('a stroke is written with no time passing', async () => {
+    notebook.saveItems('b', adding(stroke('s')));
+    expect(await storedItems()).toEqual(['s']);
+  });
+
+  test('strokes that end during a write wait for it, and then go together', async () => {
+    const { saveItems } = store;
+    const { promise: diskIsFree, resolve: freeDisk } = Promise.withResolvers();
+    const writes = jest
+      .spyOn(store, 'saveItems')
+      .mockImplementation((...args) => diskIsFree.then(() => saveItems(...args)));
+    for (const id of ['first', 'second', 'third']) {
+      notebook.saveItems('b', adding(stroke(id)));
+      await settled();
     }
+    expect(writes).toHaveBeenCalledTimes(1);
+    freeDisk();
+    await settled();
+    expect(writes.mock.calls.map(([, { put }]) => idsOf(put))).toEqual([['first'], ['second', 'third']]);
   });
 
   test('typing is saved 800 ms after the last keystroke', async () => {
@@ -29,16 +41,16 @@ describe.each(STORE_KINDS)('the write queue over the %s store', (kind) => {
     await jest.advanceTimersByTimeAsync(500);
     notebook.saveNote(note('n', { title: 'Lab' }), 'typing');
     await jest.advanceTimersByTimeAsync(799);
-    expect(await relaunch().getNote('n')).toBeNull();
+    expect(await (await relaunch()).getNote('n')).toBeNull();
     await jest.advanceTimersByTimeAsync(1);
-    expect(await relaunch().getNote('n')).toMatchObject({ title: 'Lab' });
+    expect(await (await relaunch()).getNote('n')).toMatchObject({ title: 'Lab' });
   });
 
   test('typing with no pause is never more than 2 s ahead of the disk', async () => {
     for (let length = 1; length <= 60; length++) {
       notebook.saveNote(note('n', { title: 'x'.repeat(length) }), 'typing');
       await jest.advanceTimersByTimeAsync(100);
-      expect(length - ((await relaunch().getNote('n'))?.title.length ?? 0)).toBeLessThan(20);
+      expect(length - ((await (await relaunch()).getNote('n'))?.title.length ?? 0)).toBeLessThan(20);
     }
   });
 
@@ -47,7 +59,7 @@ describe.each(STORE_KINDS)('the write queue over the %s store', (kind) => {
     for (const draft of [empty, note('n'), empty, note('n')]) {
       notebook.saveNote(draft, 'now');
       await notebook.flush();
-      expect((await contentsOf(relaunch())).notes).toHaveLength(draft === empty ? 0 : 1);
+      expect((await contentsOf(await relaunch())).notes).toHaveLength(draft === empty ? 0 : 1);
     }
   });
 
@@ -66,6 +78,18 @@ describe.each(STORE_KINDS)('the write queue over the %s store', (kind) => {
     expect([flags, await storedItems()]).toEqual([[true, false], ['s']]);
   });
 
+  test('a failed write is logged once with its cause, and retried until it works though nothing more is edited', async () => {
+    failWrites(true);
+    notebook.saveItems('b', adding(stroke('s')));
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(notebook.hasSaveFailed()).toBe(true);
+    expect(console.warn.mock.calls.map(String)).toEqual([expect.stringMatching(/switched off|readonly/)]);
+
+    failWrites(false);
+    await jest.advanceTimersByTimeAsync(3000);
+    expect([notebook.hasSaveFailed(), await storedItems()]).toEqual([false, ['s']]);
+  });
+
   test('a stroke undone while it is being written does not come back', async () => {
     const { saveItems } = store;
     jest.spyOn(store, 'saveItems').mockImplementationOnce((...args) => {
@@ -82,12 +106,13 @@ describe.each(STORE_KINDS)('the write queue over the %s store', (kind) => {
     notebook.subscribe('boards', listener);
     notebook.updateBoard('b', { viewX: 0.1 + 0.2, viewY: -1e7, zoom: 8 });
     await jest.advanceTimersByTimeAsync(500);
-    expect(await relaunch().getBoard('b')).toEqual(board('b', { viewX: 0.1 + 0.2, viewY: -1e7, zoom: 8 }));
+    expect(await (await relaunch()).getBoard('b')).toEqual(board('b', { viewX: 0.1 + 0.2, viewY: -1e7, zoom: 8 }));
     expect(listener).not.toHaveBeenCalled();
   });
 
-  test('an edit that arrives after its board was deleted is dropped', async () => {
+  test('an edit that arrives after its board has gone for good is dropped', async () => {
     await notebook.deleteBoard('b');
+    await notebook.emptyDeleted();
     notebook.saveItems('b', adding(stroke('s')));
     expect(await notebook.flush()).toBe(true);
     expect([await notebook.getBoard('b'), await storedItems()]).toEqual([null, []]);
@@ -96,7 +121,7 @@ describe.each(STORE_KINDS)('the write queue over the %s store', (kind) => {
   test('a duplicate includes strokes that were still queued', async () => {
     notebook.saveItems('b', adding(stroke('s')));
     await notebook.duplicateBoard('b', board('copy'));
-    expect((await relaunch().loadItems('copy')).items).toEqual([stroke('s')]);
+    expect((await (await relaunch()).loadItems('copy')).items).toEqual([stroke('s')]);
   });
 
   test('a note moved out of a folder survives the folder, even if the move could not be written', async () => {
@@ -106,7 +131,8 @@ describe.each(STORE_KINDS)('the write queue over the %s store', (kind) => {
     jest.spyOn(store, 'saveNote').mockRejectedValue(new Error('full'));
     notebook.saveNote(note('n'), 'now');
     await notebook.deleteFolder('f', 'delete');
-    expect(await relaunch().getNote('n')).toMatchObject({ folderId: null });
+    await notebook.emptyDeleted();
+    expect(await (await relaunch()).getNote('n')).toMatchObject({ folderId: null });
   });
 
   test('unsaved notes take their place among the pages of stored ones', async () => {
@@ -130,6 +156,7 @@ test('whatever writes fail, a notebook reads the same as one whose writes all su
     fc.tuple(fc.constant('createBoard'), anyBoard),
     fc.tuple(fc.constant('updateBoard'), idFrom('b'), fc.record({ title: anyText })),
     fc.tuple(fc.constant('deleteBoard'), idFrom('b')),
+    fc.tuple(fc.constantFrom('restoreDeleted', 'deleteForGood'), fc.nat(3)),
     fc.tuple(
       fc.constant('saveItems'),
       idFrom('b'),
@@ -139,7 +166,8 @@ test('whatever writes fail, a notebook reads the same as one whose writes all su
   const readAll = async (notebook) => [
     await contentsOf(notebook),
     await notebook.listNotes({ folderId: 'f0', after: null }),
-    ...(await Promise.all(['', 'e', '%', 'Я'].map(notebook.search))),
+    await notebook.listDeleted(),
+    ...(await Promise.all(['', 'e', '%', 'Я', 'a e'].map((query) => notebook.search(query, 3)))),
   ];
 
   const steps = fc.array(fc.tuple(anyEdit, fc.boolean()), { minLength: 10, maxLength: 40 });
@@ -148,7 +176,10 @@ test('whatever writes fail, a notebook reads the same as one whose writes all su
       const [flaky, steady] = [await openTestNotebook('sql'), await openTestNotebook('memory')];
       // As in the app, a board or a folder never takes the id of a deleted one.
       const spent = new Set();
-      for (const [[method, subject, detail], failing] of script) {
+      for (const [[method, choice, detail], failing] of script) {
+        const deleted = await steady.notebook.listDeleted();
+        const subject = typeof choice === 'number' ? deleted[choice % deleted.length] : choice;
+        if (!subject) continue;
         if (['createBoard', 'saveFolder'].includes(method) && spent.has(subject.id)) continue;
         spent.add(method === 'createBoard' ? subject.id : method.startsWith('delete') && subject);
         const folderId = idsOf(await steady.notebook.listFolders()).find((id) => id === detail) ?? null;
@@ -159,7 +190,7 @@ test('whatever writes fail, a notebook reads the same as one whose writes all su
       }
       flaky.failWrites(false);
       expect(await flaky.notebook.flush()).toBe(true);
-      expect(await readAll(flaky.relaunch())).toEqual(await readAll(steady.notebook));
+      expect(await readAll(await flaky.relaunch())).toEqual(await readAll(steady.notebook));
     }),
     { numRuns: 40 },
   );

@@ -1,61 +1,61 @@
-import type { Folder, Note, NoteDraft } from '@/types';
-import type { RestoreReport } from '@/types/notebook';
-import { completeNote, folderNameKey, isEmptyNote } from '@/model/notes';
-import type { Store } from '../Store';
-import { asCopy, copyId } from './copies';
+import { completeNote, isEmptyNote, shownTitle } from '@/model/notes';
+import type { Note, NoteDraft } from '@/types';
+import { inBatches } from '../itemEdits';
+import { copyId, copyTitle } from './copies';
+import type { FolderRestorer } from './createFolderRestorer';
+import type { Restoring } from './Restoring';
+
+function asCopy(note: Note, attempt: number): Note {
+  if (attempt === 0) return note;
+  return { ...note, id: copyId(note.id, attempt), title: copyTitle(shownTitle(note.title, note.plainText)) };
+}
 
 /** Pins, folders and dates do not make a note another note. Both bodies came through the schema, so keys line up. */
-const contentOf = ({ title, body }: NoteDraft): string => JSON.stringify([title, body]);
+const isSameNote = (ours: Note, theirs: Note, titleAsCopy: string): boolean =>
+  [theirs.title, titleAsCopy].includes(ours.title) && JSON.stringify(ours.body) === JSON.stringify(theirs.body);
 
-export async function createNoteRestorer(store: Store, report: RestoreReport) {
-  const existing = await store.listFolders([]);
-  const folderIdByName = new Map(existing.map(({ id, name }) => [folderNameKey(name), id]));
-  const takenFolderIds = new Set(existing.map(({ id }) => id));
-  const localFolderIds = new Map<string | null, string>();
-  let waiting: NoteDraft[] = [];
+export function createNoteRestorer({ store, deletions, signal, report, revived }: Restoring, folders: FolderRestorer) {
+  const waiting: Note[] = [];
 
   /** Adds the notes whose id is free at this attempt, and returns those whose id holds something else. */
-  async function place(notes: readonly NoteDraft[], attempt: number): Promise<NoteDraft[]> {
+  async function place(notes: readonly Note[], attempt: number): Promise<Note[]> {
     const held = new Map(await store.getNotes(notes.map(({ id }) => copyId(id, attempt))));
     const added: Note[] = [];
-    const displaced: NoteDraft[] = [];
+    const displaced: Note[] = [];
     for (const note of notes) {
-      const candidate = completeNote(asCopy(note, attempt));
-      const holder = held.get(candidate.id);
+      const wanted = asCopy(note, attempt);
+      const holder = held.get(wanted.id);
       if (holder === undefined) {
-        held.set(candidate.id, candidate);
-        added.push(candidate);
-      } else if (holder && contentOf(holder) === contentOf(candidate)) report.skipped += 1;
-      else displaced.push(note);
+        const filed = { ...wanted, folderId: await folders.localIdOf(note.folderId) };
+        held.set(filed.id, filed);
+        added.push(filed);
+        arrive(filed);
+      } else if (!holder || !isSameNote(holder, note, wanted.title)) displaced.push(note);
+      else if (deletions.timeOfNote(holder) === null) report.skipped += 1;
+      else arrive(holder);
     }
     await store.saveNotes(added);
-    report.added.notes += added.length;
     if (attempt > 0) report.copies += added.length;
     return displaced;
   }
 
-  return {
-    /** A folder whose name is taken joins the folder that has it. */
-    async addFolder(folder: Folder): Promise<void> {
-      const key = folderNameKey(folder.name);
-      let id = folderIdByName.get(key);
-      if (id === undefined) {
-        id = folder.id;
-        for (let attempt = 1; takenFolderIds.has(id); attempt++) id = copyId(folder.id, attempt);
-        await store.saveFolder({ ...folder, id });
-        folderIdByName.set(key, id);
-        takenFolderIds.add(id);
-        report.added.folders += 1;
-      } else report.skipped += 1;
-      localFolderIds.set(folder.id, id);
-    },
+  function arrive(note: Note): void {
+    report.added.notes += 1;
+    if (deletions.timeOfNote(note) !== null) revived.push({ kind: 'note', id: note.id });
+  }
 
+  return {
     addNote(note: NoteDraft): void {
-      if (!isEmptyNote(note)) waiting.push({ ...note, folderId: localFolderIds.get(note.folderId) ?? null });
+      if (isEmptyNote(note)) return;
+      waiting.push(completeNote(note));
+      folders.markFilled(note.folderId);
     },
 
     async writeWaiting(): Promise<void> {
-      for (let attempt = 0; waiting.length > 0; attempt++) waiting = await place(waiting, attempt);
+      for (let notes of inBatches(waiting.splice(0))) {
+        signal.throwIfAborted();
+        for (let attempt = 0; notes.length > 0; attempt++) notes = await place(notes, attempt);
+      }
     },
   };
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { BackupFileError } from '../errors';
 import { parseJson } from '../parseJson';
 import { HEADER, RECORD_SCHEMAS, type BackupRecord, type RecordKind } from './format';
+import { isCrowded } from './isCrowded';
 import type { Line } from './readLines';
 
 const KINDS = Object.keys(RECORD_SCHEMAS) as RecordKind[];
@@ -26,15 +27,19 @@ function describeIssue(issue: z.core.$ZodRawIssue): string {
 
 function checkHeader({ number, text, unfinished }: Line): void {
   if (text === null) throw new BackupFileError(number, `${FOREIGN} Backups are UTF-8 text.`);
-  const { data: header } = headerSchema.safeParse(parseJson(text));
+  const { data: header } = headerSchema.safeParse(!isCrowded(text) && parseJson(text));
   if (!header)
-    throw new BackupFileError(number, unfinished && JSON.stringify(HEADER).startsWith(text) ? CUT_OFF : FOREIGN);
+    throw new BackupFileError(
+      number,
+      unfinished && JSON.stringify(HEADER).startsWith(text.replace(/\d$/, '')) ? CUT_OFF : FOREIGN,
+    );
   if (header.version > HEADER.version) {
     throw new BackupFileError(number, 'a newer version of the app made this backup. Update the app to restore it.');
   }
 }
 
 function parseRecord({ number, text, unfinished }: Line): BackupRecord {
+  if (text && isCrowded(text)) throw new BackupFileError(number, 'this line is damaged: it is mostly empty values.');
   const json = text === null ? undefined : parseJson(text);
   if (json === undefined) {
     throw new BackupFileError(
@@ -66,6 +71,7 @@ export function createRecordReader() {
   let lastLine = 1;
 
   function misfit({ kind, value }: BackupRecord): string | null {
+    if (kind === 'preferences') return null;
     if (kind === 'end') {
       return value === count
         ? null

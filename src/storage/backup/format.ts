@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { FOLDER_NAME_LIMIT, TITLE_LIMIT, ZOOM_RANGE } from '@/constants';
 import { coordinateSchema, idSchema, itemRecordSchema, numberWithin, textOfLength, timeSchema } from '@/model';
+import { patternSchema, placesSchema, viewSizeSchema } from '@/model/boards';
+import { carriedPreferencesSchema } from '@/model/preferences';
 import { bodySchema } from '../bodySchema';
 
-export const HEADER = { format: 'notebook-backup', version: 1 } as const;
+export const HEADER = { format: 'notebook-backup', version: 2 } as const;
 export const FILE_LIMIT_GB = 2;
 export const LINE_LIMIT_MB = 32;
 
@@ -25,9 +27,13 @@ export const RECORD_SCHEMAS = {
     viewX: coordinateSchema,
     viewY: coordinateSchema,
     zoom: numberWithin(ZOOM_RANGE),
+    viewSize: viewSizeSchema.nullable().catch(null),
     background: z.enum(['theme', 'white']),
+    pattern: patternSchema.default('dots'),
+    places: placesSchema.default([]),
   }),
   item: itemRecordSchema,
+  preferences: carriedPreferencesSchema,
   end: z.int(),
 };
 

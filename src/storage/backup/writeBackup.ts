@@ -1,15 +1,15 @@
-import { toItemRecord } from '@/model';
-import type { Board, Page } from '@/types';
+import type { BackupJob, BackupReport, Board, CarriedPreferences, Page } from '@/types';
 import { nextTask } from '@/utils/tasks';
-import type { BackupJob, BackupReport } from '@/types/notebook';
-import type { EditedView } from '../queue/createEditedView';
-import { HEADER, type RecordKind, type RecordOf } from './format';
+import type { EditedView } from '../queue/createWriteQueue';
+import { HEADER, RECORD_SCHEMAS } from './format';
+import { boardLine, folderLine, itemLine, noteLine, toLine } from './toLines';
 
 const CHUNK_CHARACTERS = 256 * 1024;
 /** The boards' part of the progress bar. */
 const BOARD_SHARE = 0.9;
 
-type Line = { [Kind in Exclude<RecordKind, 'item'>]?: RecordOf<Kind> } & { item?: object };
+/** Null stands for a record that is damaged and left out. */
+type Lines = Iterable<string | null>;
 
 async function* pagesOf<Row>(readPage: (after: string | null) => Promise<Page<Row>>) {
   let after: string | null = null;
@@ -20,39 +20,39 @@ async function* pagesOf<Row>(readPage: (after: string | null) => Promise<Page<Ro
   } while (after !== null);
 }
 
-async function* folderAndNoteLines(view: EditedView, report: BackupReport): AsyncGenerator<Iterable<Line>> {
-  const folders = await view.listFolders();
-  const folderIds = new Set<string | null>(folders.map(({ id }) => id));
-  report.written.folders = folders.length;
-  yield folders.map(({ noteCount, ...folder }) => ({ folder }));
+async function* folderAndNoteLines(view: EditedView, { written }: BackupReport): AsyncGenerator<Lines> {
+  const folders = new Map<string | null, string | null>();
+  for (const folder of await view.listFolders()) folders.set(folder.id, folderLine(folder));
+  written.folders = [...folders.values()].filter(Boolean).length;
+  yield folders.values();
 
   for await (const rows of pagesOf((after) => view.listNotes({ folderId: null, after }))) {
     const notes = await view.getNotes(rows.map(({ id }) => id));
-    const readable = rows.flatMap(({ id }) => notes.get(id) ?? []);
-    report.written.notes += readable.length;
-    report.damaged += rows.length - readable.length;
-    yield readable.map(({ plainText, checkTotal, checkDone, ...note }) => ({
-      note: { ...note, folderId: folderIds.has(note.folderId) ? note.folderId : null },
-    }));
+    const lines = rows.map(({ id, folderId }) => {
+      const note = notes.get(id);
+      return note ? noteLine({ ...note, folderId: folders.get(folderId) ? folderId : null }) : null;
+    });
+    written.notes += lines.filter(Boolean).length;
+    yield lines;
   }
 }
 
-async function* allLines(view: EditedView, report: BackupReport, onBoardsDone: (fraction: number) => void) {
-  yield* folderAndNoteLines(view, report);
-
+async function* boardLines(view: EditedView, report: BackupReport, onDone: (fraction: number) => void) {
   const boards: Board[] = [];
   for await (const rows of pagesOf(view.listBoards)) boards.push(...rows);
-  report.written.boards = boards.length;
 
-  for (const [boardIndex, { thumbnailPath, ...board }] of boards.entries()) {
+  for (const [boardIndex, board] of boards.entries()) {
+    const line = boardLine(board);
+    yield [line];
+    if (line === null) continue;
     const { items, unreadable } = await view.loadItems(board.id);
+    report.written.boards += 1;
     report.damaged += unreadable;
     // One item is unpacked at a time.
-    yield (function* (): Iterable<Line> {
-      yield { board };
+    yield (function* (): Lines {
       for (const [index, item] of [...items].sort((a, b) => a.z - b.z).entries()) {
-        onBoardsDone((boardIndex + index / items.length) / boards.length);
-        yield { item: toItemRecord(board.id, item) };
+        onDone((boardIndex + index / items.length) / boards.length);
+        yield itemLine(board.id, item);
       }
     })();
   }
@@ -60,19 +60,30 @@ async function* allLines(view: EditedView, report: BackupReport, onBoardsDone: (
 
 export async function writeBackup<File>(
   view: EditedView,
+  preferences: CarriedPreferences | undefined,
   stage: (chunks: AsyncIterable<string>) => Promise<File>,
   job: BackupJob,
 ): Promise<{ file: File; report: BackupReport }> {
   const report: BackupReport = { written: { folders: 0, notes: 0, boards: 0 }, damaged: 0 };
+  let boardsDone = 0;
+
+  async function* allLines(): AsyncGenerator<Lines> {
+    if (preferences) yield [toLine('preferences', RECORD_SCHEMAS.preferences.parse(preferences))];
+    yield* folderAndNoteLines(view, report);
+    yield* boardLines(view, report, (fraction) => (boardsDone = fraction));
+  }
 
   async function* chunks() {
     let chunk = `${JSON.stringify(HEADER)}\n`;
     let count = 0;
-    let boardsDone = 0;
-    for await (const lines of allLines(view, report, (fraction) => (boardsDone = fraction))) {
+    for await (const lines of allLines()) {
       job.signal.throwIfAborted();
       for (const line of lines) {
-        chunk += `${JSON.stringify(line)}\n`;
+        if (line === null) {
+          report.damaged += 1;
+          continue;
+        }
+        chunk += `${line}\n`;
         count += 1;
         if (chunk.length < CHUNK_CHARACTERS) continue;
         yield chunk;

@@ -1,9 +1,10 @@
-const BOARD_DELAY_MS = 500;
+const VIEW_DELAY_MS = 500;
+const RETRY_MS = 3000;
 const TYPING_PAUSE_MS = 800;
 /** Short of 2 s, so that the write has finished by then. */
 const TYPING_DEADLINE_MS = 1700;
 
-type TimerName = 'board' | 'pause' | 'deadline';
+type TimerName = 'view' | 'retry' | 'pause' | 'deadline';
 
 /** Deadlines count from the first unsaved edit, so steady work is saved as it goes. */
 export function createSaveTimers(save: () => void) {
@@ -19,7 +20,8 @@ export function createSaveTimers(save: () => void) {
   }
 
   return {
-    afterBoardEdit: () => start('board', BOARD_DELAY_MS),
+    afterViewMove: () => start('view', VIEW_DELAY_MS),
+    afterFailure: () => start('retry', RETRY_MS),
     afterKeystroke() {
       stop('pause');
       start('pause', TYPING_PAUSE_MS);

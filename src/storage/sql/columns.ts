@@ -9,8 +9,10 @@ export function fromTextColumn(column: string): string {
   return typeof text === 'string' ? text : String(column);
 }
 
-/** For `LIKE ? ESCAPE '\'`. */
-export const containing = (needle: string): string => `%${needle.replace(/[\\%_]/g, '\\$&')}%`;
+/** Its parameter comes from `containing`. */
+export const HOLDS_WORD = "searchText LIKE ? ESCAPE '\\'";
+
+export const containing = (word: string): string => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
 
 /** Matches the ids in one JSON array parameter. */
 export const IN_IDS = 'IN (SELECT value FROM json_each(?))';

@@ -28,15 +28,6 @@ export function folderTable(db: SqlDatabase, write: Write): Pick<Store, 'listFol
         ]),
       ),
 
-    deleteFolder: (id, mode, sparedNoteIds) =>
-      write(async () => {
-        if (mode === 'delete') {
-          await db.runAsync(`DELETE FROM notes WHERE folderId = ? AND id NOT ${IN_IDS}`, [
-            id,
-            toJsonColumn(sparedNoteIds),
-          ]);
-        }
-        await db.runAsync('DELETE FROM folders WHERE id = ?', [id]);
-      }),
+    deleteFolder: (id) => write(() => db.runAsync('DELETE FROM folders WHERE id = ?', [id])),
   };
 }

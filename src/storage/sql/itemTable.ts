@@ -1,49 +1,46 @@
-import { kindOf, toItemFields, type BoardItem } from '@/model';
-import { foldText } from '@/utils/text';
+import { inBatches } from '../itemEdits';
 import { textsOf } from '../matching';
-import type { BoardText, Store } from '../Store';
-import { IN_IDS, toJsonColumn, updatingOnConflict } from './columns';
+import type { Search, Store } from '../Store';
+import { containing, HOLDS_WORD, IN_IDS, toJsonColumn } from './columns';
 import { readItems, toItem, type ItemRow } from './itemReading';
-import type { SqlDatabase } from './SqlDatabase';
+import { toBatchRows, writeBatch } from './itemWriting';
+import { numberFrom, type SqlDatabase } from './SqlDatabase';
 import type { Write } from './transactions';
 
-const BATCH_ROWS = 1000;
+/** The index holds only items with a text or label, so a search never reads a stroke. */
+export const TEXT_ROWS = 'board_items INDEXED BY board_texts WHERE searchText IS NOT NULL';
 
-const PUT_ITEMS = `
-  INSERT INTO board_items (boardId, id, searchText, fields)
-  SELECT ?, value ->> 0, value ->> 1, value -> 2 FROM json_each(?) WHERE true ${updatingOnConflict('searchText, fields')}`;
+export const toItems = (rows: readonly ItemRow[]) => rows.flatMap((row) => toItem(row) ?? []);
 
-function searchTextOf(item: BoardItem): string | null {
-  const block = kindOf(item).text(item);
-  return block && foldText(block.text);
+/** Reads, for each board, the texts that hold most of the words. */
+export async function searchTexts(db: SqlDatabase, boards: readonly { id: string }[], { words, limit }: Search) {
+  const score = words.map(() => `(${HOLDS_WORD})`).join(' + ');
+  const sql = `
+    SELECT boardId, board_items.id, fields FROM json_each(?) AS found CROSS JOIN board_items
+    WHERE boardId = found.value AND board_items.id IN (SELECT id FROM (
+      SELECT id, ${score} AS score FROM ${TEXT_ROWS} AND boardId = found.value AND score > 0
+      ORDER BY score DESC, id LIMIT ?))`;
+  const params = [toJsonColumn(boards.map(({ id }) => id)), ...words.map(containing), limit];
+  const rows = words.length === 0 ? [] : await db.getAllAsync<ItemRow & { boardId: string }>(sql, params);
+  return (id: string) => textsOf(toItems(rows.filter(({ boardId }) => boardId === id)));
 }
 
-export const toTexts = (rows: readonly ItemRow[]): BoardText[] => textsOf(rows.flatMap((row) => toItem(row) ?? []));
+type ItemTable = Pick<Store, 'loadItems' | 'getItems' | 'countItems' | 'loadTexts' | 'saveItems'>;
 
-export function itemTable(db: SqlDatabase, write: Write): Pick<Store, 'loadItems' | 'loadTexts' | 'saveItems'> {
+export function itemTable(db: SqlDatabase, write: Write): ItemTable {
+  const itemsFrom = async (source: string, params: string[]) =>
+    toItems(await db.getAllAsync<ItemRow>(`SELECT id, fields FROM ${source}`, params));
+
   return {
     loadItems: (boardId) => readItems(db, boardId),
+    getItems: (boardId, ids) =>
+      itemsFrom(`board_items WHERE boardId = ? AND id ${IN_IDS}`, [boardId, toJsonColumn(ids)]),
+    countItems: (boardId) => numberFrom(db, 'SELECT count(*) FROM board_items WHERE boardId = ?', [boardId]),
+    loadTexts: async (boardId) => textsOf(await itemsFrom(`${TEXT_ROWS} AND boardId = ?`, [boardId])),
 
-    async loadTexts(boardId) {
-      const sql = `SELECT id, fields FROM board_items INDEXED BY board_texts
-                   WHERE boardId = ? AND searchText IS NOT NULL ORDER BY id`;
-      return toTexts(await db.getAllAsync<ItemRow>(sql, [boardId]));
-    },
-
-    saveItems: (boardId, { put, removedIds }) =>
+    saveItems: (boardId, writes) =>
       write(async () => {
-        if (removedIds.length > 0) {
-          await db.runAsync(`DELETE FROM board_items WHERE boardId = ? AND id ${IN_IDS}`, [
-            boardId,
-            toJsonColumn(removedIds),
-          ]);
-        }
-        for (let start = 0; start < put.length; start += BATCH_ROWS) {
-          const rows = put
-            .slice(start, start + BATCH_ROWS)
-            .map((item) => [item.id, searchTextOf(item), toItemFields(item)]);
-          await db.runAsync(PUT_ITEMS, [boardId, toJsonColumn(rows)]);
-        }
+        for (const rows of inBatches(toBatchRows(writes))) await writeBatch(db, boardId, '?2', toJsonColumn(rows));
       }),
   };
 }

@@ -1,6 +1,8 @@
 import { NewerDatabaseError } from '../errors';
-import type { SqlDatabase } from './SqlDatabase';
-import { createTransactor } from './transactions';
+import type { Store } from '../Store';
+import { deriveAfresh } from './deriveAfresh';
+import { FILE_SETTINGS } from './fileUpkeep';
+import { numberFrom, type SqlDatabase } from './SqlDatabase';
 
 /** Entry n takes the database from version n to n + 1. Released entries never change. See docs/formats.md. */
 const MIGRATIONS = [
@@ -40,33 +42,47 @@ const MIGRATIONS = [
      PRIMARY KEY (boardId, id)
    ) WITHOUT ROWID;
    CREATE INDEX board_texts ON board_items (boardId, id, searchText) WHERE searchText IS NOT NULL;`,
+
+  `ALTER TABLE boards ADD COLUMN viewSize TEXT NOT NULL DEFAULT 'null';
+   ALTER TABLE boards ADD COLUMN pattern TEXT NOT NULL DEFAULT 'dots';
+   ALTER TABLE boards ADD COLUMN places TEXT NOT NULL DEFAULT '[]';
+
+   CREATE TABLE versions (
+     id INTEGER PRIMARY KEY, boardId TEXT REFERENCES boards (id) ON DELETE SET NULL,
+     replacedAt INTEGER NOT NULL, isBlank INTEGER NOT NULL,
+     updatedAt INTEGER NOT NULL, background TEXT NOT NULL, pattern TEXT NOT NULL, places TEXT NOT NULL
+   );
+   CREATE INDEX versions_of_board ON versions (boardId);
+
+   CREATE TABLE version_items (
+     versionId INTEGER NOT NULL REFERENCES versions (id), id TEXT NOT NULL, searchText TEXT, fields TEXT,
+     PRIMARY KEY (versionId, id)
+   ) WITHOUT ROWID;
+
+   CREATE TABLE batch_log (
+     id INTEGER PRIMARY KEY, boardId TEXT NOT NULL REFERENCES boards (id) ON DELETE CASCADE,
+     isLast INTEGER NOT NULL, batch TEXT NOT NULL
+   );
+   CREATE INDEX batch_log_ends ON batch_log (boardId) WHERE isLast;
+
+   CREATE TABLE deletions (
+     kind TEXT NOT NULL, id TEXT NOT NULL, deletedAt INTEGER NOT NULL, PRIMARY KEY (kind, id)
+   ) WITHOUT ROWID;
+
+   CREATE TABLE reserve (purpose TEXT, zeros BLOB);
+   CREATE TABLE upkeep (needsScrub INTEGER NOT NULL);
+   INSERT INTO upkeep SELECT user_version = 1 FROM pragma_user_version;`,
 ];
 
-// Large pages make fewer reads, which is what loading a board costs on the web. The journal file is kept, so that
-// there is still room to record a deletion when the disk is full.
-const SETTINGS = `
-  PRAGMA page_size = 16384;
-  PRAGMA cache_size = -24000;
-  PRAGMA foreign_keys = ON;
-  PRAGMA journal_mode = PERSIST;
-  PRAGMA journal_size_limit = 2097152;`;
-
-// Overwriting a scratch value grows that journal to a megabyte while there is room.
-const FIRST_LAUNCH = `
-  PRAGMA auto_vacuum = INCREMENTAL;
-  CREATE TABLE IF NOT EXISTS scratch AS SELECT zeroblob(1048576) AS bytes;
-  UPDATE scratch SET bytes = randomblob(1048576);
-  DROP TABLE scratch;
-  PRAGMA incremental_vacuum;`;
-
-/** Writes nothing to a file that is damaged, newer or already up to date. */
-export async function migrate(db: SqlDatabase): Promise<void> {
-  const [{ user_version: version }] = await db.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
+/** One transaction. Writes nothing to a file that is damaged, newer or already up to date. */
+export async function migrate(db: SqlDatabase, store: Store): Promise<void> {
+  const version = await numberFrom(db, 'SELECT user_version FROM pragma_user_version');
   if (version > MIGRATIONS.length) throw new NewerDatabaseError(version);
-  await db.execAsync(SETTINGS);
+  await db.execAsync(FILE_SETTINGS);
   if (version === MIGRATIONS.length) return;
-  if (version === 0) await db.execAsync(FIRST_LAUNCH);
-  await createTransactor(db).write(() =>
-    db.execAsync(`${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`),
-  );
+  if (version === 0) await db.execAsync('PRAGMA auto_vacuum = INCREMENTAL');
+  await store.transaction(async () => {
+    await db.execAsync(`${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`);
+    await deriveAfresh(db, store);
+  });
 }

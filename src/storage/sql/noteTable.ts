@@ -5,8 +5,8 @@ import { bodySchema } from '../bodySchema';
 import { noteSearchText } from '../matching';
 import { inListOrder, noteKey, readCursor, recencyKey, toPage } from '../paging';
 import { parseJson } from '../parseJson';
-import type { Store } from '../Store';
-import { containing, fromTextColumn, IN_IDS, toJsonColumn, updatingOnConflict } from './columns';
+import type { NoteSet, Store } from '../Store';
+import { containing, fromTextColumn, HOLDS_WORD, IN_IDS, toJsonColumn, updatingOnConflict } from './columns';
 import type { SqlDatabase } from './SqlDatabase';
 import type { Write } from './transactions';
 
@@ -41,16 +41,13 @@ function toDamagedNote(row: NoteRow): Note {
   return { ...fields, body: [], plainText: preview };
 }
 
-export async function searchNotes(db: SqlDatabase, needle: string, limit: number): Promise<Note[]> {
-  const rows = await db.getAllAsync<NoteRow>(
-    `SELECT id, ${SUMMARY}, body FROM notes WHERE id IN (
-       SELECT noteId FROM note_search WHERE searchText LIKE ? ESCAPE '\\' ORDER BY updatedAt DESC, noteId DESC LIMIT ?)`,
-    [containing(needle), limit],
-  );
-  return inListOrder(rows, recencyKey).map((row) => toNote(row) ?? toDamagedNote(row));
-}
+const IN_NOTE_SET = `IN (SELECT value FROM json_each(?) UNION ALL SELECT id FROM notes WHERE folderId ${IN_IDS})`;
+const toParams = ({ ids, folderIds }: NoteSet) => [toJsonColumn(ids), toJsonColumn(folderIds)];
 
-type NoteTable = Pick<Store, 'listNotes' | 'getNotes' | 'saveNote' | 'saveNotes' | 'deleteNote'>;
+type NoteTable = Pick<
+  Store,
+  'listNotes' | 'summarizeNotes' | 'getNotes' | 'searchNotes' | 'saveNote' | 'saveNotes' | 'deleteNote'
+>;
 
 export function noteTable(db: SqlDatabase, write: Write): NoteTable {
   const saveNotes: Store['saveNotes'] = (notes) =>
@@ -62,14 +59,29 @@ export function noteTable(db: SqlDatabase, write: Write): NoteTable {
     });
 
   return {
-    async listNotes({ folderId, after }) {
+    async listNotes({ folderId, unfiled, after }, except) {
       const rows = await db.getAllAsync<SummaryRow>(
         `SELECT id, ${SUMMARY} FROM notes
-         WHERE ${folderId === null ? '? IS NULL' : 'folderId = ?'} AND (pinned, listedAt, id) < (?, ?, ?)
-         ORDER BY pinned DESC, listedAt DESC, id DESC LIMIT ?`,
-        [folderId, ...readCursor(after), PAGE_ROWS + 1],
+         WHERE ${folderId === null && !unfiled ? '? IS NULL' : 'folderId IS ?'} AND (pinned, listedAt, id) < (?, ?, ?)
+         AND id NOT ${IN_NOTE_SET} ORDER BY pinned DESC, listedAt DESC, id DESC LIMIT ?`,
+        [folderId, ...readCursor(after), ...toParams(except), PAGE_ROWS + 1],
       );
       return toPage(rows.map(toSummary), noteKey);
+    },
+
+    async summarizeNotes(notes) {
+      const sql = `SELECT id, ${SUMMARY} FROM notes WHERE id ${IN_NOTE_SET}`;
+      return (await db.getAllAsync<SummaryRow>(sql, toParams(notes))).map(toSummary);
+    },
+
+    async searchNotes({ words, limit }, except) {
+      const rows = await db.getAllAsync<NoteRow>(
+        `SELECT id, ${SUMMARY}, body FROM notes WHERE id IN (
+           SELECT noteId FROM note_search WHERE noteId NOT ${IN_NOTE_SET} ${` AND ${HOLDS_WORD}`.repeat(words.length)}
+           ORDER BY updatedAt DESC, noteId DESC LIMIT ?)`,
+        [...toParams(except), ...words.map(containing), limit],
+      );
+      return inListOrder(rows, recencyKey).map((row) => toNote(row) ?? toDamagedNote(row));
     },
 
     async getNotes(ids) {

@@ -1,35 +1,38 @@
 import type { Store } from '../Store';
-import { boardTable, searchBoards } from './boardTable';
+import { batchLog } from './batchLog';
+import { boardTable } from './boardTable';
+import { erasing } from './erasing';
+import { fileUpkeep } from './fileUpkeep';
 import { folderTable } from './folderTable';
 import { itemTable } from './itemTable';
 import { migrate } from './migrations';
-import { noteTable, searchNotes } from './noteTable';
-import type { SqlDatabase } from './SqlDatabase';
+import { noteTable } from './noteTable';
+import { numberFrom, type SqlDatabase } from './SqlDatabase';
 import { createTransactor } from './transactions';
+import { versionTable } from './versionTable';
+
+const OLDEST_CHANGE = `
+  SELECT min(iif(createdAt > ?1, createdAt, updatedAt)) FROM (
+    SELECT 'note' AS kind, id, folderId, createdAt, updatedAt FROM notes
+    UNION ALL SELECT 'board', id, NULL, createdAt, updatedAt FROM boards
+  ) AS record WHERE updatedAt > ?1
+  AND NOT EXISTS (SELECT 1 FROM deletions WHERE kind = record.kind AND id = record.id)
+  AND NOT EXISTS (SELECT 1 FROM deletions WHERE kind = 'folder' AND id = record.folderId)`;
 
 export async function openSqlStore(db: SqlDatabase): Promise<Store> {
-  await migrate(db);
   const { transaction, write } = createTransactor(db);
-
-  return {
+  const store = {
     ...folderTable(db, write),
     ...noteTable(db, write),
     ...boardTable(db, write),
     ...itemTable(db, write),
+    ...batchLog(db, write),
+    ...versionTable(db, write),
+    ...erasing(db, write),
+    ...fileUpkeep(db),
+    oldestChangeSince: async (time: number) => (await numberFrom(db, OLDEST_CHANGE, [time])) || null,
     transaction,
-
-    search: async (needle, limit) => ({
-      notes: await searchNotes(db, needle, limit),
-      boards: await searchBoards(db, needle, limit),
-    }),
-
-    // On a full disk this can fail; the freed pages are reused all the same.
-    shrink: () => db.execAsync('PRAGMA incremental_vacuum').catch(() => undefined),
-
-    async bytesUsed() {
-      const sql = 'SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size';
-      const [{ bytes }] = await db.getAllAsync<{ bytes: number }>(sql, []);
-      return bytes;
-    },
   };
+  await migrate(db, store);
+  return store;
 }

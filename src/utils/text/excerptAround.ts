@@ -4,9 +4,9 @@ import { findMatch } from './findMatch';
 const LEAD_IN = 30;
 const FOLLOW_ON = 120;
 
-/** One line of `text` that shows the first match near its start, or the start of `text` when there is none. */
+/** One line of `text` that shows the best match near its start, or the start of `text` when there is none. */
 export function excerptAround(text: string, query: string): string {
-  const { start, end } = findMatch(text, query) ?? { start: 0, end: 0 };
+  const { start, end } = (text.length > LEAD_IN && findMatch(text, query)) || { start: 0, end: 0 };
   let before = text.slice(Math.max(0, start - 2 * LEAD_IN), start);
   if (start > LEAD_IN) {
     const leadIn = before.slice(cutText(before, before.length - LEAD_IN).length);

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { packPoints, packPressures } from '@/model';
+import { isClosedShape, isConnector, isText, packPoints, packPressures } from '@/model';
 import { makeItem } from '@/model/__tests__/makeItem';
 
 const PIECES = ['a', 'É', ' ', '\n', '\0', '\ud83d', '\udc00', '😀', 'я', '"', "'", '\\', '%', '_', '\u2028', '\ufeff'];
@@ -33,13 +33,24 @@ export const anyNote = record({
   updatedAt: time,
 }).map((note) => ({ ...note, pinned: note.pinnedAt !== null }));
 
+export const anyPlaces = fc.array(fc.tuple(anyText, coordinate, coordinate), { maxLength: 3 }).map((spots) =>
+  spots.map(([text, minX, minY], index) => ({
+    id: `p${index}`,
+    name: `P${text}`,
+    area: { minX, minY, maxX: minX + 390, maxY: minY + 844 },
+  })),
+);
+
 export const anyBoard = record({
   id: idFrom('b'),
   title: anyText.map((text) => `B${text}`),
   viewX: coordinate,
   viewY: coordinate,
   zoom: between(0.1, 8),
+  viewSize: fc.option(record({ width: between(1, 3000), height: between(1, 3000) })),
   background: fc.constantFrom('theme', 'white'),
+  pattern: fc.constantFrom('dots', 'squared', 'ruled', 'plain'),
+  places: anyPlaces,
   thumbnailPath: fc.constant(null),
   createdAt: time,
   updatedAt: time,
@@ -49,10 +60,13 @@ const ink = {
   id: idFrom('i'),
   z: fc.integer(),
   color: fc.constantFrom('#26201AFF', '#ff880080'),
+  pickedOn: fc.constantFrom(null, 'light', 'dark'),
   width: between(1, 40),
   createdAt: time,
 };
 const frame = { x: coordinate, y: coordinate, w: coordinate, h: coordinate };
+const label = fc.option(record({ text: anyText, fontSize: between(8, 96), w: between(0, 500), h: between(0, 500) }));
+const attachment = fc.option(record({ id: idFrom('i'), across: between(0, 1), down: between(0, 1) }));
 
 export const anyItem = fc
   .oneof(
@@ -67,7 +81,22 @@ export const anyItem = fc
       points: packPoints(samples.flatMap(([x, y]) => [x, y])),
       pressures: pressed ? packPressures(samples.map((sample) => sample[2])) : null,
     })),
-    record({ ...ink, ...frame, kind: fc.constantFrom('rect', 'ellipse', 'line', 'arrow') }),
-    record({ ...ink, ...frame, kind: fc.constant('text'), text: anyText, fontSize: between(8, 96) }),
+    record({ ...ink, ...frame, kind: fc.constantFrom('rect', 'ellipse', 'diamond'), label, isFilled: fc.boolean() }),
+    record({ ...ink, ...frame, kind: fc.constantFrom('line', 'arrow'), label, from: attachment, to: attachment }),
+    record({
+      ...ink,
+      ...frame,
+      kind: fc.constant('text'),
+      text: anyText,
+      fontSize: between(8, 96),
+      wrap: fc.oneof(fc.constant(24), between(1, 200)),
+    }),
   )
   .map((item) => JSON.parse(JSON.stringify(makeItem(item))));
+
+/** A board's items: each attached end is on a shape or text among them. */
+export const anyItems = fc.uniqueArray(anyItem, { selector: ({ id }) => id }).map((items) => {
+  const targetIds = items.filter((item) => isClosedShape(item) || isText(item)).map(({ id }) => id);
+  const orLoose = (end) => (targetIds.includes(end?.id) ? end : null);
+  return items.map((item) => (isConnector(item) ? { ...item, from: orLoose(item.from), to: orLoose(item.to) } : item));
+});

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { cutText, excerptAround, findMatch, findMatches, foldQuery, foldText } from '..';
+import { cutText, excerptAround, findMatch, findMatches, foldText } from '..';
 
 const FAMILY = '👨‍👩‍👧';
 const anyText = (maxLength) =>
@@ -16,14 +16,21 @@ test.each([
   ['ВСЕОБЩАЯ', 'всеобщая', 'ВСЕОБЩАЯ'],
   ['die Straße hinab', 'STRASSE', 'Straße'],
   ['ΟΔΟΣ', 'οδός', 'ΟΔΟΣ'],
-  ['İSTANBUL ışık', 'istanbul isik', 'İSTANBUL ışık'],
+  ['İSTANBUL ışık', 'istanbul isik', 'İSTANBUL', 'ışık'],
   ['Łódź', 'lodz', 'Łódź'],
   ['Tiếng Việt', ' viet ', 'Việt'],
   ['كَتَبَ', 'كتب', 'كَتَبَ'],
   ['it’s', "it's", 'it’s'],
-  ['two\nlines', 'two lines', 'two\nlines'],
-])('in %j, the query %j finds %j', (text, query, found) => {
-  expect(matched(text, query)).toEqual([found]);
+  ['two\nlines', 'lines  two', 'two', 'lines'],
+  ['10\u00a0km', '10\u3000km', '10', 'km'],
+  ['1914–1918', '1914-1918', '1914–1918'],
+  ['e-mail', 'e‑mail', 'e-mail'],
+  ['x=“y”;', 'x="y";', 'x=“y”;'],
+  ['a plain word', '„plain“', 'plain'],
+  ['hy\u00adphen', 'hyphen', 'hy\u00adphen'],
+  ['photosynthesis', 'synthesis photos', 'photosynthesis'],
+])('in %j, the query %j finds %j', (text, query, ...found) => {
+  expect(matched(text, query)).toEqual(found);
 });
 
 test('vowel signs that make another word are not ignored, and a blank query finds nothing', () => {
@@ -34,13 +41,19 @@ test('every match is found', () => {
   expect(matched('Été, ete, ÉTÉ', 'ete')).toEqual(['Été', 'ete', 'ÉTÉ']);
 });
 
+test('the place to show is where the words are together', () => {
+  const text = `A hotel. ${'More words. '.repeat(20)}Book the hotel in Bern`;
+  expect(findMatch(text, 'bern hotel trip').start).toBe(text.lastIndexOf('hotel'));
+  expect(excerptAround(text, 'bern hotel')).toContain('hotel in Bern');
+});
+
 test('a match is mapped back exactly, however much folding changes the text before it', async () => {
   await fc.assert(
     fc.property(anyText(400), anyText(20), (before, after) => {
       const text = `${before}Žižka${after}`;
       expect(findMatch(text, 'zizka')).toEqual({ start: before.length, end: before.length + 5 });
       const excerpt = excerptAround(text, 'zizka');
-      expect(foldText(excerpt)).toContain(foldQuery('zizka'));
+      expect(foldText(excerpt)).toContain('zizka');
       expect([excerpt.indexOf('Ž') < 45, excerpt.isWellFormed()]).toEqual([true, true]);
     }),
   );
