@@ -1,10 +1,11 @@
-import type { ItemWrites, LoadedItems } from '@/model';
+import type { BoardItem, ItemWrites, LoadedItems } from '@/model';
 import type {
   BackupFile,
   BackupJob,
   BackupReport,
   Board,
   BoardVersion,
+  Bounds,
   CarriedPreferences,
   DeletedRecord,
   Folder,
@@ -49,6 +50,8 @@ export type Notebook = {
 
   /** In no particular order. */
   loadItems(boardId: string): Promise<LoadedItems>;
+  /** Some of a large board's items in `area`, only to be shown while it is read. Null when it is quick to read whole. */
+  glimpseItems(boardId: string, area: Bounds): Promise<readonly BoardItem[] | null>;
   /** Starts the write at once. It is stored whole or not at all, and sets the board's `updatedAt`. */
   saveItems(boardId: string, writes: ItemWrites): void;
 

@@ -2,6 +2,7 @@ import type { BoardItem, ItemWrites, LoadedItems } from '@/model';
 import type {
   Board,
   BoardVersion,
+  Bounds,
   Folder,
   FolderSummary,
   Note,
@@ -55,6 +56,7 @@ export type Store = {
   duplicateBoard(id: string, copy: Board): Promise<void>;
 
   loadItems(boardId: string): Promise<LoadedItems>;
+  glimpseItems(boardId: string, area: Bounds): Promise<readonly BoardItem[] | null>;
   /** Leaves out those that are missing or damaged. */
   getItems(boardId: string, ids: readonly string[]): Promise<readonly BoardItem[]>;
   countItems(boardId: string): Promise<number>;

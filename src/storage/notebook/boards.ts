@@ -24,6 +24,7 @@ export function boardsOf(queue: WriteQueue) {
     listBoards: (after) => inTurn(() => view.listBoards(after)),
     getBoard: (id) => inTurn(() => view.getBoard(id)),
     loadItems: (boardId) => inTurn(() => view.loadItems(boardId)),
+    glimpseItems: (boardId, area) => inTurn(() => view.glimpseItems(boardId, area)),
 
     createBoard(board) {
       edits.boards.set(board.id, { created: board, changes: {}, items: new Map() });

@@ -1,4 +1,4 @@
-import type { Board } from '@/types';
+import type { Board, Bounds } from '@/types';
 import { toItemWrites, withEdits } from '../itemEdits';
 import { matchBoard, textsOf } from '../matching';
 import { inListOrder, mergePage, recencyKey } from '../paging';
@@ -38,6 +38,9 @@ export function viewOfBoards(store: Store, edits: UnsavedEdits, deletions: Delet
       const stored = await store.loadItems(boardId);
       return itemEditsOf(edits, boardId).reduce(withEdits, stored);
     },
+
+    glimpseItems: async (boardId: string, area: Bounds) =>
+      itemEditsOf(edits, boardId).some(({ size }) => size > 0) ? null : store.glimpseItems(boardId, area),
 
     async searchBoards(search: Search) {
       const ids = editedIds();

@@ -2,7 +2,7 @@ import { inBatches } from '../itemEdits';
 import { textsOf } from '../matching';
 import type { Search, Store } from '../Store';
 import { containing, HOLDS_WORD, IN_IDS, toJsonColumn } from './columns';
-import { readItems, toItem, type ItemRow } from './itemReading';
+import { readGlimpse, readItems, toItem, type ItemRow } from './itemReading';
 import { toBatchRows, writeBatch } from './itemWriting';
 import { numberFrom, type SqlDatabase } from './SqlDatabase';
 import type { Write } from './transactions';
@@ -25,7 +25,7 @@ export async function searchTexts(db: SqlDatabase, boards: readonly { id: string
   return (id: string) => textsOf(toItems(rows.filter(({ boardId }) => boardId === id)));
 }
 
-type ItemTable = Pick<Store, 'loadItems' | 'getItems' | 'countItems' | 'loadTexts' | 'saveItems'>;
+type ItemTable = Pick<Store, 'loadItems' | 'glimpseItems' | 'getItems' | 'countItems' | 'loadTexts' | 'saveItems'>;
 
 export function itemTable(db: SqlDatabase, write: Write): ItemTable {
   const itemsFrom = async (source: string, params: string[]) =>
@@ -33,6 +33,7 @@ export function itemTable(db: SqlDatabase, write: Write): ItemTable {
 
   return {
     loadItems: (boardId) => readItems(db, boardId),
+    glimpseItems: (boardId, area) => readGlimpse(db, boardId, area),
     getItems: (boardId, ids) =>
       itemsFrom(`board_items WHERE boardId = ? AND id ${IN_IDS}`, [boardId, toJsonColumn(ids)]),
     countItems: (boardId) => numberFrom(db, 'SELECT count(*) FROM board_items WHERE boardId = ?', [boardId]),

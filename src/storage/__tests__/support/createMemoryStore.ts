@@ -98,6 +98,7 @@ export function createMemoryStore(): Store & { failWrites(failing: boolean): voi
     duplicateBoard: (id, copy) => write(() => putBoard(copy, db.items.get(id))),
 
     loadItems: async (boardId) => ({ items: itemsOf(boardId), unreadable: 0 }),
+    glimpseItems: async () => null,
     getItems: async (boardId, ids) => ids.flatMap((id) => db.items.get(boardId)?.get(id) ?? []),
     countItems: async (boardId) => itemsOf(boardId).length,
     loadTexts: async (boardId) => textsOf(itemsOf(boardId)),
