@@ -1,6 +1,6 @@
 import { Dialog, ProgressBar, SettingGroup, PreferenceLine } from '@/components/ui';
 import { useBackup, useStorageUsed } from '@/hooks/data';
-import { useLastBackup } from '@/hooks/data/useLastBackup';
+import { useLastBackup } from '@/hooks/backup/useLastBackup';
 import { formatBytes, formatDate } from '@/utils/format';
 
 const JOB_TITLES = { backup: 'Backing up', restore: 'Restoring' };

@@ -6,7 +6,7 @@ import { useNotebook } from '@/providers/NotebookProvider';
 import { usePreferences } from '@/providers/PreferencesProvider';
 import type { BackupJob, BackupReport } from '@/types/notebook';
 import { describeBackup, describeRestore } from './backupMessages';
-import { useLastBackup } from './useLastBackup';
+import { useLastBackup } from '@/hooks/backup/useLastBackup';
 
 type Progress = { readonly kind: 'backup' | 'restore'; readonly fraction: number | null };
 type Result = {
