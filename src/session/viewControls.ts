@@ -1,29 +1,29 @@
-import { cameraShowing, fitCamera, frameBounds, nudgeIntoClear, zoomAboutCenter, type Scene } from '@/engine';
-import type { TextBlock } from '@/model';
+import {
+  cameraShowing,
+  createWayfinder,
+  frameBounds,
+  nudgeIntoClear,
+  roomIn,
+  zoomAboutCenter,
+  type Scene,
+  type Viewer,
+} from '@/engine';
+import type { BoardItem, TextBlock } from '@/model';
 import { caretRect } from '@/render/text';
-import type { Bounds, Camera } from '@/types';
-import { inflate } from '@/utils/geometry';
+import type { Bounds } from '@/types';
 
 // In screen pixels.
-const BREATHING_ROOM = 12;
 const SMALLEST_TYPED_TEXT = 12;
-
-type Viewer = {
-  camera(): Camera;
-  /** The part of the screen that no bar covers. */
-  clear(): Bounds;
-  look(camera: Camera, isAnimated: boolean): void;
-};
 
 /** The ways the app itself moves the view. */
 export function createViewControls(scene: Scene, viewer: Viewer) {
-  const roomy = () => inflate(viewer.clear(), -BREATHING_ROOM);
+  const roomy = () => roomIn(viewer.clear());
   return {
-    fit: () => viewer.look(fitCamera(scene, roomy()), true),
+    ...createWayfinder(scene, viewer),
     resetZoom: () => viewer.look(zoomAboutCenter(viewer.camera(), viewer.clear(), 1), true),
     jumpTo: (bounds: Bounds) => viewer.look(frameBounds(bounds, roomy()), false),
 
-    reveal(changed: readonly Bounds[]): void {
+    reveal(changed: readonly BoardItem[]): void {
       const camera = cameraShowing(changed, viewer.camera(), roomy());
       if (camera) viewer.look(camera, true);
     },

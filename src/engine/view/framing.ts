@@ -1,10 +1,17 @@
 import { ZOOM_RANGE } from '@/constants';
+import type { BoardItem } from '@/model';
 import type { Bounds, Camera } from '@/types';
-import { centerOf, clamp, inflate, overlaps, unionOf } from '@/utils/geometry';
-import type { Scene } from '../scene/scene';
+import { centerOf, inflate, unionOf } from '@/utils/geometry';
+import { AREA_GAP, findAreas, mainOf, partsOf, type Area, type AreaPart } from '../areas';
 import { panCamera, pinCamera, toCanvas } from '../touch/camera';
+import { paintsIn } from './nearestInk';
 
 // Each function takes `clear`: the part of the screen that no bar covers, in screen pixels.
+
+const BREATHING_ROOM = 12;
+
+/** Where framed work goes, so that it does not touch the bars or the screen's edge. */
+export const roomIn = (clear: Bounds) => inflate(clear, -BREATHING_ROOM);
 
 const fittingZoom = (bounds: Bounds, clear: Bounds) =>
   Math.min(
@@ -12,7 +19,9 @@ const fittingZoom = (bounds: Bounds, clear: Bounds) =>
     (clear.maxY - clear.minY) / (bounds.maxY - bounds.minY),
   );
 
-function areaInClear(camera: Camera, clear: Bounds): Bounds {
+export const canFit = (bounds: Bounds, clear: Bounds) => fittingZoom(bounds, clear) >= ZOOM_RANGE.min;
+
+export function areaInClear(camera: Camera, clear: Bounds): Bounds {
   const min = toCanvas(camera, { x: clear.minX, y: clear.minY });
   const max = toCanvas(camera, { x: clear.maxX, y: clear.maxY });
   return { minX: min.x, minY: min.y, maxX: max.x, maxY: max.y };
@@ -23,34 +32,20 @@ export function frameBounds(bounds: Bounds, clear: Bounds, largestZoom = 1): Cam
   return pinCamera(centerOf(bounds), centerOf(clear), Math.min(largestZoom, fittingZoom(bounds, clear)));
 }
 
-/** Shows everything or, when that cannot fit, the latest item and as much around it as does. */
-export function fitCamera(scene: Scene, clear: Bounds): Camera {
-  const all = scene.bounds();
-  if (!all) return { x: 0, y: 0, zoom: 1 };
-  if (fittingZoom(all, clear) >= ZOOM_RANGE.min) return frameBounds(all, clear);
-
-  const latest = scene.items().reduce((a, b) => ((b.createdAt - a.createdAt || b.z - a.z) > 0 ? b : a));
-  const halfWidth = (clear.maxX - clear.minX) / ZOOM_RANGE.min / 2;
-  const halfHeight = (clear.maxY - clear.minY) / ZOOM_RANGE.min / 2;
-  const nearby = unionOf(scene.query(inflate(latest, 2 * Math.max(halfWidth, halfHeight)))) ?? latest;
-  if (fittingZoom(nearby, clear) >= ZOOM_RANGE.min) return frameBounds(nearby, clear);
-
-  const within = (value: number, min: number, max: number, half: number) =>
-    max - min < 2 * half ? (min + max) / 2 : clamp(value, min + half, max - half);
-  const { x, y } = centerOf(latest);
-  const center = {
-    x: within(x, nearby.minX, nearby.maxX, halfWidth),
-    y: within(y, nearby.minY, nearby.maxY, halfHeight),
-  };
-  return pinCamera(center, centerOf(clear), ZOOM_RANGE.min);
+/** The areas in order, with each that is too large to be seen at once cut into parts that are not. */
+export function screenfulsOf(areas: readonly Area[], clear: Bounds): AreaPart[] {
+  // A part can overshoot its size by a patch on each side.
+  const reach = (pixels: number) => Math.max(AREA_GAP, pixels / ZOOM_RANGE.min - 2 * AREA_GAP);
+  const size = { width: reach(clear.maxX - clear.minX), height: reach(clear.maxY - clear.minY) };
+  return areas.flatMap((area) => (canFit(area, clear) ? area : partsOf(area, size)));
 }
 
-/** Null when some of `changed` is in view already. */
-export function cameraShowing(changed: readonly Bounds[], camera: Camera, clear: Bounds): Camera | null {
+/** Null when some of the ink of `changed` is in view already. */
+export function cameraShowing(changed: readonly BoardItem[], camera: Camera, clear: Bounds): Camera | null {
   const visible = areaInClear(camera, clear);
-  const all = unionOf(changed);
-  if (!all || changed.some((bounds) => overlaps(bounds, visible))) return null;
-  return frameBounds(fittingZoom(all, clear) < ZOOM_RANGE.min ? changed[0] : all, clear, camera.zoom);
+  const all = changed.some((item) => paintsIn(item, visible)) ? null : unionOf(changed);
+  const shown = all && (canFit(all, clear) ? all : mainOf(screenfulsOf(findAreas(changed), clear)));
+  return shown && frameBounds(shown, clear, camera.zoom);
 }
 
 /** The least pan that brings all of `bounds` into the clear; the same camera when none is needed. */

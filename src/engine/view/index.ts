@@ -1,1 +1,6 @@
-export { cameraShowing, fitCamera, frameBounds, nudgeIntoClear, zoomAboutCenter } from './framing';
+export { layOutMap } from './boardMap';
+export { areaInClear, cameraShowing, frameBounds, nudgeIntoClear, roomIn, zoomAboutCenter } from './framing';
+export { placeAt, movePlace, freePlaceName } from './places';
+export { fromStoredView, toStoredView } from './storedView';
+export { createWayfinder } from './wayfinder';
+export type { Viewer } from './wayfinder';

@@ -1,0 +1,106 @@
+import { ZOOM_RANGE } from '@/constants';
+import type { BoardItem } from '@/model';
+import type { Bounds, Camera, Place, Point } from '@/types';
+import { centerOf, unionOf } from '@/utils/geometry';
+import { findAreas, mainOf, type Area } from '../areas';
+import type { Scene } from '../scene/scene';
+import { pinCamera } from '../touch/camera';
+import { areaInClear, canFit, frameBounds, roomIn, screenfulsOf } from './framing';
+import { nearestWork, paintsIn } from './nearestInk';
+
+export type Viewer = {
+  camera(): Camera;
+  /** The part of the screen that no bar covers. */
+  clear(): Bounds;
+  selected(): readonly BoardItem[];
+  look(camera: Camera, isAnimated: boolean): void;
+};
+
+/** The areas that Fit could not show at once, and the one that it shows. */
+type AreaTour = { readonly stops: readonly Bounds[]; readonly index: number; readonly revision: number };
+
+/** Screen pixels left free beneath an area, for the control that steps to the others. */
+const STEPPER_ROOM = 56;
+/** The least at which handwriting can be read. */
+const READING_ZOOM = 0.5;
+
+/** Finds work on an open board and takes the view there. */
+export function createWayfinder(scene: Scene, viewer: Viewer) {
+  const listeners = new Set<() => void>();
+  let found: { readonly areas: readonly Area[]; readonly revision: number } | null = null;
+  let tour: AreaTour | null = null;
+  let placeId: string | null = null;
+
+  const room = () => roomIn(viewer.clear());
+  const viewArea = () => areaInClear(viewer.camera(), viewer.clear());
+  const announce = () => listeners.forEach((listener) => listener());
+
+  function areas() {
+    if (found?.revision !== scene.revision()) found = { areas: findAreas(scene.items()), revision: scene.revision() };
+    return screenfulsOf(found.areas, room());
+  }
+
+  function flyWith(camera: Camera, nextTour: AreaTour | null = null) {
+    viewer.look(camera, true);
+    tour = nextTour;
+    announce();
+  }
+
+  function tourTo(stops: readonly Bounds[], index: number) {
+    const above = { ...room(), maxY: room().maxY - STEPPER_ROOM };
+    const camera = frameBounds(stops[index], canFit(stops[index], above) ? above : room());
+    flyWith(camera, stops.length > 1 ? { stops, index, revision: scene.revision() } : null);
+  }
+
+  return {
+    areas,
+    viewArea,
+    tourTo,
+
+    /** Frames the selection, or else everything. When that needs less than the smallest zoom, the main work. */
+    fit(): void {
+      const selected = viewer.selected();
+      const selection = unionOf(selected);
+      const all = selection ?? scene.bounds();
+      if (!all) return flyWith({ x: 0, y: 0, zoom: 1 });
+      const largestZoom = selection ? Math.max(1, viewer.camera().zoom) : 1;
+      if (canFit(all, room())) return flyWith(frameBounds(all, room(), largestZoom));
+      const stops = selection ? screenfulsOf(findAreas(selected), room()) : areas();
+      const main = mainOf(stops);
+      if (main) tourTo(stops, stops.indexOf(main));
+    },
+
+    flyTo(target: Bounds | Point): void {
+      const zoom = Math.max(READING_ZOOM, viewer.camera().zoom);
+      flyWith('minX' in target ? frameBounds(target, room()) : pinCamera(target, centerOf(room()), zoom));
+    },
+
+    /** Null while any ink is in view. */
+    wayToWork() {
+      const visible = viewArea();
+      return scene.hasItemIn(visible, (item) => paintsIn(item, visible)) ? null : nearestWork(scene, areas(), visible);
+    },
+
+    visitPlace({ id, area }: Place): void {
+      placeId = id;
+      flyWith(frameBounds(area, viewer.clear(), ZOOM_RANGE.max));
+    },
+
+    /** Sets the place from which next and previous count, without moving the view. */
+    markPlace(id: string | null): void {
+      placeId = id;
+      tour = null;
+      announce();
+    },
+
+    /** An edit ends it, since the areas may have changed. */
+    areaTour: () => (tour?.revision === scene.revision() ? tour : null),
+    placeId: () => placeId,
+
+    /** For changes to `areaTour` and `placeId`. */
+    watchSteps(listener: () => void): () => void {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
