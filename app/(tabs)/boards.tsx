@@ -14,6 +14,7 @@ export default function BoardsTab() {
   const { create } = useBoardActions();
   const { rows, loading, failed, loadMore, reload } = usePagedRows('boards', readBoards);
   const [menuTarget, setMenuTarget] = useState<BoardMenuTarget | null>(null);
+  const [moved, setMoved] = useState<Board | null>(null);
   const open = useCallback((board: Board) => openOnce(() => routeOf(board)), [openOnce]);
   const openMenu = useCallback((board: Board, at: Point) => setMenuTarget({ board, at }), []);
 
@@ -21,16 +22,22 @@ export default function BoardsTab() {
 
   if (failed) return <ReadFailure title="Couldn't load your boards" onRetry={reload} />;
 
+  function startBoard() {
+    const board = create(rows);
+    setMoved(board);
+    return routeOf(board);
+  }
+
   return (
     <Screen>
       <TabHeader overline="Room to draw" title="Boards" />
       {isEmpty ? (
         <BlankState art="sketch" title="No boards yet" hint="Sketch, plan and write on a canvas with no edges." />
       ) : (
-        <BoardGrid boards={rows} onOpen={open} onMenu={openMenu} onEndReached={loadMore} />
+        <BoardGrid boards={rows} moved={moved} onOpen={open} onMenu={openMenu} onEndReached={loadMore} />
       )}
-      <CreateButton label="New board" extended={isEmpty} onPress={() => openOnce(() => routeOf(create()))} />
-      <BoardMenu target={menuTarget} onClose={() => setMenuTarget(null)} />
+      <CreateButton label="New board" extended={isEmpty} onPress={() => openOnce(startBoard)} />
+      <BoardMenu target={menuTarget} onMoved={setMoved} onClose={() => setMenuTarget(null)} />
     </Screen>
   );
 }

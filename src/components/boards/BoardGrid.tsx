@@ -1,5 +1,5 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { CREATE_BUTTON_CLEARANCE } from '@/components/ui';
 import type { Board } from '@/types';
@@ -12,16 +12,32 @@ const NO_ANCHORING = { disabled: true };
 
 const idOf = (board: Board) => board.id;
 
-type BoardGridProps = BoardTileActions & { boards: readonly Board[]; onEndReached: () => void };
+type BoardGridProps = BoardTileActions & {
+  boards: readonly Board[];
+  /** Its tile is brought into view once the list has been read again. */
+  moved: Board | null;
+  onEndReached: () => void;
+};
 
-export function BoardGrid({ boards, onOpen, onMenu, onEndReached }: BoardGridProps) {
+export function BoardGrid({ boards, moved, onOpen, onMenu, onEndReached }: BoardGridProps) {
   const columns = Math.max(2, Math.floor(useWindowDimensions().width / NARROWEST_TILE));
   const renderTile = useCallback(
     ({ item }: ListRenderItemInfo<Board>) => <BoardTile board={item} onOpen={onOpen} onMenu={onMenu} />,
     [onOpen, onMenu],
   );
+
+  const list = useRef<FlashListRef<Board>>(null);
+  const followed = useRef<Board | null>(null);
+  useEffect(() => {
+    const index = boards.findIndex((board) => board.id === moved?.id && board !== moved);
+    if (index < 0 || followed.current === moved) return;
+    followed.current = moved;
+    void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  }, [boards, moved]);
+
   return (
     <FlashList
+      ref={list}
       data={boards}
       numColumns={columns}
       keyExtractor={idOf}

@@ -1,12 +1,13 @@
 import { memo } from 'react';
 import { Image, View } from 'react-native';
-import { AppText, PaperCard } from '@/components/ui';
+import { AppText, MenuButton, PaperCard } from '@/components/ui';
 import { PAPER_COLORS } from '@/constants';
 import { useThumbnail } from '@/hooks/export';
+import { useToday } from '@/hooks/shell';
+import { paperFor } from '@/model/ink';
 import { usePalette } from '@/theme';
 import type { Board, Point } from '@/types';
-import { paperFor } from '@/model/ink';
-import { formatDate } from '@/utils/format';
+import { formatDate, splitTitle } from '@/utils/format';
 
 export type BoardTileActions = { onOpen: (board: Board) => void; onMenu: (board: Board, at: Point) => void };
 
@@ -15,15 +16,17 @@ type BoardTileProps = BoardTileActions & { board: Board };
 export const BoardTile = memo(function BoardTile({ board, onOpen, onMenu }: BoardTileProps) {
   const paper = PAPER_COLORS[paperFor(board.background, usePalette().scheme)];
   const uri = useThumbnail(board);
-  const date = formatDate(board.updatedAt);
+  const date = formatDate(board.updatedAt, useToday());
+  const { stem, tag } = splitTitle(board.title);
+  const openMenu = (at: Point) => onMenu(board, at);
   return (
-    <View className="p-1.5">
+    <View role="group" aria-label={board.title} className="grow p-1.5">
       <PaperCard
         id={board.id}
         label={`${board.title}, ${date}`}
         onPress={() => onOpen(board)}
-        onMenu={(at) => onMenu(board, at)}
-        className=""
+        onMenu={openMenu}
+        className="grow"
       >
         <View
           aria-hidden
@@ -32,15 +35,25 @@ export const BoardTile = memo(function BoardTile({ board, onOpen, onMenu }: Boar
         >
           {uri && <Image source={{ uri }} fadeDuration={0} style={{ flex: 1 }} />}
         </View>
-        <View className="px-3 pb-3 pt-2">
-          <AppText variant="action" numberOfLines={1}>
-            {board.title}
-          </AppText>
-          <AppText variant="caption" tone="onSurfaceVariant">
+        <View className="grow justify-between px-3 pb-[15px] pt-2">
+          <View className="flex-row flex-wrap gap-x-1.5">
+            <AppText variant="action" numberOfLines={tag ? 1 : 2} className="max-w-full">
+              {stem}
+            </AppText>
+            {tag && (
+              <AppText variant="action" numberOfLines={1} className="max-w-full">
+                {tag}
+              </AppText>
+            )}
+          </View>
+          <AppText variant="caption" tone="onSurfaceVariant" className="pr-7">
             {date}
           </AppText>
         </View>
       </PaperCard>
+      <View className="absolute bottom-1.5 right-1.5">
+        <MenuButton label="More options" onMenu={openMenu} />
+      </View>
     </View>
   );
 });

@@ -4,43 +4,70 @@ import { blankBoard } from '@/model/boards';
 import { device } from '@/platform/device';
 import { useNotebook } from '@/providers/NotebookProvider';
 import { useToast } from '@/providers/ToastProvider';
-import type { Board } from '@/types';
-import { datedTitle } from '@/utils/format';
-import { cutText } from '@/utils/text';
+import type { Notebook } from '@/storage';
+import type { Board, BoardVersion, Page } from '@/types';
+import { copyTitle, formatMoment, freeTitle } from '@/utils/format';
 
-const COPY_SUFFIX = ' copy';
+async function readTitles(notebook: Notebook) {
+  const titles = new Set<string>();
+  let after: string | null = null;
+  do {
+    const { rows, next }: Page<Board> = await notebook.listBoards(after);
+    rows.forEach((board) => titles.add(board.title));
+    after = next;
+  } while (after !== null);
+  return titles;
+}
 
-/** What the list does to whole boards. */
+/** What is done to whole boards. */
 export function useBoardActions() {
   const notebook = useNotebook();
   const toast = useToast();
   const removeThumbnail = useThumbnailRemoval();
 
-  function freshFields() {
+  async function copyOf(board: Board, titleAmong: (taken: ReadonlySet<string>) => string): Promise<Board> {
+    const title = titleAmong(await readTitles(notebook));
     const now = Date.now();
-    return { id: device.newId(), thumbnailPath: null, createdAt: now, updatedAt: now };
+    return { ...board, id: device.newId(), title, thumbnailPath: null, createdAt: now, updatedAt: now };
   }
 
   return {
-    create(): Board {
+    /** `recent` are the latest boards, among which any from the same minute will be. */
+    create(recent: readonly Board[]): Board {
       const now = Date.now();
-      const board = blankBoard(device.newId(), datedTitle('Board', now), now);
+      const taken = new Set(recent.map((board) => board.title));
+      const tagFor = (number: number) => (number > 1 ? ` (${number})` : '');
+      const board = blankBoard(
+        device.newId(),
+        freeTitle(`Board ${formatMoment(now)}`, tagFor, taken, TITLE_LIMIT),
+        now,
+      );
       notebook.createBoard(board);
       return board;
     },
-    rename(board: Board, title: string) {
-      if (title !== board.title) notebook.updateBoard(board.id, { title, updatedAt: Date.now() });
+
+    rename: (board: Board, title: string) => notebook.updateBoard(board.id, { title, updatedAt: Date.now() }),
+
+    /** Rejects when the copy cannot be written. */
+    async duplicate(board: Board): Promise<Board> {
+      const copy = await copyOf(board, (taken) => copyTitle(board.title, taken, TITLE_LIMIT));
+      await notebook.duplicateBoard(board.id, copy);
+      return copy;
     },
-    duplicate(board: Board) {
-      const title = cutText(board.title, TITLE_LIMIT - COPY_SUFFIX.length) + COPY_SUFFIX;
-      notebook.duplicateBoard(board.id, { ...board, ...freshFields(), title }).then(
-        () => toast('Board duplicated'),
-        () => toast("Couldn't duplicate — free some space"),
-      );
+
+    /** Rejects when the copy cannot be written. */
+    async copyVersion(board: Board, version: BoardVersion): Promise<Board> {
+      const tagFor = (number: number) => ` (${formatMoment(version.updatedAt)}${number > 1 ? `, ${number}` : ''})`;
+      const copy = await copyOf(board, (taken) => freeTitle(board.title, tagFor, taken, TITLE_LIMIT));
+      await notebook.copyVersion(version, copy);
+      return copy;
     },
-    remove(board: Board) {
-      void notebook.deleteBoard(board.id);
-      removeThumbnail(board.id);
+
+    remove({ id }: Board): void {
+      void notebook.deleteBoard(id);
+      // A restored board draws its thumbnail again.
+      removeThumbnail(id);
+      toast('Board deleted', { label: 'Undo', onPress: () => void notebook.restoreDeleted({ kind: 'board', id }) });
     },
   };
 }

@@ -9,8 +9,8 @@ export function formatDate(ms: number, now = Date.now()): string {
   return (date.getFullYear() === today.getFullYear() ? DAY : DAY_AND_YEAR).format(date);
 }
 
-export function datedTitle(noun: string, ms: number): string {
-  return `${noun} ${DAY.format(ms)}, ${TIME.format(ms)}`;
+export function formatMoment(ms: number): string {
+  return `${DAY.format(ms)}, ${TIME.format(ms)}`;
 }
 
 export function formatBytes(bytes: number): string {

@@ -1,1 +1,2 @@
-export { countOf, datedTitle, formatBytes, formatDate } from './format';
+export { countOf, formatBytes, formatDate, formatMoment } from './format';
+export { copyTitle, freeTitle, splitTitle } from './titles';

@@ -1,4 +1,4 @@
-import { countOf, formatBytes, formatDate } from '..';
+import { copyTitle, countOf, formatBytes, formatDate, splitTitle } from '..';
 
 test.each([
   [0, '0 KB'],
@@ -17,3 +17,23 @@ test('a date is the time today, the day this year, and has a year otherwise', ()
 test('only one is singular', () => {
   expect([0, 1, 2].map((count) => countOf(count, 'note'))).toEqual(['0 notes', '1 note', '2 notes']);
 });
+
+test('each copy gets a title of its own, also a copy of a copy', () => {
+  const taken = new Set(['Plan', 'Plan copy', 'Plan copy 2']);
+  expect(['Plan', 'Plan copy', 'Trip'].map((title) => copyTitle(title, taken, 200))).toEqual([
+    'Plan copy 3',
+    'Plan copy 3',
+    'Trip copy',
+  ]);
+});
+
+test('a title at the limit gives way to the ending of its copy', () => {
+  expect(copyTitle('Photosynthesis', new Set(['Photosynt copy']), 14)).toBe('Photosy copy 2');
+});
+
+test.each([
+  ['Board Jan 7, 6:18 PM copy 2', 'Board Jan 7, 6:18 PM', 'copy 2'],
+  ['Plan (7 Jan, 18:18)', 'Plan', '(7 Jan, 18:18)'],
+  ['A copy of sorts', 'A copy of sorts', null],
+  ['copy', 'copy', null],
+])('the ending of “%s” is told from the rest', (title, stem, tag) => expect(splitTitle(title)).toEqual({ stem, tag }));
