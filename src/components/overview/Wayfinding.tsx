@@ -1,0 +1,53 @@
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { View } from 'react-native';
+import { placeAt } from '@/engine';
+import type { BoardSession, SessionState } from '@/session';
+import type { Board } from '@/types';
+import { EdgePointer } from './EdgePointer';
+import { Stepper } from './Stepper';
+
+type WayfindingProps = { session: BoardSession; state: SessionState; board: Board; onOverview: () => void };
+
+/** Fills the clear part of the canvas, and is empty unless there is somewhere to lead. Renders with each new `state`. */
+export function Wayfinding({ session, state, board: { places }, onOverview }: WayfindingProps) {
+  const tour = useSyncExternalStore(session.watchSteps, session.areaTour);
+  const placeId = useSyncExternalStore(session.watchSteps, session.placeId);
+
+  // A lesson goes on from the place at which the board was closed.
+  const resume = useEffectEvent(() => session.markPlace(placeAt(places, session.viewArea())?.id ?? null));
+  useEffect(() => resume(), [session]);
+
+  if (state.draft) return null;
+
+  const way = session.wayToWork();
+  const placeIndex = places.findIndex((place) => place.id === placeId);
+  const common = { onOverview, onClose: () => session.markPlace(null) };
+
+  return (
+    <View pointerEvents="box-none" className="absolute inset-0 gap-2 p-2">
+      <View pointerEvents="box-none" className="flex-1">
+        {way && <EdgePointer angle={way.angle} onPress={() => session.flyTo(way.part)} />}
+      </View>
+      {tour && (
+        <Stepper
+          noun="area"
+          title="There is more"
+          index={tour.index}
+          count={tour.stops.length}
+          onStep={(index) => session.tourTo(tour.stops, index)}
+          {...common}
+        />
+      )}
+      {!tour && placeIndex >= 0 && (
+        <Stepper
+          noun="place"
+          title={places[placeIndex].name}
+          index={placeIndex}
+          count={places.length}
+          onStep={(index) => session.visitPlace(places[index])}
+          {...common}
+        />
+      )}
+    </View>
+  );
+}

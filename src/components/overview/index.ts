@@ -1,0 +1,3 @@
+export { EarlierVersions } from './EarlierVersions';
+export { Overview } from './Overview';
+export { Wayfinding } from './Wayfinding';
