@@ -1,7 +1,7 @@
 import {
+  areaInClear,
   createEditor,
   keepCenter,
-  visibleArea,
   type BoardDocument,
   type EditorState,
   type Gesture,
@@ -21,7 +21,7 @@ import { createViewControls } from './viewControls';
 import { createZoomWatch } from './zoomWatch';
 
 /** `camera` is where the view last came to rest. */
-export type SessionState = EditorState & { readonly camera: Camera; readonly isContentOutOfView: boolean };
+export type SessionState = EditorState & { readonly camera: Camera };
 
 /** Whatever about the session's surroundings can change while it is open. */
 export type Surroundings = {
@@ -47,13 +47,6 @@ type Opening = {
 // Outlives a board, so that items can be pasted into another.
 const clipboard: { items: readonly BoardItem[] } = { items: [] };
 
-function areaInClear(camera: Camera, { minX, minY, maxX, maxY }: Bounds): Bounds {
-  return visibleArea(
-    { ...camera, x: camera.x + minX / camera.zoom, y: camera.y + minY / camera.zoom },
-    { width: maxX - minX, height: maxY - minY },
-  );
-}
-
 export type BoardSession = ReturnType<typeof openBoardSession>;
 
 /** Joins an open board's editor and renderer to the stage. `onState` never fires while a finger is at work. */
@@ -70,7 +63,6 @@ export function openBoardSession(opening: Opening, initial: Surroundings, onStat
   const viewer = {
     camera: () => sight.heading ?? sight.camera,
     clear: () => around.clear,
-    size: () => around.screen.size,
     area: () => areaInClear(viewer.camera(), around.clear),
     selected: () => editorState().selected,
     look: (to: Camera, isAnimated: boolean) =>
@@ -103,8 +95,7 @@ export function openBoardSession(opening: Opening, initial: Surroundings, onStat
     const brush = role.kind === 'ink' ? brushFor(role.style.tool, role.style, around.screen.paper) : null;
     stage.setRules({ role, fingersDraw: around.fingersDraw, viewport: around.screen.size }, brush);
     if (!document.isWhole()) return;
-    const isContentOutOfView = scene.size() > 0 && !scene.hasItemIn(visibleArea(sight.camera, around.screen.size));
-    onState({ ...state, camera: sight.camera, isContentOutOfView });
+    onState({ ...state, camera: sight.camera });
   }
 
   function receive(report: Report) {

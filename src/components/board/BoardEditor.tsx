@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, ProgressBar, useBackClose, useKeyboardHeight } from '@/components/ui';
+import { Wayfinding } from '@/components/overview';
+import { ProgressBar, useBackClose, useKeyboardHeight } from '@/components/ui';
 import { PAPER_COLORS } from '@/constants';
 import { shownStyle, type BoardDocument } from '@/engine';
 import { useBoardEditor, useBoardKeys } from '@/hooks/board';
@@ -29,7 +30,8 @@ type BoardEditorProps = {
 export function BoardEditor({ board, document, focusItemId, onUpdate, onBack }: BoardEditorProps) {
   const [popup, setPopup] = useState<Popup | null>(null);
   const [drawer, setDrawer] = useState<Drawer | null>(null);
-  const editor = useBoardEditor({ board, document, focusItemId, onTouch: () => setDrawer(null) });
+  const onOverview = () => setPopup({ name: 'overview' });
+  const editor = useBoardEditor({ board, document, focusItemId, onOverview, onTouch: () => setDrawer(null) });
   const { session, state, paper, clear, fingers } = editor;
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
@@ -87,15 +89,7 @@ export function BoardEditor({ board, document, focusItemId, onUpdate, onBack }: 
             <ProgressBar label="Opening the board" fraction={null} />
           </View>
         )}
-        {session && state?.isContentOutOfView && !state.draft && (
-          <Button
-            label="Back to content"
-            icon="locate"
-            kind="tonal"
-            className="mx-auto mb-2 mt-auto"
-            onPress={session.fit}
-          />
-        )}
+        {session && state && <Wayfinding session={session} state={state} board={board} onOverview={onOverview} />}
       </ClearArea>
       {!isAtTop && tray}
       {live && <BoardPopups {...live} popup={popup} board={board} onPopup={setPopup} onUpdate={onUpdate} />}

@@ -19,10 +19,11 @@ type Inputs = {
   readonly focusItemId: string | undefined;
   /** The canvas has been touched. */
   onTouch(): void;
+  onOverview(): void;
 };
 
 /** Everything the board screen shows and does. */
-export function useBoardEditor({ board, document, focusItemId, onTouch }: Inputs) {
+export function useBoardEditor({ board, document, focusItemId, onTouch, onOverview }: Inputs) {
   const { preferences } = usePreferences();
   const paper = paperFor(board.background, usePalette().scheme);
   const fingers = useFingerDrawing();
@@ -34,6 +35,7 @@ export function useBoardEditor({ board, document, focusItemId, onTouch }: Inputs
 
   function onGesture({ type }: Gesture): void {
     if (type === 'interrupted') guardBack();
+    if (type === 'pinchedPastLimit') onOverview();
     if (type === 'stylus') fingers.noticeStylus();
     if (type === 'straightened' || type === 'hold') device.lightHaptic();
     if ((type !== 'undo' && type !== 'redo') || !preferences.undoByTouch || !session) return;

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
-import { type BoardDocument, type Gesture } from '@/engine';
+import { fromStoredView, toStoredView, type BoardDocument, type Gesture } from '@/engine';
 import { device } from '@/platform/device';
 import { useNotebook } from '@/providers/NotebookProvider';
 import { openBoardSession, type BoardSession, type FrameLoop, type SessionState } from '@/session';
@@ -30,15 +30,21 @@ export function useBoardSession({ board, document, surface, clear, paper, ...hab
   const loop = useSharedValue<FrameLoop | null>(null);
   const [live, setLive] = useState<{ session: BoardSession; state: SessionState } | null>(null);
 
-  const onViewRest = ({ x, y, zoom }: Camera) => notebook.updateBoard(board.id, { viewX: x, viewY: y, zoom });
-  const screen = useMemo(() => surface && { size: surface.size, pixelRatio, paper }, [surface, pixelRatio, paper]);
+  const onViewRest = (camera: Camera) => surface && notebook.updateBoard(board.id, toStoredView(camera, surface.size));
+  const { pattern } = board;
+  const screen = useMemo(
+    () => surface && { size: surface.size, pixelRatio, paper, pattern },
+    [surface, pixelRatio, paper, pattern],
+  );
   const { newId } = device;
   const around = screen && clear && { screen, clear, ...habits, isMotionReduced, newId, onViewRest };
   const isLaidOut = around !== null;
 
   const open = useEffectEvent((opened: BoardDocument) => {
     if (!around || !surface) return null;
-    const camera = { x: board.viewX, y: board.viewY, zoom: board.zoom };
+    const camera = fromStoredView(board, surface.size);
+    // A board that is never panned still needs to know the screen that its view was for.
+    if (board.viewSize?.width !== surface.size.width) onViewRest(camera);
     const toolbox = toolboxAtOpening(opened.isWhole() && opened.scene.size() === 0);
     const opening = { document: opened, loop, viewId: surface.viewId, camera, toolbox };
     const session: BoardSession = openBoardSession(opening, around, (state) => setLive({ session, state }));

@@ -1,4 +1,5 @@
 import { ExportSheet, type ExportRequest } from '@/components/export';
+import { EarlierVersions, Overview } from '@/components/overview';
 import { ColorSheet, Menu, RenameDialog, type MenuItem } from '@/components/ui';
 import { TITLE_LIMIT } from '@/constants';
 import type { ShownStyle } from '@/engine';
@@ -11,11 +12,11 @@ import { SelectionMenu } from './SelectionMenu';
 
 /** What is open over the board. */
 export type Popup =
-  | { name: 'menu' | 'rename' | 'paper' | 'gestures' | 'color' }
+  | { name: 'menu' | 'rename' | 'paper' | 'gestures' | 'color' | 'overview' | 'versions' }
   | { name: 'selection'; anchor: Point }
   | { name: 'export'; request: ExportRequest };
 
-export type BoardUpdate = Partial<Pick<Board, 'title' | 'background'>>;
+export type BoardUpdate = Partial<Pick<Board, 'title' | 'background' | 'pattern' | 'places'>>;
 
 type BoardPopupsProps = {
   popup: Popup | null;
@@ -39,12 +40,19 @@ export function BoardPopups({ popup, board, session, state, shown, paper, onPopu
     onPopup({ name: 'export', request });
   }
 
+  function openPage(name: 'overview' | 'versions') {
+    session.finishTyping();
+    onPopup({ name });
+  }
+
   const items: MenuItem[] = [
+    { label: 'Overview', icon: 'overview', onPress: () => openPage('overview') },
     { label: 'Export PNG', icon: 'image', onPress: () => openExport('png') },
     { label: 'Export PDF', icon: 'document', onPress: () => openExport('pdf') },
     { label: 'Share', icon: 'share', onPress: () => openExport('png') },
     { label: 'Rename', icon: 'rename', onPress: () => onPopup({ name: 'rename' }) },
     { label: 'Paper', icon: 'paper', onPress: () => onPopup({ name: 'paper' }) },
+    { label: 'Earlier versions', icon: 'history', onPress: () => openPage('versions') },
     { label: 'Gestures', icon: 'gestures', onPress: () => onPopup({ name: 'gestures' }) },
   ];
 
@@ -64,6 +72,8 @@ export function BoardPopups({ popup, board, session, state, shown, paper, onPopu
         onSettle={rememberColor}
         onClose={close}
       />
+      {popup?.name === 'overview' && <Overview session={session} board={board} onUpdate={onUpdate} onClose={close} />}
+      {popup?.name === 'versions' && <EarlierVersions board={board} onClose={close} />}
       <PaperSheet open={popup?.name === 'paper'} board={board} onUpdate={onUpdate} onClose={close} />
       <GesturesSheet open={popup?.name === 'gestures'} onClose={close} />
       <RenameDialog
@@ -72,7 +82,7 @@ export function BoardPopups({ popup, board, session, state, shown, paper, onPopu
         label="Title"
         initial={board.title}
         limit={TITLE_LIMIT}
-        onSubmit={(title) => title !== board.title && onUpdate({ title })}
+        onSubmit={(title) => onUpdate({ title })}
         onClose={close}
       />
       <ExportSheet request={popup?.name === 'export' ? popup.request : null} onClose={close} />
