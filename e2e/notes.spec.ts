@@ -3,7 +3,9 @@ import {
   card,
   chooseFromCardMenu,
   expectLines,
+  expectPlaceKept,
   noteText,
+  scrollTo,
   startNote,
   titleField,
   topOf,
@@ -137,13 +139,23 @@ test('deleting names the note and asks first, and a link to it then offers the w
   await expect(page.getByText('No notes yet')).toBeVisible();
 });
 
-test('the list pages to its last note and mounts only a few', async ({ page }) => {
+test('the list pages to its last note, mounts only a few, and keeps its place under an open note', async ({ page }) => {
   const notes = Array.from({ length: 130 }, (_, index) => ({ title: `Note ${index}`, updatedAt: 1e12 - index }));
   await seed(page, { notes });
   await card(page, 'Note 0').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 4000);
-    await expect(card(page, 'Note 129')).toBeInViewport({ timeout: 300 });
-  }).toPass();
-  expect(await card(page, '.*').count()).toBeLessThan(50);
+  await scrollTo(card(page, 'Note 129'));
+  await expectPlaceKept(page, 'Note 127');
+
+  await writeNote(page, 'Newest');
+  await expect(card(page, 'Newest')).toBeInViewport();
+});
+
+test("a note's time becomes its day at midnight, in the list and in search", async ({ page }) => {
+  await page.clock.install({ time: Date.UTC(2025, 0, 15, 22) });
+  await seed(page, { notes: [{ title: 'Late' }] });
+  await expect(card(page, 'Late')).toContainText('12:00');
+  await page.getByRole('tab', { name: 'Search' }).tap();
+  await expect(page.getByText('12:00')).toHaveCount(2);
+  await page.clock.fastForward('03:00:00');
+  await expect(page.getByText('15 Jan')).toHaveCount(2);
 });

@@ -10,6 +10,7 @@ export default function NotesTab() {
   const openOnce = useOpenOnce();
   const { folders } = useFolders();
   const [chosenId, setChosenId] = useState<string | null>(null);
+  const [newId, setNewId] = useState<string>();
   // The chosen folder may have been deleted since.
   const folder = folders.find(({ id }) => id === chosenId);
   const folderId = folder?.id ?? null;
@@ -19,8 +20,13 @@ export default function NotesTab() {
 
   if (failed) return <ReadFailure title="Couldn't load your notes" onRetry={reload} />;
 
-  const open = (id: string, extra = {}) => openOnce(() => ({ pathname: '/note/[id]', params: { id, ...extra } }));
-  const create = () => open(device.newId(), { fresh: '1', ...(folderId && { folder: folderId }) });
+  const open = (id: string) => openOnce(() => ({ pathname: '/note/[id]', params: { id } }));
+  const create = () =>
+    openOnce(() => {
+      const id = device.newId();
+      setNewId(id);
+      return { pathname: '/note/[id]', params: { id, fresh: '1', ...(folder && { folder: folder.id }) } };
+    });
 
   return (
     <Screen>
@@ -37,7 +43,7 @@ export default function NotesTab() {
           hint={folder ? `New notes will go in “${folder.name}”.` : 'What you write stays on this device.'}
         />
       ) : (
-        <NoteList key={folderId} notes={rows} folders={folders} onOpen={open} onEndReached={loadMore} />
+        <NoteList key={folderId} notes={rows} folders={folders} newId={newId} onOpen={open} onEndReached={loadMore} />
       )}
       <CreateButton label="New note" extended={isEmpty} onPress={create} />
     </Screen>

@@ -25,8 +25,28 @@ export async function writeNote(page: Page, title: string, text = '') {
 export async function chooseFromCardMenu(page: Page, touch: Touch, title: string, label: string) {
   await card(page, title).hover();
   const box = (await card(page, title).boundingBox())!;
-  await touch.longPress({ x: box.x + box.width / 2, y: box.y + box.height / 2 });
+  await touch.down({ x: box.x + box.width / 2, y: box.y + box.height / 2 });
+  await expect(page.getByRole('menu')).toBeVisible();
+  await touch.up();
   await page.getByRole('menuitem', { name: label, exact: true }).tap();
+}
+
+export const scrollTo = (target: Locator) =>
+  expect(async () => {
+    await target.page().mouse.wheel(0, 20_000);
+    await expect(target).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [50] });
+
+/** Opens a note from a long list and comes back. */
+export async function expectPlaceKept(page: Page, title: string) {
+  await card(page, title).tap({ trial: true });
+  const top = await topOf(card(page, title));
+  await card(page, title).tap();
+  await expect(titleField(page)).toHaveValue(title);
+  await expect(card(page, title)).toBeHidden();
+  expect(await page.locator('[role=button][aria-label*=","]').count()).toBeLessThan(50);
+  await control(page, 'Back').tap();
+  await expect.poll(() => topOf(card(page, title))).toBeCloseTo(top, -1);
 }
 
 /** The body as it is drawn, a line each: `[x] ` for a box, and `*bold*`, `/italic/`, `_underline_`. */

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { CREATE_BUTTON_CLEARANCE, SectionHeading } from '@/components/ui';
@@ -10,15 +10,32 @@ type Props<Card> = {
   /** A string is a heading. */
   rows: readonly (Card | string)[];
   renderCard: (card: Card) => ReactElement;
+  /** This card is brought into view when it joins the list. */
+  awaitedId?: string;
   footer?: ReactElement | null;
   onEndReached?: () => void;
 };
 
-export function CardList<Card extends { id: string }>({ rows, renderCard, footer, onEndReached }: Props<Card>) {
+export function CardList<Card extends { id: string }>({
+  rows,
+  renderCard,
+  awaitedId,
+  footer,
+  onEndReached,
+}: Props<Card>) {
   const columns = Math.max(1, Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH));
+  const list = useRef<FlashListRef<Card | string>>(null);
+  const index = rows.findIndex((row) => typeof row !== 'string' && row.id === awaitedId);
+  const hasJoined = index >= 0;
+
+  const reveal = useEffectEvent(() => void list.current?.scrollToIndex({ index, viewPosition: 0.5 }));
+  useEffect(() => {
+    if (hasJoined) reveal();
+  }, [hasJoined]);
 
   return (
     <FlashList
+      ref={list}
       key={columns}
       numColumns={columns}
       overrideItemLayout={(layout, row) => (layout.span = typeof row === 'string' ? columns : 1)}

@@ -31,10 +31,12 @@ export const FieldRow = memo(function FieldRow({ found, onHeight, ...input }: Pr
           />
         </Touchable>
       )}
-      <View className="flex-1 flex-row">
-        {found && <FoundLine field={field} found={found} />}
-        <SpanInput {...input} label={isItem ? 'Checklist item' : 'Note text'} />
-      </View>
+      {found && (
+        <View pointerEvents="none" className={`absolute inset-y-0 right-0 ${isItem ? 'left-[34px]' : 'left-0'}`}>
+          <FoundLine field={field} found={found} />
+        </View>
+      )}
+      <SpanInput {...input} label={isItem ? 'Checklist item' : 'Note text'} />
     </View>
   );
 });

@@ -23,7 +23,6 @@ export function FoundLine({ field, found }: Props) {
         key="band"
         ref={band}
         testID="found-line"
-        pointerEvents="none"
         onLayout={() => band.current && found.onPlaced(band.current)}
         className="absolute -inset-x-1.5 rounded-md bg-primary-container"
         style={{ top: paddingOf(field) + bottom - BODY_LINE_HEIGHT, height: BODY_LINE_HEIGHT }}
@@ -34,7 +33,7 @@ export function FoundLine({ field, found }: Props) {
   // Part of a word might still fit on the line above.
   const restOfWord = /^\S{1,30}(?!\S)/.exec(textOf(field.spans).slice(found.offset))?.[0].length ?? 1;
   return (
-    <View aria-hidden pointerEvents="none" className="absolute inset-x-0 opacity-0">
+    <View aria-hidden className="absolute inset-x-0 opacity-0">
       <Text
         textBreakStrategy="simple"
         style={{ fontSize: BODY_FONT_SIZE, lineHeight: BODY_LINE_HEIGHT }}

@@ -19,11 +19,13 @@ function withHeadings(notes: readonly NoteSummary[]) {
 type Props = {
   notes: readonly NoteSummary[];
   folders: readonly Folder[];
+  /** The note that was last started, which is shown once it is stored. */
+  newId?: string;
   onOpen: (id: string) => void;
   onEndReached: () => void;
 };
 
-export function NoteList({ notes, folders, onOpen, onEndReached }: Props) {
+export function NoteList({ notes, folders, newId, onOpen, onEndReached }: Props) {
   const actions = useNoteActions();
   const [held, setHeld] = useState<{ note: NoteSummary; at: Point } | null>(null);
   const [overlay, setOverlay] = useState<NoteOverlay>(null);
@@ -40,6 +42,7 @@ export function NoteList({ notes, folders, onOpen, onEndReached }: Props) {
     <>
       <CardList
         rows={rows}
+        awaitedId={newId}
         onEndReached={onEndReached}
         renderCard={(note) => (
           <NoteRow
