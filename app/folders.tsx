@@ -22,7 +22,7 @@ export default function FoldersRoute() {
   const close = () => setPrompt({ dialog: null, folder });
 
   return (
-    <Screen>
+    <Screen reachesBottom>
       <DetailHeader title="Folders" onBack={leave} />
       {isEmpty ? (
         <BlankState title="No folders yet" hint="Group your notes by subject or project." />

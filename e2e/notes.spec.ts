@@ -121,7 +121,7 @@ test('an untitled note is listed by its first 40 characters', async ({ page }) =
 test('deleting names the note and asks first, and a link to it then offers the way back', async ({ page, touch }) => {
   await seed(page, { notes: [{ title: 'Old' }, { title: 'Older' }] });
   await chooseFromCardMenu(page, touch, 'Old', 'Delete');
-  await expect(page.getByText('“Old” will be deleted')).toBeVisible();
+  await expect(page.getByText('“Old” will be kept')).toBeVisible();
   await control(page, 'Cancel').tap();
   await chooseFromCardMenu(page, touch, 'Older', 'Delete');
   await control(page, 'Delete').tap();

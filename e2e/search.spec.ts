@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { control } from './support/control';
-import { card, expectLines, topOf } from './support/notes';
-import { paragraph } from './support/richText';
+import { card, expectLines, expectPlaceKept, scrollTo, topOf } from './support/notes';
+import { checkItem, paragraph } from './support/richText';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';
 
@@ -63,16 +63,11 @@ test('search ignores case and accents in any script, and takes wildcards literal
   await expect(card(page, '.*')).toHaveCount(titles.length);
 });
 
-test('matches older than the first hundred can be reached', async ({ page }) => {
+test('matches older than the first hundred can be reached, and keep their place', async ({ page }) => {
   const notes = Array.from({ length: 104 }, (_, index) => ({ title: `Lab ${index}`, updatedAt: 1000 + index }));
   await seed(page, { notes }, '/search');
   await search(page, 'lab');
   await expect(heading(page, 'Notes')).toBeVisible();
-  const scrollTo = (target) =>
-    expect(async () => {
-      await page.mouse.wheel(0, 20_000);
-      await expect(target).toBeInViewport({ timeout: 500 });
-    }).toPass();
   await card(page, 'Lab 103').hover();
 
   await scrollTo(control(page, 'Show older matches'));
@@ -80,4 +75,52 @@ test('matches older than the first hundred can be reached', async ({ page }) => 
   await control(page, 'Show older matches').click();
   await scrollTo(card(page, 'Lab 0'));
   await expect(control(page, 'Show older matches')).toBeHidden();
+  await expectPlaceKept(page, 'Lab 1');
+});
+
+test('a match deep in a long note opens in view, on a marked line, with no keyboard', async ({ page }) => {
+  const filler = (count: number) => Array.from({ length: count }, (_, at) => paragraph('lorem ipsum '.repeat(at % 30)));
+  const sentence = `${'dolor sit amet '.repeat(150)}needle ${'dolor sit amet '.repeat(80)}`;
+  const body = [...filler(200), paragraph(sentence), ...filler(100), checkItem('Buy thread'), ...filler(100)];
+  await seed(page, { notes: [{ title: 'Long', body }] }, '/search');
+  const band = page.getByTestId('found-line');
+
+  for (const word of ['needle', 'thread']) {
+    await search(page, word);
+    await card(page, 'Long').filter({ hasText: word }).tap();
+    await expect(band).toBeInViewport();
+    const wordTop = await page
+      .locator('[contenteditable] span', { hasText: word })
+      .evaluate(({ firstChild: text }, found) => {
+        const range = new Range();
+        range.setStart(text!, text!.textContent!.indexOf(found) + 1);
+        return range.getBoundingClientRect().top;
+      }, word);
+    expect(wordTop).toBeCloseTo(await topOf(band), -1);
+    await expect(page.locator('[contenteditable]:focus')).toHaveCount(0);
+    expect(page.url()).not.toContain(word);
+    await control(page, 'Back').tap();
+  }
+});
+
+test('each matching text of a board has a card of its own, which opens the board there', async ({ page }) => {
+  const days = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
+  const items = days.map((day, at) => ({
+    kind: 'text',
+    text: `deadline ${day}`,
+    x: at * 9000,
+    y: 0,
+    w: 160,
+    h: 28,
+    fontSize: 20,
+  }));
+  await seed(page, { boards: [{ title: 'Term', items }] }, '/search');
+  await search(page, 'deadline');
+  await control(page, 'Show 2 more on this board').tap();
+  await expect(card(page, 'Term')).toHaveCount(5);
+  for (const at of [0, 4]) {
+    await card(page, 'Term').filter({ hasText: days[at] }).tap();
+    await expect(page).toHaveURL(new RegExp(`item=item-${at}`));
+    await control(page, 'Back').tap();
+  }
 });

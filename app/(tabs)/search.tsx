@@ -13,9 +13,9 @@ export default function SearchTab() {
 
   const hasHits = data && data.notes.length + data.boards.length > 0;
 
-  function openNote(id: string) {
+  function openNote(id: string, at: number | null) {
     Keyboard.dismiss();
-    openOnce(() => ({ pathname: '/note/[id]', params: { id } }));
+    openOnce(() => ({ pathname: '/note/[id]', params: { id, ...(at !== null && { at }) } }));
   }
 
   function openBoard(id: string, item: string | null) {

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { ExportSheet, type ExportRequest } from '@/components/export';
 import { Dialog, type MenuItem } from '@/components/ui';
+import { KEPT_DAYS } from '@/constants';
 import type { Folder } from '@/types';
 
 import { FolderSheet } from './folders/FolderSheet';
@@ -43,7 +44,7 @@ export function NoteOverlays({ shown, note, folders, onMove, onDelete, onClose }
       <Dialog
         open={shown === 'delete'}
         title="Delete this note?"
-        message={`“${note.title}” will be deleted for good.`}
+        message={`“${note.title}” will be kept in Recently deleted for ${KEPT_DAYS} days.`}
         actions={[{ label: 'Delete', kind: 'danger', onPress: onDelete }]}
         onClose={onClose}
       />

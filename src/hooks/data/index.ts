@@ -1,4 +1,6 @@
 export { useBackup } from './useBackup';
+export { useBackupReminder } from './useBackupReminder';
+export { useDeleted } from './useDeleted';
 export { useNotebookQuery } from './useNotebookQuery';
 export { usePagedRows } from './usePagedRows';
 export { useSaveFailed } from './useSaveFailed';

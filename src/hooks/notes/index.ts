@@ -5,6 +5,6 @@ export { useFolders } from './useFolders';
 export { useIsRestyling } from './useIsRestyling';
 export { useNativeText } from './useNativeText';
 export { useNoteActions } from './useNoteActions';
-export { useNoteRows } from './useNoteRows';
+export { useNoteRows, type Shelf } from './useNoteRows';
 export { useOpenNote } from './useOpenNote';
 export { useStoredNote } from './useStoredNote';

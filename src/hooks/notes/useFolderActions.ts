@@ -1,9 +1,11 @@
 import { device } from '@/platform/device';
 import { useNotebook } from '@/providers/NotebookProvider';
-import type { Folder } from '@/types';
+import { useToast } from '@/providers/ToastProvider';
+import type { Folder, FolderDeleteMode } from '@/types';
 
 export function useFolderActions(folders: readonly Folder[]) {
   const notebook = useNotebook();
+  const toast = useToast();
 
   /** Returns the new folder's id. */
   function create(name: string) {
@@ -18,5 +20,10 @@ export function useFolderActions(folders: readonly Folder[]) {
     notebook.saveFolder({ id, name, createdAt, updatedAt: Date.now(), sortIndex });
   }
 
-  return { create, rename, remove: notebook.deleteFolder };
+  function remove(id: string, mode: FolderDeleteMode) {
+    void notebook.deleteFolder(id, mode);
+    toast('Folder deleted', { label: 'Undo', onPress: () => void notebook.restoreDeleted({ kind: 'folder', id }) });
+  }
+
+  return { create, rename, remove };
 }

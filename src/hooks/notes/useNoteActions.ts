@@ -20,6 +20,9 @@ export function useNoteActions() {
   return {
     togglePin: (note: NoteSummary) => change(note.id, pinToggled(note)),
     move: (note: NoteSummary, folderId: string | null) => change(note.id, { folderId }),
-    remove: (note: { id: string }) => void notebook.deleteNote(note.id),
+    remove({ id }: { id: string }) {
+      void notebook.deleteNote(id);
+      toast('Note deleted', { label: 'Undo', onPress: () => void notebook.restoreDeleted({ kind: 'note', id }) });
+    },
   };
 }

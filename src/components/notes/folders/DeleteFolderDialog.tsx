@@ -1,4 +1,5 @@
 import { Dialog } from '@/components/ui';
+import { KEPT_DAYS } from '@/constants';
 import type { FolderDeleteMode, FolderSummary } from '@/types';
 import { countOf } from '@/utils/format';
 
@@ -16,7 +17,7 @@ export function DeleteFolderDialog({ open, folder, onDelete, onClose }: Props) {
       message={
         isEmpty
           ? `“${folder.name}” is empty.`
-          : `“${folder.name}” holds ${notes}, which you can keep or delete for good.`
+          : `“${folder.name}” holds ${notes}. Deleted notes are kept in Recently deleted for ${KEPT_DAYS} days.`
       }
       actions={
         isEmpty

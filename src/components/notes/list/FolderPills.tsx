@@ -1,23 +1,17 @@
 import { View } from 'react-native';
 
 import { IconButton, Pill, PillRow } from '@/components/ui';
-import type { Folder } from '@/types';
+import type { Shelf } from '@/hooks/notes';
 
-type Props = {
-  folders: readonly Folder[];
-  chosenId: string | null;
-  onChoose: (folderId: string | null) => void;
-  onManage: () => void;
-};
+type Props = { shelves: readonly Shelf[]; chosenKey: string; onChoose: (key: string) => void; onManage: () => void };
 
-export function FolderPills({ folders, chosenId, onChoose, onManage }: Props) {
+export function FolderPills({ shelves, chosenKey, onChoose, onManage }: Props) {
   return (
     <View className="flex-row items-center pr-2">
       <View className="flex-1">
         <PillRow>
-          <Pill label="All" selected={chosenId === null} onPress={() => onChoose(null)} />
-          {folders.map(({ id, name }) => (
-            <Pill key={id} label={name} selected={id === chosenId} onPress={() => onChoose(id)} />
+          {shelves.map(({ key, name }) => (
+            <Pill key={key} label={name} selected={key === chosenKey} onPress={() => onChoose(key)} />
           ))}
         </PillRow>
       </View>
