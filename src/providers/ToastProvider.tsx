@@ -6,6 +6,7 @@ type ToastAction = { label: string; onPress: () => void };
 type ToastMessage = { text: string; action?: ToastAction };
 
 const ToastContext = createContext<(text: string, action?: ToastAction) => () => void>(() => () => {});
+const WithdrawalContext = createContext(() => {});
 
 type ToastProviderProps = { children: ReactNode; renderToast: (message: ToastMessage) => ReactNode };
 
@@ -23,6 +24,8 @@ export function ToastProvider({ children, renderToast }: ToastProviderProps) {
     return withdraw;
   }, []);
 
+  const withdrawAction = useCallback(() => setMessage((shown) => (shown?.action ? null : shown)), []);
+
   useEffect(() => {
     if (!message) return;
     const timer = setTimeout(() => setMessage(null), SHOWN_MS[message.action ? 'withAction' : 'plain']);
@@ -31,7 +34,7 @@ export function ToastProvider({ children, renderToast }: ToastProviderProps) {
 
   return (
     <ToastContext value={show}>
-      {children}
+      <WithdrawalContext value={withdrawAction}>{children}</WithdrawalContext>
       {message && renderToast(message)}
     </ToastContext>
   );
@@ -40,4 +43,9 @@ export function ToastProvider({ children, renderToast }: ToastProviderProps) {
 /** A call returns a function that withdraws its toast, for an action that has lost its meaning. */
 export function useToast() {
   return use(ToastContext);
+}
+
+/** For opening another screen, where a toast's Undo would be taken for the screen's own. */
+export function useToastActionWithdrawal() {
+  return use(WithdrawalContext);
 }

@@ -1,5 +1,6 @@
 import { useFocusEffect, useRouter, type Href } from 'expo-router';
 import { useCallback, useRef } from 'react';
+import { useToastActionWithdrawal } from '@/providers/ToastProvider';
 import { shieldTap } from '@/utils/taps';
 
 /**
@@ -8,6 +9,7 @@ import { shieldTap } from '@/utils/taps';
  */
 export function useOpenOnce() {
   const router = useRouter();
+  const withdrawToastAction = useToastActionWithdrawal();
   const isLeaving = useRef(false);
   useFocusEffect(useCallback(() => void (isLeaving.current = false), []));
 
@@ -16,8 +18,9 @@ export function useOpenOnce() {
       if (isLeaving.current) return;
       isLeaving.current = true;
       shieldTap();
+      withdrawToastAction();
       router.push(prepare());
     },
-    [router],
+    [router, withdrawToastAction],
   );
 }
