@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { BoardGrid, BoardMenu, type BoardMenuTarget } from '@/components/boards';
+import { BackupReminder } from '@/components/settings';
 import { BlankState, CreateButton, ReadFailure, Screen, TabHeader } from '@/components/ui';
 import { usePagedRows } from '@/hooks/data';
 import { useBoardActions, useOpenOnce } from '@/hooks/shell';
@@ -31,6 +32,7 @@ export default function BoardsTab() {
   return (
     <Screen>
       <TabHeader overline="Room to draw" title="Boards" />
+      <BackupReminder />
       {isEmpty ? (
         <BlankState art="sketch" title="No boards yet" hint="Sketch, plan and write on a canvas with no edges." />
       ) : (

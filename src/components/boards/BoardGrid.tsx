@@ -14,7 +14,7 @@ const idOf = (board: Board) => board.id;
 
 type BoardGridProps = BoardTileActions & {
   boards: readonly Board[];
-  /** Its tile is brought into view once the list has been read again. */
+  /** Its tile is brought into view once the list has caught up with it. */
   moved: Board | null;
   onEndReached: () => void;
 };
@@ -29,7 +29,7 @@ export function BoardGrid({ boards, moved, onOpen, onMenu, onEndReached }: Board
   const list = useRef<FlashListRef<Board>>(null);
   const followed = useRef<Board | null>(null);
   useEffect(() => {
-    const index = boards.findIndex((board) => board.id === moved?.id && board !== moved);
+    const index = boards.findIndex((board) => board.id === moved?.id && board.updatedAt >= moved.updatedAt);
     if (index < 0 || followed.current === moved) return;
     followed.current = moved;
     void list.current?.scrollToIndex({ index, viewPosition: 0.5 });

@@ -24,9 +24,7 @@ export function BoardMenu({ target, onMoved, onClose }: BoardMenuProps) {
   const [exporting, setExporting] = useState<ExportRequest | null>(null);
 
   function handleRename(board: Board, title: string) {
-    if (title === board.title.trim()) return;
-    rename(board, title);
-    onMoved(board);
+    if (title !== board.title.trim()) onMoved(rename(board, title));
   }
 
   async function handleDuplicate(board: Board) {

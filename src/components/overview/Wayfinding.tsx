@@ -25,9 +25,6 @@ export function Wayfinding({ session, state, board: { places }, onOverview }: Wa
 
   return (
     <View pointerEvents="box-none" className="absolute inset-0 gap-2 p-2">
-      <View pointerEvents="box-none" className="flex-1">
-        {way && <EdgePointer angle={way.angle} onPress={() => session.flyTo(way.part)} />}
-      </View>
       {tour && (
         <Stepper
           noun="area"
@@ -48,6 +45,9 @@ export function Wayfinding({ session, state, board: { places }, onOverview }: Wa
           {...common}
         />
       )}
+      <View pointerEvents="box-none" className="flex-1">
+        {way && <EdgePointer angle={way.angle} onPress={() => session.flyTo(way.part)} />}
+      </View>
     </View>
   );
 }

@@ -1,11 +1,10 @@
 import { useRouter } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { thumbnailDrawing } from '@/export';
-import { textsIn } from '@/model';
 import { paperFor } from '@/model/ink';
 import { useNotebook } from '@/providers/NotebookProvider';
 import { useToast } from '@/providers/ToastProvider';
-import { loadFontsFor } from '@/render/text';
+import { measuredAfresh } from '@/session/readBoardItems';
 import type { Notebook } from '@/storage';
 import { usePalette } from '@/theme';
 import type { Board, BoardVersion, Paper } from '@/types';
@@ -17,8 +16,7 @@ const pictureOf = (notebook: Notebook, version: BoardVersion, paper: Paper): Pic
   paper,
   async draw() {
     const { items } = await notebook.loadVersion(version);
-    await loadFontsFor(textsIn(items));
-    return thumbnailDrawing(items, paper);
+    return thumbnailDrawing(await measuredAfresh(items), paper);
   },
 });
 

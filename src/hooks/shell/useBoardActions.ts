@@ -46,7 +46,11 @@ export function useBoardActions() {
       return board;
     },
 
-    rename: (board: Board, title: string) => notebook.updateBoard(board.id, { title, updatedAt: Date.now() }),
+    rename(board: Board, title: string): Board {
+      const changes = { title, updatedAt: Date.now() };
+      notebook.updateBoard(board.id, changes);
+      return { ...board, ...changes };
+    },
 
     /** Rejects when the copy cannot be written. */
     async duplicate(board: Board): Promise<Board> {
