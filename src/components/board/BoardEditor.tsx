@@ -89,7 +89,11 @@ export function BoardEditor({ board, document, focusItemId, onUpdate, onBack }: 
             <ProgressBar label="Opening the board" fraction={null} />
           </View>
         )}
-        {session && state && <Wayfinding session={session} state={state} board={board} onOverview={onOverview} />}
+        {session && state && (
+          <HandGuard session={session} className="absolute inset-0">
+            <Wayfinding session={session} state={state} board={board} onOverview={onOverview} />
+          </HandGuard>
+        )}
       </ClearArea>
       {!isAtTop && tray}
       {live && <BoardPopups {...live} popup={popup} board={board} onPopup={setPopup} onUpdate={onUpdate} />}
