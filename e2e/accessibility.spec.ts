@@ -22,15 +22,23 @@ const NOTEBOOK = {
   boards: [{ title: 'Plan', items: [{ points: [60, 200, 180, 260, 300, 220] }] }],
 };
 
+const BOARD_MENU = ['Export PNG', 'Export PDF', 'Paper', 'Gestures', 'Overview', 'Earlier versions'];
+
 /** Each stop is a route, then the controls to press. After every press the page is checked, and then Escape closes. */
 const TOUR: [route: string, ...presses: (string | RegExp)[][]][] = [
   ['/'],
   ['/folders', ['New folder']],
   ['/note/note-1', ['More options', 'Export PDF'], [/^Folder/], ['More options', 'Delete']],
   ['/boards'],
-  ['/board/board-0', ['More options', 'Export PNG'], ['Colour'], ['Width'], ['Shape']],
+  [
+    '/board/board-0',
+    ['Colour'],
+    ['Width', 'Eraser', 'Shape', 'Select', 'Pen'],
+    ...BOARD_MENU.map((row) => ['More options', row]),
+  ],
   ['/search'],
   ['/settings', [/^Theme/], [/^Pen colour/], [/^Pen width/]],
+  ['/deleted'],
   ['/nowhere'],
 ];
 
@@ -48,6 +56,8 @@ async function problemsOn(page) {
   return [...violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 160)}`)), ...small];
 }
 
+test.describe.configure({ mode: 'parallel' });
+
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`every screen, menu and sheet meets WCAG AA with 48 dp targets, in ${colorScheme}`, async ({ page }) => {
     test.slow();
@@ -58,10 +68,12 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await page.goto(route);
       await expect(page.getByRole('button').first()).toBeVisible();
       expect.soft(await problemsOn(page), route).toEqual([]);
+      const checked = new Set();
       for (const path of paths) {
         for (const name of path) {
           await control(page, name).or(page.getByRole('menuitem', { name })).tap();
-          expect.soft(await problemsOn(page), `${route} ${name}`).toEqual([]);
+          if (!checked.has(name)) expect.soft(await problemsOn(page), `${route} ${name}`).toEqual([]);
+          checked.add(name);
         }
         await page.keyboard.press('Escape');
         await expect(page.getByRole('dialog')).toBeHidden();

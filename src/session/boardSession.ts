@@ -172,6 +172,7 @@ export function openBoardSession(opening: Opening, initial: Surroundings, onStat
       around = next;
       if (next.screen === before && next.fingersDraw === fingersDraw) return;
       if (next.screen.size.width !== before.size.width) {
+        typingView.stay();
         stage.send({ type: 'release' });
         stage.send({
           type: 'look',
