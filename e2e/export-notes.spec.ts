@@ -1,4 +1,4 @@
-import { choose, openExport, savePdf, savePng } from './support/exports';
+import { choose, openExport, printPdf, saveFile, savePng } from './support/exports';
 import { unlike } from './support/pixels';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';
@@ -7,7 +7,7 @@ const span = (text: string, marks = {}) => ({ text, bold: false, italic: false, 
 const paragraph = (...spans: object[]) => ({ type: 'paragraph', checked: false, spans });
 const check = (text: string, checked: boolean) => ({ type: 'check', checked, spans: [span(text)] });
 
-test('a note prints as real text with its formatting and checklist', async ({ page }) => {
+test('a note prints as real text with its formatting and checklist, and leaves as a text file', async ({ page }) => {
   const body = [
     paragraph(span('Light drives '), span('photosynthesis', { bold: true, italic: true, underline: true })),
     paragraph(span('<script>alert(1)</script> & more')),
@@ -19,7 +19,7 @@ test('a note prints as real text with its formatting and checklist', async ({ pa
   await seed(page, { notes: [{ title: 'Lab <b>', body }] }, '/note/note-0');
   await openExport(page, 'Export PDF');
   await expect(page.getByText('About 1 page, A4')).toBeVisible();
-  const { texts, html } = await savePdf(page);
+  const { texts, html } = await printPdf(page);
 
   expect(texts).toHaveLength(1);
   for (const text of [
@@ -33,6 +33,12 @@ test('a note prints as real text with its formatting and checklist', async ({ pa
     expect(texts[0]).toMatch(text);
   }
   expect(html).toContain('<u><i><b>photosynthesis</b></i></u>');
+
+  await openExport(page, 'Share');
+  await choose(page, 'Text');
+  const { name, bytes } = await saveFile(page);
+  expect(name).toBe('Lab b.txt');
+  expect(bytes.toString()).toMatch(/^Lab <b>\n\nLight drives photosynthesis\n.*\n☑ Read\n☐ Write\nПлан αβω 한국어\n$/);
 });
 
 test('a long note flows over pages and loses no line', async ({ page }) => {
@@ -40,7 +46,7 @@ test('a long note flows over pages and loses no line', async ({ page }) => {
   await seed(page, { notes: [{ body: lines.map((text) => paragraph(span(text))) }] }, '/note/note-0');
   await openExport(page, 'Export PDF');
   await expect(page.getByText('About 3 pages, A4')).toBeVisible();
-  const { texts } = await savePdf(page);
+  const { texts } = await printPdf(page);
   expect(texts).toHaveLength(3);
   expect(texts.join('\n').split('\n')).toEqual(lines);
 });

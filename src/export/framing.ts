@@ -3,7 +3,10 @@ import type { Bounds, Size } from '@/types';
 import { centerOf } from '@/utils/geometry';
 
 export const PNG_SIDE_LIMIT = 8192;
-export const PADDING = 32;
+const PADDING = 32;
+const PREVIEW_ROOM = { width: 720, height: 600 };
+/** Keeps a side that comes to a whole number of pixels from being rounded up past it. */
+const ROUNDING_SLACK = 1e-6;
 
 export function sizeOf({ minX, minY, maxX, maxY }: Bounds): Size {
   return { width: maxX - minX, height: maxY - minY };
@@ -24,7 +27,7 @@ export function centerOn(content: Bounds, scale: number, size: Size): Framing {
 /** An image of `content` and `padding` pixels around it. */
 export function cropTo(content: Bounds, scale: number, padding: number): Framing {
   const { width, height } = sizeOf(content);
-  const pixels = (units: number) => Math.min(PNG_SIDE_LIMIT, Math.max(1, Math.ceil(units * scale + 2 * padding)));
+  const pixels = (units: number) => Math.ceil(units * scale + 2 * padding - ROUNDING_SLACK);
   return centerOn(content, scale, { width: pixels(width), height: pixels(height) });
 }
 
@@ -43,12 +46,13 @@ export function lowerScale(scale: number) {
   return [2, 1].find((whole) => whole <= scale * 0.75) ?? scale / 2;
 }
 
-/** The same view in an image that fits into `room`. */
-export function shrinkTo({ origin, scale, size }: Framing, room: Size): Framing {
-  const factor = Math.min(1, room.width / size.width, room.height / size.height);
+/** The same view in an image that is sharp in the export sheet. */
+export function asPreview<View extends Framing>(view: View): View {
+  const { scale, size } = view;
+  const factor = Math.min(PREVIEW_ROOM.width / size.width, PREVIEW_ROOM.height / size.height);
   const pixels = (side: number) => Math.max(1, Math.round(side * factor));
   return {
-    origin,
+    ...view,
     scale: scale * factor,
     size: { width: pixels(size.width), height: pixels(size.height) },
     isOverview: true,

@@ -1,7 +1,9 @@
 export { exportableBoard } from './exportableBoard';
-export { exportableNote } from './exportableNote';
 export { safeFileName } from './fileName';
 export { centerOn, lowerScale, PNG_SIDE_LIMIT, scaleToFit } from './framing';
-export { PAGE_LIMIT } from './pageTiles';
+export { exportableNote } from './note/exportableNote';
+export { PDF_LAYOUTS } from './pages/layOutPages';
+export { PAGE_LIMIT } from './pages/paginate';
 export { thumbnailDrawing } from './thumbnail';
-export type { Exportable, ExportFormat, ExportPlan } from './types';
+export { EXPORT_FORMATS } from './types';
+export type { Exportable, ExportFormat, ExportOutline, ExportPlan, ExportShape } from './types';

@@ -1,23 +1,18 @@
-import { renderPng, type Drawing, type Framing } from '@/render/snapshot';
-import type { Bounds, Paper } from '@/types';
-import { framePng, shrinkTo } from './framing';
-import type { PngPlan, Preview } from './types';
+import { renderPng, type Drawing, type Framing, type Ground } from '@/render/snapshot';
+import type { Bounds } from '@/types';
+import { asPreview, framePng } from './framing';
+import type { ExportPlan } from './types';
 
-export type Draw = (framing: Framing, paper: Paper) => Drawing;
-
-/** In pixels: sharp in the export sheet at twice the density. */
-export const PREVIEW_ROOM = { width: 640, height: 400 };
-
-export function planPng(content: Bounds, wantedScale: number, draw: Draw): PngPlan {
+export function planPng(
+  content: Bounds,
+  wantedScale: number,
+  draw: (framing: Framing, ground: Ground) => Drawing,
+): ExportPlan {
   const framing = framePng(content, wantedScale);
   return {
     format: 'png',
-    size: framing.size,
-    scale: framing.scale,
-    render: (paper, job) => renderPng(draw(framing, paper), job),
+    outline: { kind: 'image', size: framing.size, scale: framing.scale },
+    previews: [(ground) => draw(asPreview(framing), ground)],
+    render: async (ground, job) => [await renderPng(draw(framing, ground), job)],
   };
-}
-
-export function previewPng(content: Bounds, draw: Draw, paper: Paper): Preview {
-  return { drawing: draw(shrinkTo(framePng(content, 3), PREVIEW_ROOM), paper), pageShare: null };
 }

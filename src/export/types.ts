@@ -1,38 +1,37 @@
-import type { Drawing, Job } from '@/render/snapshot';
-import type { Paper, Size } from '@/types';
+import type { Drawing, Ground, Job } from '@/render/snapshot';
+import type { Size } from '@/types';
+import type { PdfLayout } from './pages/layOutPages';
 
-export type ExportFormat = 'png' | 'pdf';
+export const EXPORT_FORMATS = ['png', 'pdf', 'svg', 'txt'] as const;
+export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
-/** `pageShare` is how much of an A4 page's width the drawing takes, or null when it is shown without a page. */
-export type Preview = { readonly drawing: Drawing; readonly pageShare: number | null };
+/** The choices that decide a file's size and pages. Each format reads those that apply to it. */
+export type ExportShape = { readonly format: ExportFormat; readonly scale: number; readonly layout: PdfLayout };
 
-export type PngPlan = {
-  readonly format: 'png';
-  readonly size: Size;
-  /** Less than the scale asked for when the image would be too large. */
-  readonly scale: number;
-  render(paper: Paper, job: Job): Promise<Uint8Array>;
+export type ExportOutline =
+  /** `scale` is less than the one asked for when the image would be too large. */
+  | { readonly kind: 'image'; readonly size: Size; readonly scale: number }
+  | { readonly kind: 'drawing' | 'sheet'; readonly size: Size }
+  /** Flowing text is broken into pages by the system that prints it, so their count is an estimate. */
+  | { readonly kind: 'pages'; readonly count: number; readonly isEstimate: boolean }
+  | { readonly kind: 'text'; readonly text: string };
+
+/** The file itself, or HTML for the system to print with this margin, in points. */
+export type ExportContents = readonly (string | Uint8Array)[] | { readonly html: string; readonly margin: number };
+
+export type ExportPlan = {
+  readonly format: ExportFormat;
+  readonly outline: ExportOutline;
+  /** One for each page that can be shown. */
+  readonly previews: readonly ((ground: Ground) => Drawing)[];
+  render(ground: Ground, job: Job): Promise<ExportContents>;
 };
-
-export type PdfPlan = {
-  readonly format: 'pdf';
-  readonly pageCount: number;
-  /** Flowing text is broken into pages by the system that prints it. */
-  readonly isEstimate: boolean;
-  /** In points. */
-  readonly margin: number;
-  /** Resolves to the HTML to print. */
-  render(paper: Paper, job: Job): Promise<string>;
-};
-
-export type ExportPlan = PngPlan | PdfPlan;
 
 /** A board, a selection or a note that has something to export. */
 export type Exportable = {
   readonly title: string;
-  planPng(scale: number): PngPlan;
+  readonly formats: readonly ExportFormat[];
+  readonly layouts: readonly PdfLayout[];
   /** Null past the page limit. */
-  planPdf(): PdfPlan | null;
-  /** The whole image, or the first page. */
-  preview(format: ExportFormat, paper: Paper): Preview;
+  plan(shape: ExportShape, job: Job): Promise<ExportPlan | null>;
 };

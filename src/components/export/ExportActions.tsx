@@ -1,15 +1,20 @@
 import { View } from 'react-native';
 import { Button, ProgressBar } from '@/components/ui';
-import type { ExportRun } from '@/hooks/export';
+import type { ExportChoices, ExportRun } from '@/hooks/export';
 
 const BUTTONS = {
   share: { label: 'Share', icon: 'share' },
   save: { label: 'Save to files', icon: 'download' },
 } as const;
 
-type ExportActionsProps = { run: ExportRun; disabled: boolean; onStart: (destination: keyof typeof BUTTONS) => void };
+type ExportActionsProps = {
+  run: ExportRun;
+  format: ExportChoices['format'];
+  disabled: boolean;
+  onStart: (destination: keyof typeof BUTTONS) => void;
+};
 
-export function ExportActions({ run, disabled, onStart }: ExportActionsProps) {
+export function ExportActions({ run, format, disabled, onStart }: ExportActionsProps) {
   if (run.progress !== null) {
     // Cancel is away from the main button, so that a double tap on that does not land on it.
     return (
@@ -24,7 +29,7 @@ export function ExportActions({ run, disabled, onStart }: ExportActionsProps) {
 
   return (
     <View className="flex-row-reverse flex-wrap gap-3">
-      {run.destinations.map((destination, index) => (
+      {run.destinationsFor(format).map((destination, index) => (
         <Button
           key={destination}
           {...BUTTONS[destination]}

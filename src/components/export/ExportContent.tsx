@@ -10,7 +10,7 @@ type ExportContentProps = { request: ExportRequest; run: ExportRun };
 export function ExportContent({ request, run }: ExportContentProps) {
   const source = useExportSource(request);
 
-  if (typeof source === 'object') return <ExportForm source={source} firstFormat={request.format} run={run} />;
+  if (typeof source === 'object') return <ExportForm source={source} request={request} run={run} />;
 
   return (
     <View className="min-h-24 justify-center gap-1 pb-4">

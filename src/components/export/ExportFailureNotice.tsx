@@ -17,7 +17,13 @@ export function ExportFailureNotice({ failure, onScale }: ExportFailureNoticePro
       {lowerScale !== null && (
         <Button kind="text" label={`Use ${scaleLabel(lowerScale)}`} onPress={() => onScale(lowerScale)} />
       )}
-      {failure.cause === 'unsaved' && <Button kind="text" label="Share instead" onPress={failure.shareInstead} />}
+      {'tryAgain' in failure && (
+        <Button
+          kind="text"
+          label={failure.cause === 'unsaved' ? 'Share instead' : 'Try again'}
+          onPress={failure.tryAgain}
+        />
+      )}
     </View>
   );
 }

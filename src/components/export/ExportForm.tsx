@@ -1,5 +1,6 @@
-import { View } from 'react-native';
-import { useIsWindowShort } from '@/components/ui';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ChoiceGroup, useIsWindowShort } from '@/components/ui';
 import {
   useExportChoices,
   useExportPreview,
@@ -14,49 +15,81 @@ import { ExportOptions } from './ExportOptions';
 import { ExportPreview } from './ExportPreview';
 import { ExportSummary } from './ExportSummary';
 
-type ExportFormProps = { source: ExportSource; firstFormat: ExportRequest['format']; run: ExportRun };
+const FORMAT_NAMES = { png: 'PNG', pdf: 'PDF', svg: 'SVG', txt: 'Text' };
+const TALLEST = { board: 580, note: 500 };
+/** The sheet's handle, title and padding, and the strip of screen that stays in view above it. */
+const AROUND_THE_FORM = 150;
 
-export function ExportForm({ source, firstFormat, run }: ExportFormProps) {
-  const { choices, choose, subject, plan, paper } = useExportChoices(source, firstFormat);
-  const busy = run.progress !== null;
-  const preview = useExportPreview(subject, choices.format, paper, busy);
+type ExportFormProps = { source: ExportSource; request: ExportRequest; run: ExportRun };
+
+export function ExportForm({ source, request, run }: ExportFormProps) {
+  const { choices, choose, order } = useExportChoices(source, request);
+  const isBusy = run.progress !== null;
+  const preview = useExportPreview(order, isBusy);
   const isShort = useIsWindowShort();
+  const { top, bottom } = useSafeAreaInsets();
+
+  // The preview takes up what the choices leave, so that no button moves when the format changes.
+  const minHeight = Math.min(TALLEST[request.kind], useWindowDimensions().height - top - bottom - AROUND_THE_FORM);
 
   function change(choice: Partial<ExportChoices>) {
     run.reset();
     choose(choice);
   }
 
+  const formats = (
+    <ChoiceGroup
+      label="Format"
+      options={order.subject.formats.map((value) => ({ value, label: FORMAT_NAMES[value] }))}
+      value={choices.format}
+      disabled={isBusy}
+      onChange={(format) => change({ format })}
+    />
+  );
   const outcome = (
-    <View className="gap-2">
+    <>
       <ExportPreview preview={preview} />
-      <ExportSummary plan={plan} wantedScale={choices.scale} unreadable={source.unreadable} />
-    </View>
+      <ExportSummary preview={preview} source={source} choices={choices} />
+    </>
   );
   const options = (
-    <ExportOptions choices={choices} hasSelection={source.selection !== null} disabled={busy} onChange={change} />
+    <ExportOptions
+      source={source}
+      layouts={order.subject.layouts}
+      choices={choices}
+      disabled={isBusy}
+      onChange={change}
+    />
   );
   const actions = (
-    <>
+    <View className="gap-2 pt-2">
       {run.failure && <ExportFailureNotice failure={run.failure} onScale={(scale) => change({ scale })} />}
       <ExportActions
         run={run}
-        disabled={plan === null}
-        onStart={(destination) => plan && run.start({ title: subject.title, plan, paper }, destination)}
+        format={choices.format}
+        disabled={preview.plan === null}
+        onStart={(destination) => {
+          choose({ format: choices.format });
+          run.start(order, destination);
+        }}
       />
-    </>
+    </View>
   );
 
   return isShort ? (
-    <View className="flex-row gap-6">
-      <View className="flex-1">{options}</View>
-      <View className="flex-1 gap-2">
+    <View className="flex-row gap-4" style={{ minHeight }}>
+      <View className="w-[55%]">
+        {formats}
+        {options}
+      </View>
+      <View className="flex-1">
         {outcome}
         {actions}
       </View>
     </View>
   ) : (
-    <View className="gap-3">
+    <View style={{ minHeight }}>
+      {formats}
       {outcome}
       {options}
       {actions}

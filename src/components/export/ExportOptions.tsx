@@ -1,62 +1,59 @@
 import { View } from 'react-native';
 import { ChoiceGroup } from '@/components/ui';
-import type { ExportChoices } from '@/hooks/export';
+import type { Exportable } from '@/export';
+import type { ExportChoices, ExportSource } from '@/hooks/export';
 import { scaleLabel } from './wording';
 
-const FORMATS = [
-  { value: 'png', label: 'PNG' },
-  { value: 'pdf', label: 'PDF' },
-] as const;
+const LAYOUT_NAMES = { pages: 'Pages', onePage: 'One page', places: 'Places' };
+const PATTERN_NAMES = { dots: 'Dots', squared: 'Squared', ruled: 'Ruled', plain: 'Plain' };
 const SCALES = [1, 2, 3].map((value) => ({ value, label: scaleLabel(value) }));
-const BACKGROUNDS = [
+const PAPERS = [
   { value: 'theme', label: 'Theme' },
   { value: 'white', label: 'White' },
 ] as const;
+const IMAGE_PAPERS = [...PAPERS, { value: 'transparent', label: 'Transparent' }] as const;
 const AREAS = [
   { value: 'whole', label: 'Whole board' },
   { value: 'selection', label: 'Selection' },
 ] as const;
 
 type ExportOptionsProps = {
+  source: ExportSource;
+  layouts: Exportable['layouts'];
   choices: ExportChoices;
-  hasSelection: boolean;
   disabled: boolean;
   onChange: (change: Partial<ExportChoices>) => void;
 };
 
-export function ExportOptions({ choices, hasSelection, disabled, onChange }: ExportOptionsProps) {
+/** The choices that apply to the chosen format. */
+export function ExportOptions({ source, layouts, choices, disabled, onChange }: ExportOptionsProps) {
+  const { format } = choices;
+  const layoutOptions = layouts.map((value) => ({ value, label: LAYOUT_NAMES[value] }));
+  const patterns = [false, true].map((value) => ({ value, label: PATTERN_NAMES[value ? source.pattern : 'plain'] }));
+
+  function row<Name extends keyof ExportChoices>(
+    label: string,
+    name: Name,
+    options: readonly { value: ExportChoices[Name]; label: string }[],
+  ) {
+    return (
+      <ChoiceGroup
+        label={label}
+        options={options}
+        value={choices[name]}
+        disabled={disabled}
+        onChange={(value) => onChange({ [name]: value })}
+      />
+    );
+  }
+
   return (
     <View>
-      {hasSelection && (
-        <ChoiceGroup
-          label="Area"
-          options={AREAS}
-          value={choices.area}
-          disabled={disabled}
-          onChange={(area) => onChange({ area })}
-        />
-      )}
-      <ChoiceGroup
-        label="Format"
-        options={FORMATS}
-        value={choices.format}
-        disabled={disabled}
-        onChange={(format) => onChange({ format })}
-      />
-      <ChoiceGroup
-        label="Scale"
-        options={SCALES}
-        value={choices.scale}
-        disabled={disabled || choices.format === 'pdf'}
-        onChange={(scale) => onChange({ scale })}
-      />
-      <ChoiceGroup
-        label="Background"
-        options={BACKGROUNDS}
-        value={choices.background}
-        disabled={disabled}
-        onChange={(background) => onChange({ background })}
-      />
+      {source.selection && row('Area', 'area', AREAS)}
+      {format === 'png' && row('Scale', 'scale', SCALES)}
+      {format === 'pdf' && layouts.length > 0 && row('Layout', 'layout', layoutOptions)}
+      {format !== 'txt' && row('Paper', 'background', format === 'pdf' ? PAPERS : IMAGE_PAPERS)}
+      {source.pattern !== 'plain' && choices.background !== 'transparent' && row('Pattern', 'hasPattern', patterns)}
     </View>
   );
 }

@@ -1,49 +1,72 @@
-import { ActivityIndicator, Image, useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { ActivityIndicator, Image, View } from 'react-native';
+import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
+import { AppText } from '@/components/ui';
 import type { PreviewState } from '@/hooks/export';
 import { usePalette } from '@/theme';
-import { clamp } from '@/utils/geometry';
+import type { Size } from '@/types';
+import { cutText } from '@/utils/text';
 
-const INSET = 12;
-const WIDEST = 280;
-const A4_ASPECT = 210 / 297;
+const THINNEST = 2;
+const SHOWN_CHARACTERS = 800;
+
+function fitInto(room: Size, { width, height }: Size): Size {
+  const factor = Math.min(room.width / width, room.height / height);
+  return { width: Math.max(THINNEST, width * factor), height: Math.max(THINNEST, height * factor) };
+}
+
+/** The usual sign of a transparent image. */
+function Chequers() {
+  return (
+    <Svg width="100%" height="100%" aria-hidden>
+      <Defs>
+        <Pattern id="chequers" width={16} height={16} patternUnits="userSpaceOnUse">
+          <Path d="M0 0h8v16h8V8H0z" fill="#E6E6E6" />
+        </Pattern>
+      </Defs>
+      <Rect width="100%" height="100%" fill="url(#chequers)" />
+    </Svg>
+  );
+}
 
 type ExportPreviewProps = { preview: PreviewState };
 
-export function ExportPreview({ preview: { uri, size, pageShare, background } }: ExportPreviewProps) {
+export function ExportPreview({ preview: { plan, drawing, uri } }: ExportPreviewProps) {
   const { colors } = usePalette();
-  const window = useWindowDimensions();
-
-  // On a short screen the preview gives way, so that the buttons stay in view.
-  const room = clamp(window.height - 540, 72, 200);
-  const aspect = size.width / size.height;
-  const paperAspect = pageShare === null ? aspect : A4_ASPECT;
-  const paperWidth = Math.max(2, Math.min(WIDEST, room * paperAspect));
-  const paperHeight = clamp(paperWidth / paperAspect, 2, room);
-  const imageWidth = paperWidth * (pageShare ?? 1);
-  const image = { width: imageWidth, height: imageWidth / aspect };
-  const topMargin = pageShare === null ? 0 : Math.min((paperWidth - imageWidth) / 2, paperWidth * 0.09);
+  const [room, setRoom] = useState({ width: 0, height: 0 });
+  const isWorking = plan === undefined || (drawing && !uri);
 
   return (
-    <View
-      className="items-center justify-center rounded-card bg-surface-container-highest"
-      style={{ height: room + 2 * INSET }}
-    >
+    <View className="mt-1 min-h-24 grow overflow-hidden rounded-card bg-surface-container-highest">
       <View
-        className="items-center overflow-hidden rounded-sm"
-        style={{ width: paperWidth, height: paperHeight, backgroundColor: background }}
+        className="absolute inset-3 items-center justify-center"
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
       >
-        {uri && (
-          <Image
-            accessible
-            role="img"
-            aria-label="Preview"
-            source={{ uri }}
-            style={{ ...image, marginTop: topMargin }}
-          />
+        {drawing && (
+          <View
+            className="overflow-hidden rounded-sm"
+            style={{ ...fitInto(room, drawing.size), backgroundColor: drawing.background ?? 'white' }}
+          >
+            {!drawing.background && <Chequers />}
+            {uri && (
+              <Image
+                accessible
+                role="img"
+                aria-label="Preview"
+                source={{ uri }}
+                style={{ position: 'absolute', width: '100%', height: '100%' }}
+              />
+            )}
+          </View>
+        )}
+        {isWorking && (
+          <ActivityIndicator aria-label="Drawing the preview" color={colors.primary} style={{ position: 'absolute' }} />
         )}
       </View>
-      {!uri && (
-        <ActivityIndicator aria-label="Drawing the preview" color={colors.primary} style={{ position: 'absolute' }} />
+      {plan?.outline.kind === 'text' && (
+        <AppText variant="detail" className="absolute inset-x-4 top-3">
+          {cutText(plan.outline.text, SHOWN_CHARACTERS)}
+        </AppText>
       )}
     </View>
   );

@@ -1,7 +1,5 @@
 export { PAGE_LIMIT, PNG_SIDE_LIMIT } from '@/export';
-export type { ExportPlan } from '@/export';
 export type { ExportRequest, ExportSource } from './exportSource';
-export { removeTraces } from './removeTraces';
 export { useExportChoices } from './useExportChoices';
 export type { ExportChoices } from './useExportChoices';
 export type { PreviewState } from './useExportPreview';
@@ -12,3 +10,4 @@ export { useExportSource } from './useExportSource';
 export { useThumbnail } from './useThumbnail';
 export { useThumbnailRefresh } from './useThumbnailRefresh';
 export { useThumbnailRemoval } from './useThumbnailRemoval';
+export { useTraceRemoval } from './useTraceRemoval';

@@ -1,13 +1,14 @@
-import { safeFileName, type ExportPlan } from '@/export';
-import type { Output } from '@/platform/output';
-import type { Job } from '@/render/snapshot';
-import type { Paper } from '@/types';
+import { safeFileName, type Exportable, type ExportPlan, type ExportShape } from '@/export';
+import { output } from '@/platform/output';
+import type { Ground, Job } from '@/render/snapshot';
 
-export type ExportOrder = { readonly title: string; readonly plan: ExportPlan; readonly paper: Paper };
+export type ExportOrder = { readonly subject: Exportable; readonly shape: ExportShape; readonly ground: Ground };
 
 /** Makes the file, ready to be shared or saved. */
-export async function stageExport(output: Output, { title, plan, paper }: ExportOrder, job: Job) {
-  const name = safeFileName(title);
-  if (plan.format === 'png') return output.stageFile({ name, type: 'png' }, [await plan.render(paper, job)]);
-  return output.stagePdf(name, await plan.render(paper, job), plan.margin);
+export async function stageExport({ subject, ground }: ExportOrder, plan: ExportPlan, job: Job) {
+  const name = safeFileName(subject.title);
+  const contents = await plan.render(ground, job);
+  return 'html' in contents
+    ? output.stagePdf(name, contents.html, contents.margin)
+    : output.stageFile({ name, type: plan.format }, contents);
 }

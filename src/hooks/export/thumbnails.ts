@@ -1,7 +1,8 @@
 import { thumbnailDrawing } from '@/export';
-import type { BoardItem } from '@/model';
+import { textsIn, type BoardItem } from '@/model';
 import type { ThumbnailStore } from '@/platform/thumbnails';
 import { renderPng } from '@/render/snapshot';
+import { loadFontsBriefly } from '@/render/text';
 import type { Notebook } from '@/storage';
 import type { Board } from '@/types';
 import { paperFor } from '@/model/ink';
@@ -15,13 +16,14 @@ export type ThumbnailContext = {
 };
 
 /** Short enough for the list to scroll while a thumbnail is painted. */
-const SLICE_MS = 8;
+const SLICE_MS = 4;
 
 /** One at a time, so that a screen of large boards is never in memory at once. */
 const inTurn = createTurns();
 
 // A restored board's id can be any text.
 const folderOf = (boardId: string) => boardId.replace(/[^a-z0-9-]/g, (unit) => `_${unit.charCodeAt(0).toString(16)}_`);
+const boardIdOf = (folder: string) => folder.replace(/_(\w+?)_/g, (_, code) => String.fromCharCode(parseInt(code, 16)));
 
 /** The path names what the image shows, so one that is out of date is known without opening it. */
 export function wantedPath(board: Board, scheme: ThumbnailContext['scheme']) {
@@ -57,9 +59,11 @@ export function renewThumbnail(
 
     const shown = items ?? (await readBoardItems(notebook, boardId)).items;
     const drawing = thumbnailDrawing(shown, paperFor(board.background, scheme));
-    const [folder, file] = path.split('/');
+    // One with boxes for letters is stored under a name that is never up to date, so it is drawn again.
+    const storedPath = (await loadFontsBriefly(textsIn(shown))) ? path : path.replace('/', '/draft-');
+    const [folder, file] = storedPath.split('/');
     await store.replace(folder, file, await renderPng(drawing, { signal, sliceMs: SLICE_MS }));
-    notebook.updateBoard(boardId, { thumbnailPath: path });
+    notebook.updateBoard(boardId, { thumbnailPath: storedPath });
     return store.locate(folder, file);
   });
 }
@@ -67,4 +71,13 @@ export function renewThumbnail(
 /** Waits its turn, so an image that is being drawn for the board goes too. */
 export function removeThumbnail(store: ThumbnailStore, boardId: string) {
   return inTurn(() => store.remove(folderOf(boardId)));
+}
+
+/** For those left behind when the app was stopped between deleting a board and removing its thumbnail. */
+export function removeOrphanThumbnails(notebook: Notebook, store: ThumbnailStore) {
+  return inTurn(async () => {
+    for (const folder of await store.folders()) {
+      if (!(await notebook.getBoard(boardIdOf(folder)))) await store.remove(folder);
+    }
+  });
 }

@@ -1,28 +1,26 @@
-import { useEffect, useMemo, useState } from 'react';
-import type { Exportable, ExportFormat } from '@/export';
-import { renderDataUri, type Drawing } from '@/render/snapshot';
-import type { Paper } from '@/types';
+import { useCallback, useMemo, useState } from 'react';
+import { renderDataUri, type Job } from '@/render/snapshot';
+import type { ExportOrder } from './stageExport';
+import { useJobResult } from './useJobResult';
 
-const SLICE_MS = 12;
+/** What the order would make, one page at a time. Working that out gives way to an export while `isPaused`. */
+export function useExportPreview({ subject, shape, ground }: ExportOrder, isPaused: boolean) {
+  const makePlan = useCallback((job: Job) => subject.plan(shape, job), [subject, shape]);
+  const plan = useJobResult(makePlan, isPaused);
 
-/** `uri` is null until the picture is painted. Painting gives way to an export while `paused`. */
-export function useExportPreview(subject: Exportable, format: ExportFormat, paper: Paper, paused: boolean) {
-  const { drawing, pageShare } = useMemo(() => subject.preview(format, paper), [subject, format, paper]);
-  const [painted, setPainted] = useState<{ drawing: Drawing; uri: string } | null>(null);
-  const uri = painted?.drawing === drawing ? painted.uri : null;
+  const [turned, setTurned] = useState({ plan, page: 0 });
+  const page = turned.plan === plan ? turned.page : 0;
+  const drawing = useMemo(() => plan?.previews.at(page)?.(ground), [plan, page, ground]);
+  const paint = useMemo(() => drawing && ((job: Job) => renderDataUri(drawing, job)), [drawing]);
 
-  useEffect(() => {
-    if (uri || paused) return;
-    const controller = new AbortController();
-    renderDataUri(drawing, { signal: controller.signal, sliceMs: SLICE_MS }).then(
-      (image) => setPainted({ drawing, uri: image }),
-      // The export itself reports whatever kept the preview from being painted.
-      () => {},
-    );
-    return () => controller.abort();
-  }, [drawing, uri, paused]);
-
-  return { uri, pageShare, size: drawing.size, background: drawing.background };
+  return {
+    /** Undefined while it is worked out, and null past the page limit. */
+    plan,
+    page,
+    turnTo: (next: number) => setTurned({ plan, page: next }),
+    drawing,
+    uri: useJobResult(paint, isPaused),
+  };
 }
 
 export type PreviewState = ReturnType<typeof useExportPreview>;

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { lowerScale, type ExportPlan } from '@/export';
+import { lowerScale, type ExportFormat, type ExportPlan } from '@/export';
 import { output, type Destination, type StagedFile } from '@/platform/output';
 import { useToast } from '@/providers/ToastProvider';
 import { OutOfMemoryError } from '@/render/snapshot';
@@ -8,19 +8,20 @@ import { stageExport, type ExportOrder } from './stageExport';
 
 export type ExportFailure =
   | { readonly cause: 'memory'; readonly lowerScale: number | null }
-  | { readonly cause: 'unshared' | 'unmade' }
-  | { readonly cause: 'unsaved'; readonly shareInstead: () => void };
+  | { readonly cause: 'unmade' }
+  /** The file is made. After a failed save, trying again shares it. */
+  | { readonly cause: 'unsaved' | 'unshared'; readonly tryAgain: () => void };
 
 /** The sheet only has to answer Cancel, so the slices can be long. */
-const SLICE_MS = 60;
+const SLICE_MS = 25;
 
 /** Each report draws a frame, which takes time from the export. */
 const REPORT_EVERY_MS = 250;
 
-function failureOf(error: unknown, plan: ExportPlan): ExportFailure {
+function failureOf(error: unknown, plan: ExportPlan | null): ExportFailure {
   // JavaScript engines throw a RangeError for a buffer or string that they cannot allocate.
   if (!(error instanceof OutOfMemoryError || error instanceof RangeError)) return { cause: 'unmade' };
-  return { cause: 'memory', lowerScale: plan.format === 'png' ? lowerScale(plan.scale) : null };
+  return { cause: 'memory', lowerScale: plan?.outline.kind === 'image' ? lowerScale(plan.outline.scale) : null };
 }
 
 /** Runs one export at a time, until it is done or cancelled, or the request goes. */
@@ -51,15 +52,20 @@ export function useExportRun(request: ExportRequest | null, onDone: () => void) 
     setFailure(outcome);
   }
 
-  async function deliver(file: StagedFile, destination: Destination): Promise<ExportFailure | null> {
+  async function deliver(
+    file: StagedFile,
+    format: ExportFormat,
+    destination: Destination,
+  ): Promise<ExportFailure | null> {
     try {
       const delivery = await file.deliver(destination);
       if (delivery === 'saved') toast('Saved to files');
       if (delivery !== 'dismissed') onDone();
       return null;
     } catch {
-      if (destination === 'share' || !output.destinations.includes('share')) return { cause: 'unshared' };
-      return { cause: 'unsaved', shareInstead: () => void runAlone(() => deliver(file, 'share')) };
+      const next = output.destinationsFor(format).includes('share') ? 'share' : destination;
+      const tryAgain = () => void runAlone(() => deliver(file, format, next));
+      return { cause: next === destination ? 'unshared' : 'unsaved', tryAgain };
     }
   }
 
@@ -71,16 +77,19 @@ export function useExportRun(request: ExportRequest | null, onDone: () => void) 
         reportedAt = Date.now();
         setProgress(fraction);
       };
+      const job = { signal, sliceMs: SLICE_MS, onProgress };
+      let plan: ExportPlan | null = null;
       try {
-        const file = await stageExport(output, order, { signal, sliceMs: SLICE_MS, onProgress });
-        return signal.aborted ? null : await deliver(file, destination);
+        plan = await order.subject.plan(order.shape, job);
+        const file = plan && (await stageExport(order, plan, job));
+        return !file || signal.aborted ? null : await deliver(file, order.shape.format, destination);
       } catch (error) {
-        return failureOf(error, order.plan);
+        return failureOf(error, plan);
       }
     });
   }
 
-  return { destinations: output.destinations, progress, failure, start, reset };
+  return { destinationsFor: output.destinationsFor, progress, failure, start, reset };
 }
 
 export type ExportRun = ReturnType<typeof useExportRun>;

@@ -24,7 +24,6 @@ async function stage(name: FileName, fill: (file: File) => Promise<void>): Promi
 }
 
 export const output: Output = {
-  destinations: ['share', 'save'],
   destinationsFor: () => ['share', 'save'],
 
   stageFile: (name, chunks) =>

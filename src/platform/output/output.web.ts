@@ -40,13 +40,11 @@ async function loadPrintFrame(html: string) {
     frame.onload = resolve;
     document.body.append(frame);
   });
-  await Promise.all(Array.from(frame.contentDocument?.fonts ?? [], (font) => font.load()));
+  await Promise.allSettled(Array.from(frame.contentDocument?.fonts ?? [], (font) => font.load()));
   return frame;
 }
 
 export const output: Output = {
-  destinations: ['save'],
-
   destinationsFor: (type) =>
     navigator.canShare?.({ files: [fileOf({ name: 'file', type }, [])] }) ? ['save', 'share'] : ['save'],
 

@@ -14,7 +14,6 @@ export type Delivery = 'saved' | 'handed-over' | 'dismissed';
 export type StagedFile = { deliver(destination: Destination): Promise<Delivery> };
 
 export type Output = {
-  readonly destinations: readonly Destination[];
   /** Where this platform can send such a file, the main place first. */
   destinationsFor(type: FileType): readonly Destination[];
   stageFile(file: FileName, chunks: FileChunks): Promise<StagedFile>;

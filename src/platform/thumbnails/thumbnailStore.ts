@@ -21,6 +21,11 @@ export const thumbnailStore: ThumbnailStore = {
     if (folder.exists) folder.delete();
   },
 
+  async folders() {
+    const all = folderNamed();
+    return all.exists ? all.list().map((folder) => folder.name) : [];
+  },
+
   async bytesUsed() {
     const all = folderNamed();
     return all.exists ? (all.size ?? 0) : 0;

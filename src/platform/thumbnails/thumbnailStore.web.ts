@@ -38,6 +38,11 @@ export const thumbnailStore: ThumbnailStore = {
     release(folder);
   },
 
+  async folders() {
+    const requests = await (await caches.open(CACHE)).keys();
+    return requests.map(({ url }) => url.slice(url.lastIndexOf('/') + 1));
+  },
+
   async bytesUsed() {
     const images = await (await caches.open(CACHE)).matchAll();
     return images.reduce((sum, { headers }) => sum + Number(headers.get('content-length')), 0);

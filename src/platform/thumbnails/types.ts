@@ -4,5 +4,6 @@ export type ThumbnailStore = {
   locate(folder: string, file: string): Promise<string | null>;
   replace(folder: string, file: string, png: Uint8Array): Promise<void>;
   remove(folder: string): Promise<void>;
+  folders(): Promise<string[]>;
   bytesUsed(): Promise<number>;
 };

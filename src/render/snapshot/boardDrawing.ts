@@ -1,10 +1,11 @@
 import { PAPER_COLORS } from '@/constants';
 import type { BoardItem } from '@/model';
 import type { Bounds, Paper, Point, Size } from '@/types';
-import { inflate, overlaps } from '@/utils/geometry';
+import { inflate } from '@/utils/geometry';
 import { splitIntoBatches } from '../paint/batches';
 import { paintItems } from '../paint/paintItems';
 import { EDGE_BLEED } from '../paint/view';
+import { itemsIn } from './itemsIn';
 import type { Drawing } from './types';
 
 /**
@@ -37,14 +38,17 @@ export function boardDrawing(items: readonly BoardItem[], framing: Framing, pape
   return {
     size,
     background: PAPER_COLORS[paper],
-    stepsFor(top, height) {
+    *paint(canvas, top, height, report) {
       const area = areaOf(framing, top, height);
-      const reach = inflate(area, EDGE_BLEED / scale);
-      const visible = items.filter((item) => overlaps(item, reach)).sort((a, b) => a.z - b.z);
-      return splitIntoBatches(visible).map((batch) => (canvas) => {
+      const visible = yield* itemsIn(inflate(area, EDGE_BLEED / scale), items);
+      let painted = 0;
+      for (const batch of splitIntoBatches(visible)) {
         const widened = batch.map((item) => (item.width < thinnest ? { ...item, width: thinnest } : item));
         paintItems(canvas, widened, { area, scale, paper });
-      });
+        painted += batch.length;
+        report(painted / visible.length);
+        yield;
+      }
     },
   };
 }

@@ -1,8 +1,15 @@
 export { areaOf, boardDrawing } from './boardDrawing';
 export type { Framing } from './boardDrawing';
+export { itemsIn } from './itemsIn';
 export { noteDrawing } from './noteDrawing';
 export { layOutNote, NOTE_FONT_SIZE, NOTE_LINE_HEIGHT, NOTE_WIDTH } from './noteLayout';
-export type { NoteContent, NoteLayout } from './noteLayout';
+export type { NoteContent } from './noteLayout';
+export { backgroundOf, pageDrawing, patternZoomOf } from './pageDrawing';
+export type { Ground, Page } from './pageDrawing';
 export { renderDataUri, renderPng } from './rasterize';
 export { OutOfMemoryError } from './surfaces';
-export type { Drawing, Job } from './types';
+export { textCoverage, textPicture } from './textPixels';
+export type { TextPicture } from './textPixels';
+export type { Drawing } from './types';
+export { partition, runInSlices, visitAll } from './work';
+export type { Job, Report, Work } from './work';

@@ -1,10 +1,10 @@
 import { PaintStyle, Skia, StrokeCap, type SkCanvas } from '@shopify/react-native-skia';
-import { PLAIN_INK, PAPER_COLORS } from '@/constants';
-import type { Paper } from '@/types';
+import { PLAIN_INK } from '@/constants';
 import { inkOnPaper } from '@/model/ink';
 import { layOut, paintLayout } from '../text';
 import { areaOf, type Framing } from './boardDrawing';
-import { CHECK_INDENT, type NoteLayout, type NoteRow } from './noteLayout';
+import { CHECK_INDENT, type NoteRow } from './noteLayout';
+import { backgroundOf, type Ground } from './pageDrawing';
 import type { Drawing } from './types';
 
 const CHECKBOX = { y: 4.5, width: 15, height: 15 };
@@ -34,23 +34,24 @@ function paintRow(canvas: SkCanvas, { runs, style, fontSize, check, box }: NoteR
   layout.paragraph.dispose();
 }
 
-export function noteDrawing({ rows }: NoteLayout, framing: Framing, paper: Paper): Drawing {
+export function noteDrawing(rows: readonly NoteRow[], framing: Framing, ground: Ground): Drawing {
   const { origin, scale, size } = framing;
-  const ink = inkOnPaper(PLAIN_INK, paper);
+  const ink = inkOnPaper(PLAIN_INK, ground.paper);
   return {
     size,
-    background: PAPER_COLORS[paper],
-    stepsFor(top, height) {
+    background: backgroundOf(ground),
+    *paint(canvas, top, height, report) {
       const { minY, maxY } = areaOf(framing, top, height);
-      return rows
-        .filter(({ box, fontSize }) => box.maxY + fontSize > minY && box.minY - fontSize < maxY)
-        .map((row) => (canvas) => {
-          canvas.save();
-          canvas.translate((row.box.minX - origin.x) * scale, (row.box.minY - minY) * scale);
-          canvas.scale(scale, scale);
-          paintRow(canvas, row, ink);
-          canvas.restore();
-        });
+      const shown = rows.filter(({ box, fontSize }) => box.maxY + fontSize > minY && box.minY - fontSize < maxY);
+      for (const [index, row] of shown.entries()) {
+        canvas.save();
+        canvas.translate((row.box.minX - origin.x) * scale, (row.box.minY - minY) * scale);
+        canvas.scale(scale, scale);
+        paintRow(canvas, row, ink);
+        canvas.restore();
+        report((index + 1) / shown.length);
+        yield;
+      }
     },
   };
 }

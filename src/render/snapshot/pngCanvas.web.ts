@@ -1,10 +1,6 @@
-import { AlphaType, ColorType } from '@shopify/react-native-skia';
-import type { Size } from '@/types';
-import { OutOfMemoryError } from './surfaces';
-import type { PngCanvas } from './types';
-
-// Every pixel is opaque, so the surface's premultiplied bytes are right as they are and are simply copied.
-const PIXEL_FORMAT = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
+import { AlphaType } from '@shopify/react-native-skia';
+import { bytesOf, OutOfMemoryError } from './surfaces';
+import type { Drawing, PngCanvas } from './types';
 
 function readDataUri(blob: Blob) {
   return new Promise<string>((resolve, reject) => {
@@ -16,9 +12,10 @@ function readDataUri(blob: Blob) {
 }
 
 /** The browser's encoder is five times as quick as CanvasKit's, and its memory, unlike WebAssembly's, is given back. */
-export function createPngCanvas({ width, height }: Size): PngCanvas {
+export function createPngCanvas({ size: { width, height }, background }: Drawing): PngCanvas {
+  const isOpaque = background !== null;
   const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
+  const context = canvas.getContext('2d', { alpha: !isOpaque, willReadFrequently: true });
   if (!context) throw new OutOfMemoryError(`No memory for ${width} × ${height} pixels`);
 
   const encode = () =>
@@ -28,9 +25,8 @@ export function createPngCanvas({ width, height }: Size): PngCanvas {
 
   return {
     place(band, top) {
-      const pixels = band.getCanvas().readPixels(0, 0, { width, height: band.height(), ...PIXEL_FORMAT });
-      if (!pixels) throw new OutOfMemoryError('No memory to read the image');
-      context.putImageData(new ImageData(new Uint8ClampedArray(pixels.buffer as ArrayBuffer), width), 0, top);
+      const bytes = bytesOf(band, isOpaque ? AlphaType.Premul : AlphaType.Unpremul);
+      context.putImageData(new ImageData(new Uint8ClampedArray(bytes), width), 0, top);
     },
     toBytes: async () => new Uint8Array(await (await encode()).arrayBuffer()),
     toDataUri: async () => readDataUri(await encode()),

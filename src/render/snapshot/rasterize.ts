@@ -1,36 +1,23 @@
 import { Skia } from '@shopify/react-native-skia';
-import { nextTask } from '@/utils/tasks';
 import { createPngCanvas } from './pngCanvas';
 import { makeSurface } from './surfaces';
-import type { Drawing, Job, PngCanvas } from './types';
+import type { Drawing, PngCanvas } from './types';
+import { pause, runInSlices, type Job, type Report, type Work } from './work';
 
 const BAND_PIXELS = 4_000_000;
 
 /** The share of an image's progress that painting stands for; the rest is encoding. */
 const PAINTING_SHARE = 0.85;
 
-async function rest({ signal, onProgress }: Job, painted: number) {
-  onProgress?.(painted * PAINTING_SHARE);
-  await new Promise<void>(nextTask);
-  signal.throwIfAborted();
-}
-
-async function paintBands({ size, background, stepsFor }: Drawing, target: PngCanvas, job: Job) {
+function* paintBands({ size, background, paint }: Drawing, target: PngCanvas, report: Report): Work {
   const bandCount = Math.ceil((size.width * size.height) / BAND_PIXELS);
   const bandHeight = Math.ceil(size.height / bandCount);
   const band = makeSurface(size.width, bandHeight);
   try {
     const canvas = band.getCanvas();
-    let sliceEnd = performance.now() + job.sliceMs;
     for (let index = 0; index < bandCount; index++) {
-      canvas.clear(Skia.Color(background));
-      const steps = stepsFor(index * bandHeight, bandHeight);
-      for (const [done, step] of steps.entries()) {
-        step(canvas);
-        if (performance.now() < sliceEnd) continue;
-        await rest(job, (index + (done + 1) / steps.length) / bandCount);
-        sliceEnd = performance.now() + job.sliceMs;
-      }
+      canvas.clear(Skia.Color(background ?? 'transparent'));
+      yield* paint(canvas, index * bandHeight, bandHeight, (fraction) => report((index + fraction) / bandCount));
       target.place(band, index * bandHeight);
     }
   } finally {
@@ -40,13 +27,15 @@ async function paintBands({ size, background, stepsFor }: Drawing, target: PngCa
 
 async function rasterize<Png>(drawing: Drawing, job: Job, encode: (canvas: PngCanvas) => Promise<Png>) {
   job.signal.throwIfAborted();
-  const canvas = createPngCanvas(drawing.size);
+  const canvas = createPngCanvas(drawing);
+  const report = (painted: number) => job.onProgress?.(painted * PAINTING_SHARE);
   try {
-    await paintBands(drawing, canvas, job);
-    await rest(job, 1);
+    await runInSlices(paintBands(drawing, canvas, report), job);
+    await pause(job.signal);
     const png = await encode(canvas);
+    job.onProgress?.(1);
     // A cancel that was tapped while the encoder held the thread arrives only now.
-    await rest(job, 1 / PAINTING_SHARE);
+    await pause(job.signal);
     return png;
   } finally {
     canvas.dispose();

@@ -4,7 +4,7 @@ import { mark } from '@/export/__tests__/items';
 import { fileSystem } from '@/platform/output/__tests__/nativeModules';
 import { thumbnailStore as store } from '@/platform/thumbnails';
 import { loadTestFonts } from '@/render/text/__tests__/loadTestFonts';
-import { removeThumbnail, renewThumbnail, storedThumbnail } from '../thumbnails';
+import { removeOrphanThumbnails, removeThumbnail, renewThumbnail, storedThumbnail } from '../thumbnails';
 
 const { signal } = new AbortController();
 const folders = () => new Directory(Paths.cache, 'Thumbnails').list();
@@ -65,4 +65,11 @@ test('a board deleted while its thumbnail is drawn leaves no file', async () => 
 test('a restored id cannot name a place outside the thumbnails', async () => {
   const { light } = notebookWith('../../document');
   expect(await renewThumbnail(light, '../../document', signal)).toMatch(/cache\/Thumbnails\/\w+\/1\.light\.png$/);
+});
+
+test('thumbnails that outlived their boards are swept away, and the others stay', async () => {
+  const ids = ['Kept_é', 'gone'];
+  const uris = await Promise.all(ids.map((id) => renewThumbnail(notebookWith(id).light, id, signal)));
+  await removeOrphanThumbnails({ getBoard: async (id) => (id === ids[0] ? {} : null) }, store);
+  expect(uris.map((uri) => new File(uri).exists)).toEqual([true, false]);
 });

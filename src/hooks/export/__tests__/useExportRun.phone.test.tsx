@@ -2,17 +2,20 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { PNG } from 'pngjs';
-import { exportableBoard } from '@/export';
+import { exportableBoard, exportableNote } from '@/export';
 import { mark } from '@/export/__tests__/items';
 import { codedError, fileSystem, printer, sharing } from '@/platform/output/__tests__/nativeModules';
+import { loadTestFonts } from '@/render/text/__tests__/loadTestFonts';
 import { useExportRun } from '../useExportRun';
 
 const mockToast = jest.fn();
 jest.mock('@/providers/ToastProvider', () => ({ useToast: () => mockToast }));
 
+const ground = { paper: 'white', isTransparent: false, pattern: 'plain' };
+const order = (subject, format) => ({ subject, shape: { format, scale: 2, layout: 'pages' }, ground });
 const board = exportableBoard('Plan?', [mark(0, 0)]);
-const png = { title: board.title, plan: board.planPng(2), paper: 'white' };
-const pdf = { ...png, plan: board.planPdf() };
+const png = order(board, 'png');
+const notePdf = async () => order(await exportableNote('Lab', { title: 'Lab', body: [] }), 'pdf');
 
 async function openSheet() {
   const onDone = jest.fn();
@@ -22,6 +25,7 @@ async function openSheet() {
   return { ...hook, onDone, settled, start };
 }
 
+beforeAll(() => loadTestFonts());
 beforeEach(() => {
   fileSystem.__resetMockFileSystem();
   sharing.shareAsync.mockReset().mockResolvedValue(undefined);
@@ -43,6 +47,20 @@ test('the share sheet opens once with the cropped PNG, however often Share is ta
 });
 
 test.each([
+  ['pdf', 'application/pdf', /^%PDF[^]*%%EOF\n$/],
+  ['svg', 'image/svg+xml', /^<\?xml[^]*<\/svg>\n$/],
+])("a board's %s is shared as a file, with no web view", async (format, mimeType, contents) => {
+  printer.printToFileAsync.mockClear();
+  const { start, settled } = await openSheet();
+  await start(order(board, format), 'share');
+  await settled();
+  const [uri, options] = sharing.shareAsync.mock.lastCall;
+  expect([new File(uri).name, options.mimeType]).toEqual([`Plan.${format}`, mimeType]);
+  expect(Buffer.from(await new File(uri).bytes()).toString('latin1')).toMatch(contents);
+  expect(printer.printToFileAsync).not.toHaveBeenCalled();
+});
+
+test.each([
   ['Cancel', (sheet) => act(() => sheet.result.current.reset())],
   ['closing the sheet', (sheet) => sheet.rerender(null)],
 ])('%s during a print shares nothing', async (_, interrupt) => {
@@ -51,7 +69,7 @@ test.each([
   const printed = new File(Paths.cache, 'printed.pdf');
   await printed.write('pdf');
   const sheet = await openSheet();
-  await sheet.start(pdf, 'share');
+  await sheet.start(await notePdf(), 'share');
   await waitFor(() => expect(finishPrint).toBeDefined(), { timeout: 30_000 });
   await interrupt(sheet);
   finishPrint({ uri: printed.uri });
@@ -63,7 +81,7 @@ test.each([
 test('a failed print is reported and the sheet stays', async () => {
   printer.printToFileAsync.mockRejectedValue(codedError('ERR_PDF_WRITE'));
   const { result, start, settled, onDone } = await openSheet();
-  await start(pdf, 'share');
+  await start(await notePdf(), 'share');
   await settled();
   expect(result.current.failure).toEqual({ cause: 'unmade' });
   expect(onDone).not.toHaveBeenCalled();
@@ -75,7 +93,7 @@ if (Platform.OS === 'android') {
     const { result, start, settled, onDone } = await openSheet();
     await start(png, 'save');
     await settled();
-    await act(() => result.current.failure.shareInstead());
+    await act(() => result.current.failure.tryAgain());
     await settled();
     expect(sharing.shareAsync.mock.lastCall[0]).toMatch(/Plan\.png$/);
     expect(onDone).toHaveBeenCalledTimes(1);

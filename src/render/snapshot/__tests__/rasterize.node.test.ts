@@ -1,7 +1,7 @@
 import { Skia } from '@shopify/react-native-skia';
 import { PNG } from 'pngjs';
-import { mark, shape, stroke } from '@/export/__tests__/items';
-import { areaOf, boardDrawing, OutOfMemoryError, renderPng } from '..';
+import { finish, mark, shape, stroke } from '@/export/__tests__/items';
+import { areaOf, boardDrawing, itemsIn, OutOfMemoryError, renderPng } from '..';
 import { paintItems } from '../../paint/paintItems';
 
 const framing = { origin: { x: -20, y: -20 }, scale: 2, size: { width: 2100, height: 2101 } };
@@ -25,6 +25,12 @@ test('an image painted in bands, from items in any order, matches one painted at
   expect(banded.filter((value, index) => Math.abs(value - expected[index]) > 80)).toHaveLength(0);
 });
 
+test('thousands of items in any order are painted bottom first', () => {
+  const inOrder = Array.from({ length: 3000 }, (_, z) => ({ ...items[2], z }));
+  const shuffled = inOrder.map((_, index) => inOrder[(index * 1237) % 3000]);
+  expect(finish(itemsIn(items[0], shuffled)).map(({ z }) => z)).toEqual(inOrder.map(({ z }) => z));
+});
+
 test('thin ink stays visible when the scale is very low', async () => {
   const far = { origin: { x: -5000, y: -5000 }, scale: 0.005, size: { width: 100, height: 100 } };
   const pixels = decode(await renderPng(boardDrawing([stroke([0, 0, 4000, 0], { width: 1 })], far, 'white'), job()));
@@ -43,7 +49,13 @@ test('a cancelled image stops after the step in hand and frees its surfaces', as
   const make = jest.spyOn(Skia.Surface, 'Make');
   const controller = new AbortController();
   const step = jest.fn(() => controller.abort());
-  const drawing = { size: framing.size, background: '#FFFFFF', stepsFor: () => [step, step, step] };
+  const drawing = {
+    size: framing.size,
+    background: '#FFFFFF',
+    *paint() {
+      for (;;) yield step();
+    },
+  };
   await expect(renderPng(drawing, job({ signal: controller.signal }))).rejects.toMatchObject({ name: 'AbortError' });
   expect(step).toHaveBeenCalledTimes(1);
   expect(make.mock.results.map(({ value }) => value.ref.isDeleted())).toEqual([true, true]);

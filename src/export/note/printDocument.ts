@@ -1,17 +1,7 @@
 import { PAPER_COLORS } from '@/constants';
 import { fallbacks } from '@/render/text';
-import type { Paper, Size } from '@/types';
-
-/** In points. */
-export const A4 = { width: 595, height: 842 };
-
-export function printableArea(margin: number): Size {
-  return { width: A4.width - 2 * margin, height: A4.height - 2 * margin };
-}
-
-export function escapeHtml(text: string) {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-}
+import type { Paper } from '@/types';
+import { escapeMarkup } from '../markup';
 
 type PrintParts = {
   readonly title: string;
@@ -23,14 +13,14 @@ type PrintParts = {
   readonly body: string;
 };
 
-/** An A4 document that can run no script and load nothing but its own images and the app's fonts. */
+/** An A4 document that can run no script and load nothing but the app's fonts. */
 export function printDocument({ title, margin, paper, text, css, body }: PrintParts) {
   const { rules, families } = fallbacks.styleFor(text);
   const fonts = ['-apple-system', 'Roboto', '"Segoe UI"', 'sans-serif', ...families].join();
   return `<!DOCTYPE html>
 <html><head><meta charset="utf-8">
-<meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'; font-src 'self'">
-<title>${escapeHtml(title)}</title>
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; font-src 'self'">
+<title>${escapeMarkup(title)}</title>
 <style>${rules}
 @page{size:A4;margin:${margin}pt;background:${PAPER_COLORS[paper]}}
 html{background:${PAPER_COLORS[paper]};-webkit-print-color-adjust:exact;print-color-adjust:exact;-webkit-text-size-adjust:none}

@@ -3,15 +3,15 @@ import { NOTE_FONT_SIZE, NOTE_LINE_HEIGHT, NOTE_WIDTH, type NoteContent } from '
 import { isRightToLeft } from '@/render/text';
 import type { Paper, RichBlock, Span } from '@/types';
 import { inkOnPaper } from '@/model/ink';
-import { escapeHtml, printableArea, printDocument } from './printDocument';
+import { escapeMarkup } from '../markup';
+import { A4 } from '../pages/a4';
+import { printDocument } from './printDocument';
 
 export const NOTE_MARGIN = 56;
 
-const PRINTABLE = printableArea(NOTE_MARGIN);
-
 /** A printed line holds as many ems as a line of the note's image, so the image's height tells the page count. */
-const POINTS_PER_UNIT = PRINTABLE.width / NOTE_WIDTH;
-export const NOTE_PAGE_HEIGHT = PRINTABLE.height / POINTS_PER_UNIT;
+export const POINTS_PER_UNIT = (A4.width - 2 * NOTE_MARGIN) / NOTE_WIDTH;
+export const NOTE_PAGE_HEIGHT = (A4.height - 2 * NOTE_MARGIN) / POINTS_PER_UNIT;
 
 // U+FE0E keeps a phone from printing the ticked box as an emoji.
 const BOXES = { open: '☐', ticked: '☑\uFE0E' };
@@ -30,7 +30,7 @@ const directionOf = (text: string) => `dir="${isRightToLeft(text) ? 'rtl' : 'ltr
 
 function spanHtml({ text, bold, italic, underline }: Span) {
   const tags = [bold && 'b', italic && 'i', underline && 'u'].filter(Boolean);
-  return tags.reduce<string>((inner, tag) => `<${tag}>${inner}</${tag}>`, escapeHtml(text));
+  return tags.reduce<string>((inner, tag) => `<${tag}>${inner}</${tag}>`, escapeMarkup(text));
 }
 
 function blockHtml(block: RichBlock) {
@@ -49,7 +49,7 @@ export function withoutTrailingBlanks(body: readonly RichBlock[]) {
 
 /** `name` is the document's title, which an untitled note has too. */
 export function noteHtml(name: string, { title, body }: NoteContent, paper: Paper) {
-  const heading = title.trim() === '' ? '' : `<h1 ${directionOf(title)}>${escapeHtml(title)}</h1>`;
+  const heading = title.trim() === '' ? '' : `<h1 ${directionOf(title)}>${escapeMarkup(title)}</h1>`;
   return printDocument({
     title: name,
     margin: NOTE_MARGIN,
