@@ -1,6 +1,7 @@
 import { Dialog, ProgressBar, SettingGroup, PreferenceLine } from '@/components/ui';
 import { useBackup, useStorageUsed } from '@/hooks/data';
 import { useLastBackup } from '@/hooks/backup/useLastBackup';
+import { useOpenOnce } from '@/hooks/shell';
 import { formatBytes, formatDate } from '@/utils/format';
 
 const JOB_TITLES = { backup: 'Backing up', restore: 'Restoring' };
@@ -9,6 +10,7 @@ export function StorageSettings() {
   const { data: bytes, failed } = useStorageUsed();
   const { job, result, backUp, restore, cancel, dismiss } = useBackup();
   const [lastBackupAt] = useLastBackup();
+  const openOnce = useOpenOnce();
   const whileUnknown = failed ? 'Unknown' : '';
 
   return (
@@ -26,6 +28,7 @@ export function StorageSettings() {
         />
         <PreferenceLine icon="download" label="Back up to a file" onPress={backUp} />
         <PreferenceLine icon="upload" label="Restore from a file" onPress={restore} />
+        <PreferenceLine icon="trash" label="Recently deleted" onPress={() => openOnce(() => '/deleted')} />
       </SettingGroup>
       {job && !result && (
         <Dialog open title={JOB_TITLES[job.kind]} actions={[]} onClose={cancel}>

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { useLastBackup } from '@/hooks/backup/useLastBackup';
 import { choicesToAdopt } from '@/model/preferences';
 import { pickBackupFile } from '@/platform/backupFiles';
 import { output, type Destination, type StagedFile } from '@/platform/output';
@@ -6,7 +7,7 @@ import { useNotebook } from '@/providers/NotebookProvider';
 import { usePreferences } from '@/providers/PreferencesProvider';
 import type { BackupJob, BackupReport } from '@/types/notebook';
 import { describeBackup, describeRestore } from './backupMessages';
-import { useLastBackup } from '@/hooks/backup/useLastBackup';
+import { useReminderPause } from './useBackupReminder';
 
 type Progress = { readonly kind: 'backup' | 'restore'; readonly fraction: number | null };
 type Result = {
@@ -32,6 +33,7 @@ export function useBackup() {
   const notebook = useNotebook();
   const { preferences, setPreferences } = usePreferences();
   const [, setLastBackupAt] = useLastBackup();
+  const [, pauseReminder] = useReminderPause();
   const [job, setJob] = useState<Progress | null>(null);
   const [result, setResult] = useState<Result | null>(null);
   const running = useRef<AbortController | null>(null);
@@ -82,6 +84,7 @@ export function useBackup() {
     if (!file) return;
     await run('restore', async (restoreJob) => {
       const report = await notebook.restoreBackup(file, restoreJob);
+      pauseReminder(Date.now());
       const adopted = report.preferences ? choicesToAdopt(preferences, report.preferences) : {};
       const hasSettings = Object.keys(adopted).length > 0;
       if (hasSettings) setPreferences(adopted);

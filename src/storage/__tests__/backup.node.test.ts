@@ -1,12 +1,13 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import * as fc from 'fast-check';
 import { BackupFileError } from '../errors';
 import { anyBoard, anyFolder, anyItems, anyNote, idFrom } from './support/arbitraries';
-import { backUp, contentsOf, openTestNotebook, restore, STORE_KINDS } from './support/notebooks';
-import { adding, block, board, folder, note, stroke, strokes } from './support/records';
+import { fixture } from './support/files';
+import { backUp, contentsOf, itemsOn, openTestNotebook, restore, STORE_KINDS } from './support/notebooks';
+import { adding, block, board, folder, note, removing, stroke, strokes } from './support/records';
 
-const SAMPLE = readFileSync(path.join(__dirname, 'fixtures/version1.jsonl'), 'utf8');
+const SAMPLE = readFileSync(fixture('version1.jsonl'), 'utf8');
+const NEWEST_SAMPLE = readFileSync(fixture('version2.jsonl'), 'utf8');
 const LINES = SAMPLE.trimEnd().split('\n');
 const NOTHING = { folders: [], summaries: [], notes: [], boards: [] };
 const NONE_ADDED = { added: { folders: 0, notes: 0, boards: 0 }, copies: 0 };
@@ -23,7 +24,7 @@ const anyContents = fc.record({
   boards: fc.array(fc.tuple(anyBoard, anyItems)),
 });
 
-async function holding({ folders, notes, boards }, kind?) {
+async function holding({ folders = [], notes = [], boards = [] }, kind?) {
   const { notebook } = await openTestNotebook(kind);
   folders.forEach(notebook.saveFolder);
   for (const [draft, folderId] of notes) notebook.saveNote({ ...draft, folderId }, 'now');
@@ -69,7 +70,7 @@ describe('round trip', () => {
     ));
 
   test('a board of 12,000 items makes the round trip, with progress', async () => {
-    const source = await holding({ folders: [], notes: [], boards: [[board('b'), strokes(12_000)]] });
+    const source = await holding({ boards: [[board('b'), strokes(12_000)]] });
     const fractions = [];
     const { text } = await backUp(source);
     const target = await restored(text, { chunkBytes: 1 << 18, onProgress: (fraction) => fractions.push(fraction) });
@@ -81,14 +82,36 @@ describe('round trip', () => {
   });
 
   test('the file holds the documented fields and no derived ones', async () => {
-    const { text } = await backUp(await restored(SAMPLE));
-    expect(
-      text
-        .trimEnd()
-        .split('\n')
-        .map((line) => JSON.parse(line))
-        .slice(1),
-    ).toMatchObject(LINES.slice(1).map((line) => JSON.parse(line)));
+    const { notebook } = await openTestNotebook();
+    const { preferences } = await restore(notebook, NEWEST_SAMPLE);
+    const { text } = await backUp(notebook, {}, { ...preferences, remembered: { lastBackupAt: 5 } });
+    const recordsOf = (file) => file.match(/.+/g).map((line) => JSON.parse(line));
+    expect(recordsOf(text)).toEqual(recordsOf(NEWEST_SAMPLE));
+  });
+});
+
+describe('the app never refuses its own backup', () => {
+  const roundTrip = async (notebook) => contentsOf(await restored((await backUp(notebook)).text));
+
+  test('ink drawn from the farthest view comes back where it was', async () => {
+    const notebook = await restored(SAMPLE.replace('"viewX":-20.5', `"viewX":${1e12 - 100}`));
+    notebook.saveItems('b1', adding(stroke('far', [1e12 - 50, 0, 1e12 + 250, 9])));
+    expect(await roundTrip(notebook)).toEqual(await contentsOf(notebook));
+  });
+
+  test('a view, a title or ink that is past its limit is brought within it', async () => {
+    const fields = board('b', { title: 'x'.repeat(300), viewX: 5e12, zoom: 8.000001 });
+    const notebook = await holding({ boards: [[fields, [stroke('far', [2e12 - 50, 0, 2e12 + 250, 9])]]] });
+    expect((await roundTrip(notebook)).boards).toMatchObject([
+      { title: 'x'.repeat(200), viewX: 1e12, zoom: 8, items: [{ maxX: expect.closeTo(2e12, 0) }] },
+    ]);
+  });
+
+  test('a record that no restore would take is counted and left out', async () => {
+    const items = [stroke('good'), stroke('bad', [0, 0], { width: 400 })];
+    const notebook = await holding({ notes: [[note('n', { updatedAt: -1 }), null]], boards: [[board('b'), items]] });
+    expect((await backUp(notebook)).report).toEqual({ written: { folders: 0, notes: 0, boards: 1 }, damaged: 2 });
+    expect((await roundTrip(notebook)).boards).toMatchObject([{ items: [{ id: 'good' }] }]);
   });
 });
 
@@ -126,10 +149,66 @@ describe('restoring only adds', () => {
     const notebook = await holding({
       folders: [folder('mine', { name: 'ÄRZTE' })],
       notes: [[note('own'), 'mine']],
-      boards: [],
     });
     await restore(notebook, SAMPLE);
     expect(await notebook.listFolders()).toMatchObject([{ id: 'mine', name: 'ÄRZTE', noteCount: 2 }]);
+  });
+
+  test.each([
+    ['that the backup made', []],
+    ['that the backup’s folder joined', [folder('mine', { name: 'Ärzte' })]],
+  ])('after renaming a folder %s, restoring again makes no second one', async (_, folders) => {
+    const notebook = await holding({ folders });
+    await restore(notebook, SAMPLE);
+    notebook.saveFolder({ ...(await notebook.listFolders())[0], name: 'Doctors' });
+    expect(await restore(notebook, SAMPLE)).toMatchObject(NONE_ADDED);
+    expect(await notebook.listFolders()).toMatchObject([{ name: 'Doctors', noteCount: 1 }]);
+  });
+
+  test('a note that has gone since returns to its folder under the folder’s new name', async () => {
+    const notebook = await restored(SAMPLE);
+    notebook.saveFolder({ ...(await notebook.listFolders())[0], name: 'Doctors' });
+    await notebook.deleteNote('n1');
+    await notebook.emptyDeleted();
+    await restore(notebook, SAMPLE);
+    expect(await notebook.listFolders()).toMatchObject([{ name: 'Doctors', noteCount: 1 }]);
+  });
+
+  test('the copy of a changed untitled note can be told from it', async () => {
+    const notebook = await restored(SAMPLE);
+    notebook.saveNote({ ...(await notebook.getNote('n2')), body: [block('Всеобщая'), block('')] }, 'now');
+    for (let round = 0; round < 2; round++) await restore(notebook, SAMPLE);
+    expect((await contentsOf(notebook)).notes.map(({ title }) => title)).toEqual(['Lab', 'Всеобщая (copy)', '']);
+  });
+
+  test.each([
+    ['is missing here', removing('s2400')],
+    ['has another colour here', adding({ ...strokes(2401).at(-1), color: '#FF0000FF' })],
+  ])('a board arrives whole as a copy when one of its last items %s', async (_, writes) => {
+    const notebook = await holding({ boards: [[board('b'), strokes(2500)]] });
+    const [{ text }, items] = [await backUp(notebook), await itemsOn(notebook, 'b')];
+    notebook.saveItems('b', writes);
+    await restore(notebook, text);
+    expect(JSON.stringify(await itemsOn(notebook, 'b.copy1'))).toBe(JSON.stringify(items));
+  });
+
+  test('a repeated restore writes nothing, and Cancel stops it within a batch of items', async () => {
+    const { text } = await backUp(await holding({ boards: [[board('b'), strokes(3500)]] }));
+    const { notebook, store, sqlite } = await openTestNotebook();
+    await restore(notebook, text);
+    const changes = () => sqlite.prepare('SELECT total_changes() AS rows').get().rows;
+    const before = changes();
+    await restore(notebook, text);
+    expect(changes()).toBe(before);
+
+    const controller = new AbortController();
+    const { getItems } = store;
+    const reads = jest.spyOn(store, 'getItems').mockImplementation((...args) => {
+      controller.abort();
+      return getItems(...args);
+    });
+    await expect(restore(notebook, text, { signal: controller.signal })).rejects.toThrow('aborted');
+    expect(reads).toHaveBeenCalledTimes(1);
   });
 
   test('cancelling stops a backup, and leaves nothing of a restore', async () => {
@@ -137,7 +216,7 @@ describe('restoring only adds', () => {
       const controller = new AbortController();
       return { signal: controller.signal, onProgress: (fraction) => fraction > 0.5 && controller.abort() };
     };
-    const source = await holding({ folders: [], notes: [], boards: [[board('b'), strokes(5000)]] });
+    const source = await holding({ boards: [[board('b'), strokes(5000)]] });
     await expect(backUp(source, cancelling())).rejects.toThrow('aborted');
     const { notebook } = await openTestNotebook();
     await expect(restore(notebook, SAMPLE, { chunkBytes: 100, ...cancelling() })).rejects.toThrow('aborted');
@@ -157,7 +236,17 @@ describe('reading a file', () => {
     expect(await contentsOf(await restored(contents))).toEqual(await contentsOf(await restored(SAMPLE)));
   });
 
+  test.each([
+    ['a missing item', 'nowhere'],
+    ['itself', 'yes'],
+    ['handwriting', 'logged'],
+  ])('an arrow’s end that names %s comes loose, and stays where it is', async (_, id) => {
+    const notebook = await restored(NEWEST_SAMPLE.replace('"to":{"id":"choice"', `"to":{"id":"${id}"`));
+    expect((await itemsOn(notebook, 'b1')).at(-1)).toMatchObject({ from: { id: 'start' }, to: null, y: 60, h: 120 });
+  });
+
   const changed = (from, to) => SAMPLE.replace(from, to);
+  const withMany = (list, entry) => changed(`"${list}":[`, `"${list}":[${`${entry},`.repeat(1_000_000)}`);
   test.each([
     ['Line 1: the file is empty', ''],
     ['Line 1: this is not a backup', '{"type":"excalidraw"}'],
@@ -188,11 +277,25 @@ describe('reading a file', () => {
     ['Line 7: an earlier item has the same id', changed('"i1"', '"i0"')],
     ["Line 8: the item's kind must be stroke, rect", changed('"rect"', '"star"')],
     ["Line 12: the item's fontSize must be from 8 to 96", changed('"fontSize":20', '"fontSize":7')],
+    ['Line 3: this line is damaged: it is mostly empty values', withMany('body', '{}')],
+    ["Line 3: the note's body.0 must be an object", withMany('body', '0')],
+    ["Line 3: the note's body.0.spans.0 must be an object", withMany('spans', '0')],
+    ["Line 5: the board's pattern must be dots or", NEWEST_SAMPLE.replace('squared', 'tartan')],
+    ["Line 5: the board's places.0.name must be 1 to 60", NEWEST_SAMPLE.replace('Start', 'x'.repeat(61))],
+    ["Line 5: the board's places.0.area must have a width", NEWEST_SAMPLE.replace('"maxX":390', '"maxX":0')],
+    ["Line 5: the board's places must each have their own id", NEWEST_SAMPLE.replace('"p2"', '"p1"')],
+    ["Line 6: the item's from.across must be from 0 to 1", NEWEST_SAMPLE.replace('"across":0.5', '"across":2')],
     ['Line 2: a record is over 32 MB', `${LINES[0]}\n${'x'.repeat(33 * 2 ** 20)}`],
   ])('“%s” refuses the whole file', async (message, contents) => {
     const { notebook } = await openTestNotebook();
     await expect(restore(notebook, contents)).rejects.toThrow(message);
     expect(await contentsOf(notebook)).toEqual(NOTHING);
+  });
+
+  test('a long note that is full of brackets and quotes is no damage', async () => {
+    const body = [block('{["\\'.repeat(300_000)), ...Array(40).fill({ ...block(''), spans: [] })];
+    const source = await holding({ notes: [[note('n', { body }), null]] });
+    expect((await (await restored((await backUp(source)).text)).getNote('n')).body).toEqual(body);
   });
 
   test('a file past the size limit is refused unread', async () => {
@@ -222,16 +325,16 @@ describe('reading a file', () => {
   }, 60_000);
 
   test('fuzzed files are restored into data that backs up again, or refused with a line and nothing added', () => {
-    const bytes = Buffer.from(SAMPLE);
+    const bytes = Buffer.from(NEWEST_SAMPLE);
     const spliced = fc
       .tuple(fc.nat(bytes.length), fc.nat(6), fc.uint8Array({ maxLength: 6 }))
       .map(([at, cut, noise]) => Buffer.concat([bytes.subarray(0, at), noise, bytes.subarray(at + cut)]));
-    const values = [...SAMPLE.matchAll(/(?<=[:[,])(?:-?[\d.]+|"[^"]*"(?!:)|true|false|null)/g)];
+    const values = [...NEWEST_SAMPLE.matchAll(/(?<=[:[,])(?:-?[\d.]+|"[^"]*"(?!:)|true|false|null)/g)];
     const retyped = fc
       .tuple(fc.constantFrom(...values), fc.oneof(fc.jsonValue({ maxDepth: 1 }), fc.constantFrom(1e12, -1e12, 0)))
       .map(
         ([{ index, 0: old }, value]) =>
-          SAMPLE.slice(0, index) + JSON.stringify(value) + SAMPLE.slice(index + old.length),
+          NEWEST_SAMPLE.slice(0, index) + JSON.stringify(value) + NEWEST_SAMPLE.slice(index + old.length),
       );
     return fc.assert(
       fc.asyncProperty(fc.oneof(spliced, retyped, fc.uint8Array()), async (contents) => {

@@ -192,6 +192,6 @@ test('whatever writes fail, a notebook reads the same as one whose writes all su
       expect(await flaky.notebook.flush()).toBe(true);
       expect(await readAll(await flaky.relaunch())).toEqual(await readAll(steady.notebook));
     }),
-    { numRuns: 40 },
+    { numRuns: 40, endOnFailure: true },
   );
 }, 60_000);

@@ -22,7 +22,6 @@ export function foldersOf(queue: WriteQueue) {
   }
 
   async function refile({ folder, noteIds }: NonNullable<typeof dissolved>): Promise<void> {
-    dissolved = null;
     const notes = await view.getNotes(noteIds);
     edits.folders.set(folder.id, withFreeName(folder, await view.listFolders()));
     for (const note of notes.values()) {
@@ -46,7 +45,11 @@ export function foldersOf(queue: WriteQueue) {
     },
 
     async restoreDeleted(record) {
-      await inTurn(async () => record.kind === 'folder' && dissolved?.folder.id === record.id && refile(dissolved));
+      const undone = record.kind === 'folder' && dissolved?.folder.id === record.id && dissolved;
+      if (undone) {
+        dissolved = null;
+        await inTurn(() => refile(undone));
+      }
       await bringBack(queue, [record]);
     },
   } satisfies Partial<Notebook>;

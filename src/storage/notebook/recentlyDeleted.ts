@@ -25,9 +25,11 @@ export function recentlyDeletedOf(queue: WriteQueue, tidy: () => Promise<void>) 
   /** A deleted folder has no row of its own in the list, so it goes with the last of its notes. */
   async function erase(choose: () => readonly RecordRef[]): Promise<void> {
     await inTurn(async () => {
-      for (const record of choose().filter(deletions.has)) deletions.set(record, FOR_GOOD);
-      const notes = (await view.listDeletedNotes()).filter((note) => deletions.timeOfNote(note) !== FOR_GOOD);
-      const inUse = new Set(notes.map(({ folderId }) => folderId));
+      const notes = await view.listDeletedNotes();
+      const isDeleted = (record: RecordRef) =>
+        deletions.has(record) || (record.kind === 'note' && notes.some(({ id }) => id === record.id));
+      for (const record of choose().filter(isDeleted)) deletions.set(record, FOR_GOOD);
+      const inUse = new Set(notes.flatMap((note) => (deletions.timeOfNote(note) === FOR_GOOD ? [] : note.folderId)));
       for (const id of deletions.idsOf('folder')) if (!inUse.has(id)) deletions.set({ kind: 'folder', id }, FOR_GOOD);
     });
     await saveNow('deleted', 'erased');

@@ -1,5 +1,6 @@
 import { isConnector, type ItemWrites } from '@/model';
 import { addWrites, BATCH_ROWS, inBatches, toItemEdits, toItemWrites } from '../itemEdits';
+import { compareIds } from '../paging';
 import type { Store } from '../Store';
 import type { Backlog, UnsavedEdits } from './UnsavedEdits';
 import { writeBoard } from './writeEdits';
@@ -30,6 +31,23 @@ export async function resumeBacklogs(store: Store, edits: UnsavedEdits): Promise
     backlogOf(edits, boardId).taken.push(toItemEdits(batches));
 }
 
+/**
+ * Near enough to the order of the board's rows for each page to be written about once. Random ids need only be grouped
+ * by how they start: sorting 200,000 would freeze the screen.
+ */
+function inRowOrder(ids: Iterable<string>): string[] {
+  const groups = new Map<string, string[]>();
+  for (const id of ids) {
+    const start = id.slice(0, 2);
+    const group = groups.get(start);
+    if (group) group.push(id);
+    else groups.set(start, [id]);
+  }
+  return [...groups]
+    .sort(([a], [b]) => compareIds(a, b))
+    .flatMap(([, group]) => (group.length > 4 * BATCH_ROWS ? group.sort() : group));
+}
+
 async function takeWaiting(store: Store, edits: UnsavedEdits, boardId: string, backlog: Backlog): Promise<void> {
   // The small edits that came before it are written before it.
   const writingSmall = writeBoard(store, edits, boardId);
@@ -38,8 +56,7 @@ async function takeWaiting(store: Store, edits: UnsavedEdits, boardId: string, b
   backlog.waiting = new Map();
   await writingSmall;
   await store.dropUnfinishedBatches(boardId);
-  // In the order of the board's rows, so that each page is written once.
-  backlog.unlogged = inBatches([...items.keys()].sort());
+  backlog.unlogged = inBatches(inRowOrder(items.keys()));
   if (!(await store.getBoard(boardId))) edits.backlogs.delete(boardId);
 }
 

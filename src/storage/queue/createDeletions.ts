@@ -1,9 +1,8 @@
 import { KEPT_DAYS } from '@/constants';
 import type { NoteDraft, RecordRef } from '@/types';
+import { DAY_MS } from '@/utils/time';
 import type { Deletion } from '../Store';
 import type { UnsavedEdits } from './UnsavedEdits';
-
-const DAY_MS = 86_400_000;
 
 /** As a time of deletion, this makes a record due to be erased. */
 export const FOR_GOOD = 0;

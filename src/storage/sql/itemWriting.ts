@@ -11,15 +11,15 @@ const keepReplaced = (batch: string) => `
   INSERT OR IGNORE INTO version_items (versionId, id, searchText, fields)
   SELECT newest.id, edited.id, searchText, fields
   FROM (SELECT id FROM versions WHERE boardId = ?1 ORDER BY id DESC LIMIT 1) AS newest
-  CROSS JOIN (SELECT coalesce(atom, value ->> 0) AS id FROM json_each(${batch})) AS edited
+  CROSS JOIN (SELECT coalesce(atom, value ->> 0) AS id FROM jsonb_each(${batch})) AS edited
   LEFT JOIN board_items ON boardId = ?1 AND board_items.id = edited.id`;
 
 const removeItems = (batch: string) => `
-  DELETE FROM board_items WHERE boardId = ?1 AND id IN (SELECT atom FROM json_each(${batch}))`;
+  DELETE FROM board_items WHERE boardId = ?1 AND id IN (SELECT atom FROM jsonb_each(${batch}))`;
 
 const putItems = (batch: string) => `
   INSERT INTO board_items (boardId, id, searchText, fields)
-  SELECT ?1, value ->> 0, value ->> 1, value -> 2 FROM json_each(${batch}) WHERE atom IS NULL
+  SELECT ?1, value ->> 0, value ->> 1, value -> 2 FROM jsonb_each(${batch}) WHERE atom IS NULL
   ${updatingOnConflict('searchText, fields')}`;
 
 function searchTextOf(item: BoardItem): string | null {

@@ -47,13 +47,14 @@ export function versionTable(db: SqlDatabase, write: Write): VersionTable {
     keepVersion: (boardId, replacedAt) =>
       write(async () => {
         await db.runAsync(`${LET_GO} boardId = ?1 AND ${EQUALS_BOARD}`, [boardId]);
-        await db.runAsync(ADD_VERSION, [boardId, replacedAt]);
         await db.runAsync(`${LET_GO} boardId = ?1 AND id < (${OLDEST_KEPT})`, [boardId]);
+        await db.runAsync(ADD_VERSION, [boardId, replacedAt]);
       }),
 
     async listVersions(boardId) {
       const sql = `SELECT id, boardId, replacedAt, updatedAt, ${LOOK} FROM versions
-                   WHERE boardId = ?1 AND NOT isBlank AND NOT ${EQUALS_BOARD} ORDER BY id DESC`;
+                   WHERE boardId = ?1 AND NOT isBlank AND NOT ${EQUALS_BOARD}
+                   ORDER BY id DESC LIMIT ${VERSION_LIMIT}`;
       const rows = await db.getAllAsync<VersionRow>(sql, [boardId]);
       return rows.map((row) => ({ ...row, places: fromPlacesColumn(row.places) }));
     },
