@@ -1,10 +1,19 @@
 import { router, Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { BannerFrame, OverlayHost } from '@/components/ui';
 import { useSaveFailed } from '@/hooks/data';
 import { usePalette } from '@/theme';
+import { KeptScreen } from './KeptScreen';
 
 const MAKE_ROOM = { label: 'Make room', onPress: () => router.navigate('/deleted') };
+
+// The web's stack takes a screen out of the layout unless the one above it is see-through. A list would then measure
+// its rows as empty, mount them all and lose its place.
+const IS_WEB = Platform.OS === 'web';
+const presentation = IS_WEB ? 'transparentModal' : 'card';
+const keepScreen = ({ children }: { children: ReactNode }) => <KeptScreen>{children}</KeptScreen>;
 
 export function ScreenStack() {
   const hasSaveFailed = useSaveFailed();
@@ -13,7 +22,10 @@ export function ScreenStack() {
   return (
     <BannerFrame warning={hasSaveFailed ? "Couldn't save — free some space" : null} action={MAKE_ROOM}>
       <OverlayHost>
-        <Stack screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: surface } }}>
+        <Stack
+          screenLayout={IS_WEB ? keepScreen : undefined}
+          screenOptions={{ headerShown: false, animation, presentation, contentStyle: { backgroundColor: surface } }}
+        >
           <Stack.Screen name="(tabs)" />
           {/* A swipe on the canvas is ink, never "back". */}
           <Stack.Screen name="board/[id]" options={{ gestureEnabled: false }} />
