@@ -37,7 +37,7 @@ export function NotebookProvider({ children, renderProblem }: NotebookProviderPr
       opening = null;
     } else {
       const stopListening = lifetime.onForegroundChange(outcome.flush);
-      const stopGuarding = lifetime.guardClosing(outcome.hasSaveFailed);
+      const stopGuarding = lifetime.guardClosing(() => outcome.hasSaveFailed() || outcome.isBusy());
       return () => {
         stopListening();
         stopGuarding();

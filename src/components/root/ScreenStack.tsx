@@ -6,6 +6,7 @@ import { BannerFrame, OverlayHost } from '@/components/ui';
 import { useSaveFailed } from '@/hooks/data';
 import { usePalette } from '@/theme';
 import { KeptScreen } from './KeptScreen';
+import { SavingSign } from './SavingSign';
 
 const MAKE_ROOM = { label: 'Make room', onPress: () => router.navigate('/deleted') };
 
@@ -31,6 +32,7 @@ export function ScreenStack() {
           <Stack.Screen name="board/[id]" options={{ gestureEnabled: false }} />
         </Stack>
       </OverlayHost>
+      <SavingSign />
     </BannerFrame>
   );
 }
