@@ -1,4 +1,5 @@
-import { claimDatabase } from '../database';
+// Not from the folder's index, whose import of expo-sqlite starts fetching its worker.
+import { claimDatabase } from '../database/claimDatabase';
 
 const TAKEOVER_PATIENCE_MS = 10_000;
 
