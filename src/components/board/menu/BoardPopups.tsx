@@ -33,7 +33,7 @@ export function BoardPopups({ popup, board, session, state, shown, paper, onPopu
   const { preferences, rememberColor } = usePreferences();
   const close = () => onPopup(null);
 
-  function openExport(format: ExportRequest['format']) {
+  function openExport(format?: ExportRequest['format']) {
     session.finishTyping();
     const selection = state.selected.length > 0 && !state.draft ? state.selected : undefined;
     const request = { kind: 'board', boardId: board.id, format, items: session.scene.items(), selection } as const;
@@ -49,7 +49,7 @@ export function BoardPopups({ popup, board, session, state, shown, paper, onPopu
     { label: 'Overview', icon: 'overview', onPress: () => openPage('overview') },
     { label: 'Export PNG', icon: 'image', onPress: () => openExport('png') },
     { label: 'Export PDF', icon: 'document', onPress: () => openExport('pdf') },
-    { label: 'Share', icon: 'share', onPress: () => openExport('png') },
+    { label: 'Share', icon: 'share', onPress: () => openExport() },
     { label: 'Rename', icon: 'rename', onPress: () => onPopup({ name: 'rename' }) },
     { label: 'Paper', icon: 'paper', onPress: () => onPopup({ name: 'paper' }) },
     { label: 'Earlier versions', icon: 'history', onPress: () => openPage('versions') },
