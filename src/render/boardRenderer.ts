@@ -1,54 +1,39 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { removing, type BoardDocument, type Display } from '@/engine';
 import type { BoardItem } from '@/model';
-import type { Camera } from '@/types';
-import { nextTask } from '@/utils/tasks';
+import type { Delivery } from './live/stage';
 import { createOverlayLayer } from './overlay/overlayLayer';
-import { viewThrough, type Screen } from './paint/screen';
-import type { Recording } from './present/recording';
-import type { Sheet } from './present/sheet';
+import { paintItems } from './paint/paintItems';
+import { looksAlike } from './paint/screen';
+import { EDGE_BLEED } from './paint/view';
+import { createSelectionLayer } from './selection/selectionLayer';
+import { createSlices } from './slices';
 import { createStandIns } from './standIns';
 import { createTileLayer } from './tiles/tileLayer';
-import type { Sight } from './tiles/tilePlan';
-import type { TileSheet } from './tiles/tileSheets';
+import type { Outlook } from './tiles/tilePlan';
 
-/** New sheets for the UI thread, which owns them from here on. Null leaves the last one up. */
-export type Delivery = {
-  readonly tiles: readonly TileSheet[] | null;
-  readonly overlay: readonly Sheet<Recording>[] | null;
-  /** The tiles show every stroke up to this one. */
-  readonly settledInk: number;
-  /** The camera under which the delivery changes nothing on screen, if there is one. */
-  readonly unseenFrom: Camera | null;
-};
-
-const SLICE_MS = { gesture: 4, rest: 12 };
-// While the screen sharpens, showing every few tiles would spend the time on frames.
+// While the view is still, showing every few tiles would spend the time on frames.
 const PROGRESS_EVERY_MS = 200;
 
-/** Keeps tiles and overlay up with the board, in short slices of the JS thread. */
-export function createBoardRenderer(
-  document: BoardDocument,
-  initial: { readonly sight: Sight; readonly screen: Screen },
-  deliver: (delivery: Delivery) => void,
-) {
-  let { sight, screen } = initial;
-  const shown = createStandIns(document.scene);
-  // Images that have been replaced, which the stage may show until the next delivery.
+/** Keeps tiles, selection and overlay up with the board, and delivers them to the stage. */
+export function createBoardRenderer(document: BoardDocument, initial: Outlook, deliver: (delivery: Delivery) => void) {
+  let outlook = initial;
   const retired: SkImage[] = [];
-  const freeRetired = () => retired.splice(0).forEach((image) => image.dispose());
-  const tiles = createTileLayer(shown.query, sight, screen, retired);
-  const overlay = createOverlayLayer(conceal, retired);
-  const view = () => viewThrough(sight.camera, screen);
+  const slices = createSlices({ step, hasWork, afterSlice: deliverNews });
+  const workshop = { retire: (image: SkImage) => retired.push(image), onOutOfMemory: slices.backOff };
+  const shown = createStandIns(document.scene);
+  const tiles = createTileLayer({ itemsIn: shown.query, paint: paintItems, bleed: EDGE_BLEED }, outlook, workshop);
+  const selection = createSelectionLayer(outlook, workshop, conceal);
+  const overlay = createOverlayLayer();
+  const ink = { committed: 0, delivered: 0 };
   // While ink passes between a preview and the tiles, the old sheets stay up, so it is never missing or doubled.
   let isHandingOver = false;
-  let ink = { committed: 0, delivered: 0 };
-  let isScheduled = false;
-  let isDisposed = false;
-  let deliveredAt = performance.now();
+  let deliveredAt = -Infinity;
+
+  const freeRetired = () => retired.splice(0).forEach((image) => image.dispose());
 
   function handOver(items: readonly BoardItem[]) {
-    tiles.mark(items, false);
+    tiles.mark(items);
     isHandingOver ||= items.length > 0;
   }
 
@@ -56,62 +41,62 @@ export function createBoardRenderer(
     handOver(shown.replace(removing(items)));
   }
 
+  /** A slice ends as soon as something on screen is complete, so that no other work delays it. */
+  function step(): boolean {
+    if (selection.isLifting()) return selection.step();
+    return !tiles.isSharp() || !selection.hasWork() ? tiles.step() : selection.step();
+  }
+
+  function hasWork(): boolean {
+    return selection.hasWork() || tiles.hasWork();
+  }
+
   function deliverNews() {
-    isHandingOver &&= !tiles.isSharp();
-    const isSeen = tiles.news() === 'onScreen' || overlay.hasNews() || ink.delivered !== ink.committed;
+    const { sight } = outlook;
+    isHandingOver &&= selection.isLifting() || !tiles.isSharp();
+    const isPressing = overlay.hasNews() || selection.hasNews() || ink.delivered !== ink.committed;
+    const isSeen = isPressing || tiles.news() === 'onScreen';
     if (isHandingOver || (!isSeen && tiles.news() === 'none')) return;
-    const isOnlyProgress =
-      !tiles.isSharp() && !overlay.hasNews() && !sight.isTouching && (!sight.isMoving || sight.heading);
-    if (isOnlyProgress && performance.now() - deliveredAt < PROGRESS_EVERY_MS) return;
+    const isStill = !sight.isTouching && (!sight.isMoving || sight.heading);
+    const isProgress = isSeen ? !tiles.isSharp() : tiles.hasWork();
+    if (!isPressing && isStill && isProgress && performance.now() - deliveredAt < PROGRESS_EVERY_MS) return;
     deliveredAt = performance.now();
     ink.delivered = ink.committed;
     deliver({
       tiles: tiles.news() === 'none' ? null : tiles.record(),
-      overlay: overlay.hasNews() ? overlay.record(view(), screen.pixelRatio) : null,
+      selection: selection.hasNews() ? selection.record() : null,
+      overlay: overlay.hasNews() ? overlay.record(outlook) : null,
       settledInk: ink.delivered,
       unseenFrom: isSeen ? null : sight.camera,
     });
     freeRetired();
   }
 
-  function workSlice() {
-    if (isDisposed) return;
-    const deadline = performance.now() + (sight.isTouching && !isHandingOver ? SLICE_MS.gesture : SLICE_MS.rest);
-    const wasSharp = tiles.isSharp();
-    // The slice ends as soon as the screen is sharp, so that off-screen tiles never delay it.
-    while ((overlay.step() || tiles.step()) && performance.now() < deadline && (wasSharp || !tiles.isSharp()));
-    deliverNews();
-    if (overlay.hasWork() || tiles.hasWork()) schedule();
-  }
-
-  function schedule() {
-    if (isScheduled) return;
-    isScheduled = true;
-    nextTask(() => {
-      isScheduled = false;
-      workSlice();
-    });
-  }
-
   const unsubscribe = document.subscribe(({ before, after }, cause) => {
-    tiles.mark(shown.withoutReplaced(before.concat(after)), cause === 'addition');
+    tiles.mark(shown.withoutReplaced(before));
+    tiles.mark(shown.withoutReplaced(after), cause === 'addition');
     isHandingOver = true;
-    schedule();
+    slices.schedule();
   });
 
   const display: Display = {
-    pretend: (change) => tiles.mark(shown.replace(change), false),
-    mark: overlay.mark,
-    select: overlay.select,
+    pretend: (change) => tiles.mark(shown.replace(change)),
+    mark: (dragMarks) => overlay.update({ dragMarks }),
+
+    select(items, selectionMarks) {
+      selection.select(items);
+      overlay.update({ selectionMarks });
+    },
 
     float(floating) {
-      overlay.float(floating, view());
+      selection.carry(floating?.carried);
+      overlay.update({ floating: floating?.edits ?? null });
       if (floating) conceal([...floating.edits.keys()].flatMap((id) => document.scene.get(id) ?? []));
     },
 
     restore() {
-      overlay.float(null, view());
-      overlay.mark(null);
+      selection.carry(undefined);
+      overlay.update({ floating: null, dragMarks: null });
       handOver(shown.restore());
     },
   };
@@ -119,26 +104,23 @@ export function createBoardRenderer(
   return {
     display,
     /** Call after a command or gesture, to show its effect without waiting for a timer. */
-    catchUp: workSlice,
+    catchUp: slices.run,
+    inkCommitted: (serial: number) => void (ink.committed = serial),
 
-    inkCommitted(serial: number): void {
-      ink = { ...ink, committed: serial };
-    },
-
-    look(next: { readonly sight: Sight; readonly screen: Screen }): void {
-      if (isDisposed) return;
-      isHandingOver ||= next.screen.paper !== screen.paper;
-      ({ sight, screen } = next);
-      tiles.look(sight, screen);
+    look(next: Outlook): void {
+      isHandingOver ||= !looksAlike(outlook.screen, next.screen);
+      outlook = next;
+      tiles.look(next);
+      selection.look(next);
       overlay.look();
-      schedule();
+      slices.schedule();
     },
 
     dispose(): void {
-      isDisposed = true;
+      slices.stop();
       unsubscribe();
       tiles.dispose();
-      overlay.dispose();
+      selection.dispose();
       freeRetired();
     },
   };

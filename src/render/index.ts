@@ -1,9 +1,8 @@
 export { createBoardRenderer } from './boardRenderer';
-export type { Delivery } from './boardRenderer';
 export { clearStage, createStage, feedStage, receiveDelivery, sightOf } from './live/stage';
 export { recordFrame } from './live/recordFrame';
 export { showStage } from './live/showStage';
-export type { Stage } from './live/stage';
+export type { Delivery, Stage } from './live/stage';
 export { splitIntoBatches } from './paint/batches';
 export { brushFor } from './paint/brush';
 export type { Brush } from './paint/brush';

@@ -91,7 +91,8 @@ export const stroke: ItemKind<StrokeFields> = {
 
   place(item, to) {
     if (to.factor === 1) {
-      return { ...item, ...placeBounds(item, to), points: shiftPackedPoints(item.points, to.shift.x, to.shift.y) };
+      const { minX, minY, maxX, maxY } = placeBounds(item, to);
+      return { ...item, minX, minY, maxX, maxY, points: shiftPackedPoints(item.points, to.shift.x, to.shift.y) };
     }
     const points = unpackPoints(item.points).map((value, i) => (i % 2 ? placeY : placeX)(value, to));
     return rebound({ ...item, points: packPoints(points), width: scaleWithin(item.width, to, WIDTH_RANGE) });

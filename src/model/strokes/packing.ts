@@ -1,9 +1,8 @@
 // Numbers are stored as differences on a 0.01 grid, zigzagged, five bits to a character, low bits first.
 // Characters 63–94 ("?" to "^") end a number and 95–126 ("_" to "~") continue it.
-const STEPS_PER_UNIT = 100;
+export const STEPS_PER_UNIT = 100;
 const FINAL_DIGIT = 63;
 const CONTINUED_DIGIT = 95;
-const LAST_DIGIT = 126;
 const BASE = 32;
 const LARGEST_PLACE = BASE ** 9;
 
@@ -33,26 +32,26 @@ function unpack(text: string, stride: number): number[] {
   const { length } = text;
   let due = 0;
   let other = 0;
-  let zigzag = 0;
-  let place = 1;
-  for (let i = 0; i < length; i++) {
-    const code = text.charCodeAt(i);
-    if (code >= CONTINUED_DIGIT && code <= LAST_DIGIT && place < LARGEST_PLACE) {
-      zigzag += (code - CONTINUED_DIGIT) * place;
-      place *= BASE;
-      continue;
+  let allDigits = 0;
+  let i = 0;
+  while (i < length) {
+    let digit = text.charCodeAt(i++) - FINAL_DIGIT;
+    let zigzag = digit;
+    allDigits |= digit;
+    // A digit that is continued reads 32 too high, which is one of the next.
+    for (let place = BASE; digit >= BASE; place *= BASE) {
+      digit = text.charCodeAt(i++) - FINAL_DIGIT;
+      zigzag += (digit - 1) * place;
+      allDigits |= place > LARGEST_PLACE ? -1 : digit;
     }
-    if (code < FINAL_DIGIT || code >= CONTINUED_DIGIT) throw new Error('Damaged stroke data');
-    zigzag += (code - FINAL_DIGIT) * place;
-    const steps = zigzag & 1 ? due - (zigzag + 1) * 0.5 : due + zigzag * 0.5;
+    const steps = due + (zigzag & 1 ? (zigzag + 1) / -2 : zigzag / 2);
     values.push(steps / STEPS_PER_UNIT);
     // With a stride of two, x and y take turns.
     due = stride === 2 ? other : steps;
     other = steps;
-    zigzag = 0;
-    place = 1;
   }
-  if (place !== 1 || values.length === 0 || values.length % stride) throw new Error('Damaged stroke data');
+  const isWhole = i === length && length > 0 && values.length % stride === 0;
+  if (!isWhole || allDigits < 0 || allDigits >= 2 * BASE) throw new Error('Damaged stroke data');
   return values;
 }
 
@@ -62,7 +61,6 @@ export const packPressures = (pressures: readonly number[]) => pack(pressures, 1
 export const unpackPressures = (text: string) => unpack(text, 1);
 
 const NUMBER = '[_-~]{0,9}[?-^]';
-const FIRST_POINT = new RegExp(`^${NUMBER}${NUMBER}`);
 const WHOLE_POINTS = new RegExp(`^(?:${NUMBER}${NUMBER})+$`);
 const WHOLE_PRESSURES = new RegExp(`^(?:${NUMBER})+$`);
 
@@ -72,10 +70,10 @@ export const isPackedPressures = (text: string) => WHOLE_PRESSURES.test(text);
 
 /** Only the first point is absolute, so a move rewrites just that. */
 export function shiftPackedPoints(text: string, dx: number, dy: number): string {
-  return text.replace(FIRST_POINT, (start) => {
-    const [x, y] = unpackPoints(start);
-    return packPoints([x + dx, y + dy]);
-  });
+  let end = 0;
+  for (let numbers = 0; numbers < 2; end++) if (!(text.charCodeAt(end) >= CONTINUED_DIGIT)) numbers++;
+  const start = unpackPoints(text.slice(0, end));
+  return packPoints([start[0] + dx, start[1] + dy]) + text.slice(end);
 }
 
 /** How many numbers the text holds. */

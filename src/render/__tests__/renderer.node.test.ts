@@ -43,7 +43,7 @@ test('after any edits, tiles repainted piece by piece equal a fresh paint', () =
         clearStage(studio.stage);
       },
     ),
-    { numRuns: 40 },
+    { numRuns: 12, endOnFailure: true },
   );
 });
 

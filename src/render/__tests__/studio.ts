@@ -57,13 +57,14 @@ export function paintDirectly(items, { side = 200, scale = 1, x = 0, y = 0, pape
       area: { minX: x, minY: y, maxX: x + side / scale, maxY: y + side / scale },
       scale,
       paper,
+      isDistant: scale < 0.4,
     });
   });
 }
 
 /** A renderer, its stage and a hand, joined as in the app. Needs Jest's fake timers. */
 export function createStudio(items, { camera = { x: 0, y: 0, zoom: 1 }, side = 300, paper = 'white' } = {}) {
-  const screen = { size: { width: side, height: side }, pixelRatio: 1, paper };
+  const screen = { size: { width: side, height: side }, pixelRatio: 1, paper, pattern: 'plain' };
   const document = createDocument(items);
   const stage = createStage(camera, screen);
   const renderer = createBoardRenderer(document, { sight: sightOf(stage.router), screen }, (delivery) =>

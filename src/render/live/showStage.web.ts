@@ -1,3 +1,4 @@
+import { BlendMode } from '@shopify/react-native-skia';
 import { PAPER_COLORS } from '@/constants';
 import { viewThrough } from '../paint/screen';
 import { createCanvasLayer, PINNED, type CanvasLayer } from '../present/browser/canvasLayer';
@@ -36,7 +37,7 @@ export function showStage(stage: Stage<Recording>, viewId: number): void {
   [...sheetsInView(stage, view), ...wet].forEach((sheet, depth) => {
     const { laying } = sheet.recording;
     // A sheet takes over the canvases of the one most like it, which mostly hold its cels already.
-    let key = `${laying.blend} ${laying.alpha} ${'spots' in sheet ? sheet.anchor.scale : ''}`;
+    let key = `${laying.blend} ${laying.blend === BlendMode.Src ? sheet.anchor.scale : laying.alpha}`;
     while (scenery.layers.has(key)) key += '+';
     const layer = unused.get(key) ?? createCanvasLayer(laying);
     if (!unused.delete(key)) scenery.root.append(layer.element);

@@ -54,6 +54,7 @@ function paintUpTo(wet: WetInk, to: number, slot: 'baked' | 'withTail'): Patch[]
   const touched = patchesUnder(wet.patches, line, radiusAt(ink.style.width, 1), view);
   for (const patch of touched) {
     const image = paintOverPatch(patch, line, ink.style.width, wet.solid, view);
+    if (!image) continue;
     patch[slot]?.dispose();
     patch[slot] = image;
   }
@@ -63,7 +64,6 @@ function paintUpTo(wet: WetInk, to: number, slot: 'baked' | 'withTail'): Patch[]
 /** Paints what the stroke has gained. The images are good until the next call. */
 export function wetCels(wet: WetInk): Cel[] {
   'worklet';
-  if (wet.ink.isStraight) clearPatches(wet);
   const last = wet.ink.points.length / 2 - 1;
   const settled = last - UNSETTLED_POINTS;
   const isTailLong = settled - wet.bakedUpTo >= LONGEST_TAIL.points || wet.tail.length > LONGEST_TAIL.patches;

@@ -2,6 +2,7 @@ import type { SkImage, SkPaint } from '@shopify/react-native-skia';
 import type { Polyline } from '@/model';
 import { squaredDistanceToSegment } from '@/utils/geometry';
 import { paintLines } from '../paint/brush';
+import { copyImage } from '../paint/copyImage';
 import { createSurface } from '../paint/createSurface';
 import { EDGE_BLEED, type PaintView } from '../paint/view';
 
@@ -59,7 +60,7 @@ export function paintOverPatch(
   const surface = createSurface(PATCH_PIXELS, PATCH_PIXELS);
   if (!surface) return null;
   const canvas = surface.getCanvas();
-  if (patch.baked) canvas.drawImage(patch.baked, 0, 0);
+  if (patch.baked) copyImage(canvas, patch.baked);
   canvas.translate(-patch.x, -patch.y);
   paintLines(canvas, [line], width, paint, view);
   const image = surface.makeImageSnapshot();

@@ -1,28 +1,37 @@
 import { STROKE_POINT_LIMIT } from '@/constants';
-import { isStroke, unpackPoints, type BoardItem } from '@/model';
+import { isStroke, type BoardItem, type StrokeItem } from '@/model';
+import { countPacked } from '@/model/strokes/packing';
+import { isFine } from './brush';
+import type { PaintView } from './view';
 
 // Measured in characters of packed points, which painting time roughly follows.
-const BATCH_WEIGHT = 5000;
+const BATCH_WEIGHT = 1000;
 const OTHER_ITEM_WEIGHT = 150;
+const FINE_INK_SHARE = 1 / 8;
 
-/** Whether `next` is a later part of a stroke that was split for its length. */
-export function continuesStroke(previous: BoardItem, next: BoardItem): boolean {
-  return (
-    isStroke(previous) &&
-    isStroke(next) &&
-    previous.points.length >= 2 * STROKE_POINT_LIMIT &&
-    previous.createdAt === next.createdAt &&
-    unpackPoints(previous.points).length === 2 * STROKE_POINT_LIMIT
-  );
+export const weightOf = (item: BoardItem) => (isStroke(item) ? item.points.length : OTHER_ITEM_WEIGHT);
+
+export function isLikeStroke(item: BoardItem, next: BoardItem | undefined): next is StrokeItem {
+  if (!next || item.color !== next.color || item.width !== next.width || item.pickedOn !== next.pickedOn) return false;
+  return isStroke(item) && isStroke(next) && item.tool === next.tool;
 }
 
-/** Runs of items that each paint in a few milliseconds, and together paint just as the whole list would. */
-export function splitIntoBatches(items: readonly BoardItem[]): BoardItem[][] {
+const isFull = ({ points }: StrokeItem) =>
+  points.length >= 2 * STROKE_POINT_LIMIT && countPacked(points) === 2 * STROKE_POINT_LIMIT;
+
+/** Whether both are parts of one stroke, which was cut by the eraser or split for its length. */
+export function continuesStroke(previous: BoardItem, next: BoardItem): boolean {
+  if (previous.createdAt !== next.createdAt || !isStroke(previous)) return false;
+  return (previous.z === next.z || isFull(previous)) && isLikeStroke(previous, next);
+}
+
+/** Runs of items that each paint in about a millisecond, and together paint just as the whole list would. */
+export function splitIntoBatches(items: readonly BoardItem[], view?: PaintView): BoardItem[][] {
   const batches: BoardItem[][] = [];
   let start = 0;
   let weight = 0;
   items.forEach((item, index) => {
-    weight += isStroke(item) ? item.points.length : OTHER_ITEM_WEIGHT;
+    weight += view && isFine(item.width, view) && isStroke(item) ? item.points.length * FINE_INK_SHARE : weightOf(item);
     const next = items[index + 1];
     if (next && (weight < BATCH_WEIGHT || continuesStroke(item, next))) return;
     batches.push(items.slice(start, index + 1));

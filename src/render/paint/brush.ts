@@ -41,6 +41,26 @@ export function isHairline(width: number, scale: number): boolean {
   return width * scale <= 1;
 }
 
+/** From afar, a line this many pixels wide shows nothing of its pressure. */
+const FINE_PIXELS = 3;
+
+export function isFine(width: number, { isDistant, scale }: PaintView): boolean {
+  'worklet';
+  return !!isDistant && width * scale <= FINE_PIXELS;
+}
+
+export function meanWidth(width: number, pressures: readonly number[] | null): number {
+  'worklet';
+  return pressures ? 2 * radiusAt(width, pressures.reduce((a, b) => a + b) / pressures.length) : width;
+}
+
+export function strokeEvenly(paint: SkPaint, width: number, { isDistant, scale }: PaintView): void {
+  'worklet';
+  paint.setStyle(PaintStyle.Stroke);
+  // A width of 0 is a hairline at full strength, however it is scaled.
+  paint.setStrokeWidth(isDistant && isHairline(width, scale) ? 0 : width * scale);
+}
+
 /** Paints the lines as one shape, so a translucent ink keeps an even tone where they cross. */
 export function paintLines(
   canvas: SkCanvas,
@@ -50,11 +70,10 @@ export function paintLines(
   view: PaintView,
 ) {
   'worklet';
-  const { pressures } = lines[0];
-  const meanWidth = pressures ? 2 * radiusAt(width, pressures.reduce((a, b) => a + b) / pressures.length) : width;
-  const isStroked = isHairline(meanWidth, view.scale);
-  paint.setStyle(isStroked ? PaintStyle.Stroke : PaintStyle.Fill);
-  if (isStroked) paint.setStrokeWidth(meanWidth * view.scale);
+  const evenWidth = meanWidth(width, lines[0].pressures);
+  const isStroked = isFine(width, view) || isHairline(evenWidth, view.scale);
+  if (isStroked) strokeEvenly(paint, evenWidth, view);
+  else paint.setStyle(PaintStyle.Fill);
   drawPath(canvas, paint, (pen) => {
     for (const line of lines) (isStroked ? addCenterLine : addOutline)(pen, line, width, view);
   });

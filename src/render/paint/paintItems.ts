@@ -1,10 +1,11 @@
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
-import { isStroke, kindOf, type BoardItem, type TextBlock } from '@/model';
+import { isStroke, kindOf, type BoardItem, type StrokeItem, type TextBlock } from '@/model';
 import type { Ink, Paper } from '@/types';
 import { inkOnPaper, type Medium } from '@/model/ink';
 import { paintText } from '../text';
-import { continuesStroke } from './batches';
-import { brushFor, createPaint, isHairline, paintLines } from './brush';
+import { continuesStroke, isLikeStroke } from './batches';
+import { brushFor, createPaint, isFine, isHairline, paintLines } from './brush';
+import { paintFineStrokes } from './distantInk';
 import { drawPath } from './drawPath';
 import { CURVE_TOLERANCE, type PaintView } from './view';
 
@@ -13,8 +14,7 @@ const hasPressure = (item: BoardItem) => isStroke(item) && item.pressures !== nu
 
 // Hairlines blend one segment at a time, so sharing a path changes no pixel and saves most of their cost.
 function sharesPath(item: BoardItem, next: BoardItem | undefined, scale: number): boolean {
-  if (!next || !isStroke(next) || item.pickedOn !== next.pickedOn) return false;
-  if (item.color !== next.color || item.width !== next.width || toolOf(item) !== toolOf(next)) return false;
+  if (!isLikeStroke(item, next)) return false;
   return (isHairline(item.width, scale) && !hasPressure(item) && !hasPressure(next)) || continuesStroke(item, next);
 }
 
@@ -56,6 +56,12 @@ export function paintItems(canvas: SkCanvas, items: readonly BoardItem[], view: 
   const tolerance = CURVE_TOLERANCE / view.scale;
   for (let i = 0; i < items.length; i++) {
     const first = items[i];
+    if (isFine(first.width, view) && isStroke(first)) {
+      const run = [first];
+      for (let next = items[i + 1]; isLikeStroke(first, next); next = items[++i + 1]) run.push(next);
+      paintFineStrokes(canvas, run, paintFor(first.tool, first, view.paper), view);
+      continue;
+    }
     const lines = kindOf(first).outline(first, tolerance);
     const block = kindOf(first).text(first);
     const fill = kindOf(first).fill(first, tolerance);

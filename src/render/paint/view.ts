@@ -1,7 +1,13 @@
 import type { Bounds, Paper } from '@/types';
 
 /** `area` is the part of the board being painted; its top left is pixel (0, 0) and a unit is `scale` pixels. */
-export type PaintView = { readonly area: Bounds; readonly scale: number; readonly paper: Paper };
+export type PaintView = {
+  readonly area: Bounds;
+  readonly scale: number;
+  readonly paper: Paper;
+  /** On a screen that is zoomed far out, fine lines are painted the quick way, and never fade. */
+  readonly isDistant?: boolean;
+};
 
 /** How far, in pixels, a painted curve may stray from the true one. */
 export const CURVE_TOLERANCE = 0.2;

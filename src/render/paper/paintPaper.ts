@@ -7,7 +7,7 @@ import { rulingOf } from './ruling';
 export function paintPaper(
   canvas: SkCanvas,
   view: PaintView,
-  { pattern = 'dots', pixelRatio }: Pick<Screen, 'pattern' | 'pixelRatio'>,
+  { pattern, pixelRatio }: Pick<Screen, 'pattern' | 'pixelRatio'>,
 ): void {
   const { area, scale, paper } = view;
   const { isDotted, color, width, columns, rows } = rulingOf(pattern, paper, area, scale / pixelRatio);

@@ -14,7 +14,7 @@ export type Ruling = {
 const SPACING = 32;
 
 // Widths and gaps are in screen pixels.
-const DOTS = { width: 2, leastGap: 16, colors: { light: '#E2D8C5', dark: '#342D25', white: '#E3E3E3' } };
+const DOTS = { width: 2, leastGap: 22, colors: { light: '#E2D8C5', dark: '#342D25', white: '#E3E3E3' } };
 const LINES = { width: 1, leastGap: 10, colors: { light: '#E9E0CF', dark: '#2E2821', white: '#E6E6E6' } };
 
 /** The pattern is fixed to the board. Zoomed far out, every other line is left out, so that it never crowds. */

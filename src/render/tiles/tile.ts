@@ -1,57 +1,76 @@
 import { ClipOp, type SkImage } from '@shopify/react-native-skia';
 import type { BoardItem } from '@/model';
 import type { Bounds } from '@/types';
-import { inflate, intersectionOf } from '@/utils/geometry';
-import { paintInBatches, type Job } from '../paint/paintInBatches';
-import type { Screen } from '../paint/screen';
-import { EDGE_BLEED, touchedPixels } from '../paint/view';
+import { containsBounds, inflate, intersectionOf, overlaps } from '@/utils/geometry';
+import type { Work } from '@/utils/tasks';
+import { copyImage } from '../paint/copyImage';
+import { createSurface } from '../paint/createSurface';
+import { viewOf, type Screen } from '../paint/screen';
+import { touchedPixels } from '../paint/view';
 import { paintPaper } from '../paper/paintPaper';
+import { paintInBatches, type Artwork, type ItemSource } from './artwork';
+import { FAR_ZOOM, type FarCells } from './farCells';
+import type { Square } from './squares';
 
 export const TILE_PIXELS = 256;
 
-export type Tile = {
+export type Tile = Square & {
   readonly scale: number;
-  readonly column: number;
-  readonly row: number;
-  readonly area: Bounds;
-  /** Opaque, with the paper and its dots. It may be out of date. */
+  /** It may be out of date. */
   image: SkImage | null;
   /** What must be painted afresh. */
   damage: Bounds | null;
   /** New items that only need painting over the image. */
   additions: BoardItem[];
-  job: Job | null;
+  job: Work | null;
 };
 
-/** The items to show in an area, bottom first. */
-export type ItemSource = (area: Bounds) => readonly BoardItem[];
+/** What all of a board's layers share. */
+export type Workshop = {
+  /** Takes an image that has been replaced, which the stage may show until the next delivery. */
+  retire(image: SkImage): void;
+  onOutOfMemory(): void;
+};
+
+export type Easel = { readonly artwork: Artwork; readonly farCells: FarCells; readonly workshop: Workshop };
 
 export const isCurrent = (tile: Tile) => !tile.damage && !tile.job && tile.additions.length === 0;
 
-/** Brings the image up to what was asked of the tile when the job began. */
-export function* repaintTile(tile: Tile, itemsIn: ItemSource, screen: Screen, retired: SkImage[]): Job {
+/** Brings the image up to what was asked of the tile when the job began. Without memory, the tile stays due. */
+export function* repaintTile(tile: Tile, screen: Screen, { artwork, farCells, workshop }: Easel): Work {
   const { image, additions, area, scale } = tile;
+  const bleed = artwork.bleed / scale;
+  if (artwork.sheer?.hasItemIn(inflate(area, bleed)) === false) {
+    tile.damage = null;
+    return;
+  }
+  const surface = createSurface(TILE_PIXELS, TILE_PIXELS);
+  if (!surface) return workshop.onOutOfMemory();
+
   const damage = image ? tile.damage : area;
-  const view = { area, scale, paper: screen.paper };
+  const isWhole = !!damage && containsBounds(damage, area);
+  const part = inflate(intersectionOf(damage ?? area, inflate(area, bleed)), isWhole ? bleed : 2 * bleed + 1 / scale);
+  const itemsIn: ItemSource = damage ? artwork.itemsIn : (within) => additions.filter((item) => overlaps(item, within));
+  const view = viewOf(area, scale, screen);
   tile.damage = null;
   tile.additions = [];
 
-  const items = damage
-    ? itemsIn(inflate(intersectionOf(damage, inflate(area, EDGE_BLEED / scale)), (2 * EDGE_BLEED + 1) / scale))
-    : additions;
-  const painted = yield* paintInBatches(items, view, {
-    size: { width: TILE_PIXELS, height: TILE_PIXELS },
-    before(canvas) {
-      if (image && !damage) return canvas.drawImage(image, 0, 0);
-      paintPaper(canvas, view, screen);
-    },
+  try {
+    const canvas = surface.getCanvas();
+    if (image && !damage) copyImage(canvas, image);
+    else if (!artwork.sheer) paintPaper(canvas, view, screen);
+
+    if (scale > FAR_ZOOM * screen.pixelRatio) yield* paintInBatches(canvas, itemsIn(part), view, artwork);
+    else yield* farCells.paint(canvas, view, screen, isWhole ? undefined : { part, itemsIn });
+
     // Painting inside a clip would shade edges differently, so the undamaged pixels are put back instead.
-    after(canvas) {
-      if (!image || !damage) return;
+    if (image && damage && !isWhole) {
       canvas.clipRect(touchedPixels(damage, view), ClipOp.Difference, false);
-      canvas.drawImage(image, 0, 0);
-    },
-  });
-  if (image) retired.push(image);
-  tile.image = painted;
+      copyImage(canvas, image);
+    }
+    tile.image = surface.makeImageSnapshot();
+    if (image) workshop.retire(image);
+  } finally {
+    surface.dispose();
+  }
 }

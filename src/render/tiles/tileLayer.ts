@@ -1,26 +1,41 @@
-import { BlendMode, type SkImage } from '@shopify/react-native-skia';
+import { BlendMode } from '@shopify/react-native-skia';
 import { ZOOM_RANGE } from '@/constants';
+import { byDepth } from '@/engine';
+import type { BoardItem } from '@/model';
 import { inflate } from '@/utils/geometry';
-import type { Screen } from '../paint/screen';
-import { isCurrent, repaintTile, TILE_PIXELS, type ItemSource, type Tile } from './tile';
+import { looksAlike } from '../paint/screen';
+import type { Artwork } from './artwork';
+import { createFarCells } from './farCells';
+import { patchesOver } from './squares';
+import { isCurrent, repaintTile, TILE_PIXELS, type Tile, type Workshop } from './tile';
 import { createTileCache } from './tileCache';
-import { areaAtZoom, planTiles, type Sight, type TilePlan } from './tilePlan';
+import { areaAtZoom, planTiles, type Outlook, type TilePlan } from './tilePlan';
 import { recordLevel, scalesAtHand, type TileSheet } from './tileSheets';
 
-const isZoomSteady = ({ isZooming, heading }: Sight) => !isZooming && !heading;
+// Tiles kept beyond those in use, for panning or zooming back: 24 MB.
+const SPARE_TILES = 96;
+const OPAQUE = { alpha: 1, blend: BlendMode.Src };
 
-/** The settled ink: decides which tile to paint next, and records what there is to show. */
-export function createTileLayer(itemsIn: ItemSource, initialSight: Sight, initialScreen: Screen, retired: SkImage[]) {
-  const cache = createTileCache();
-  let sight = initialSight;
-  let screen = initialScreen;
-  let plan: TilePlan = planTiles(cache, sight, screen, null);
-  let news: 'none' | 'offScreen' | 'onScreen' = 'onScreen';
+export type TileLayer = ReturnType<typeof createTileLayer>;
 
-  const dropUnwanted = () => cache.retain(new Set([...plan.visible, ...plan.nearby, ...plan.backdrop]));
+const isDue = (tile: Tile) => !isCurrent(tile);
+const tilesOf = ({ nearby, backdrop }: TilePlan) => nearby.concat(backdrop);
+
+/** Keeps an artwork painted around the view: decides which tile to paint next, and records what there is to show. */
+export function createTileLayer(artwork: Artwork, initial: Outlook, workshop: Workshop) {
+  const { sheer } = artwork;
+  const cache = createTileCache(workshop);
+  const farCells = createFarCells(artwork);
+  let { sight, screen } = initial;
+  let plan = planTiles(cache, initial, null, !sheer);
+  // Sheer tiles of two scales would show through each other, so the last that were sharp stay up until these are.
+  let lastSharp = plan;
+  let news: 'none' | 'offScreen' | 'onScreen' = 'none';
+  let begun: Tile | undefined;
+
+  const isSharp = () => plan.visible.every(isCurrent);
 
   function nextTile(): Tile | undefined {
-    const isDue = (tile: Tile) => !isCurrent(tile);
     const onScreen = plan.visible.find(isDue);
     // Off-screen work waits for the tool to lift or the zoom to settle; a pan needs the tiles just ahead of it.
     if (onScreen || sight.isZooming || (sight.isTouching && !sight.isMoving)) return onScreen;
@@ -28,47 +43,64 @@ export function createTileLayer(itemsIn: ItemSource, initialSight: Sight, initia
   }
 
   return {
-    mark: cache.mark,
-    dispose: cache.dispose,
-    isSharp: () => plan.visible.every(isCurrent),
+    isSharp,
     hasWork: () => nextTile() !== undefined,
     /** Whether anything has changed since the last recording, and whether it shows. */
     news: () => news,
 
-    look(nextSight: Sight, nextScreen: Screen): void {
-      if (nextScreen.paper !== screen.paper || nextScreen.pixelRatio !== screen.pixelRatio) cache.markAll();
-      const before = plan;
-      const hasZoomed =
-        isZoomSteady(nextSight) !== isZoomSteady(sight) ||
-        (isZoomSteady(sight) && nextSight.camera.zoom !== sight.camera.zoom);
-      sight = nextSight;
-      screen = nextScreen;
-      plan = planTiles(cache, sight, screen, plan);
-      if (hasZoomed || plan.scale !== before.scale) news = 'onScreen';
-      else if (plan.backdrop[0] !== before.backdrop[0] && news === 'none') news = 'offScreen';
+    /** Marks where items came or went. */
+    mark(items: readonly BoardItem[], areOnTop = false): void {
+      const patches = patchesOver(items);
+      farCells.forget(patches);
+      if (areOnTop && patches === items) cache.add([...items].sort(byDepth));
+      else cache.spoil(patches);
+      begun = undefined;
     },
 
-    /** Paints for a few milliseconds at most. False when there was nothing to paint. */
+    look(next: Outlook): void {
+      if (!looksAlike(screen, next.screen)) {
+        cache.spoilAll();
+        farCells.clear();
+      }
+      const before = plan;
+      const hasLanded = !!sight.heading && !next.sight.heading;
+      ({ sight, screen } = next);
+      plan = planTiles(cache, next, plan, !sheer);
+      begun = undefined;
+      if (plan.scale !== before.scale || hasLanded) news = 'onScreen';
+      else if (plan !== before && news === 'none') news = sight.isMoving ? 'offScreen' : 'onScreen';
+    },
+
+    /** Paints for a millisecond or two. False when there was nothing to paint, or the screen has just become sharp. */
     step(): boolean {
-      const tile = nextTile();
+      const tile = (begun ??= nextTile());
       if (!tile) return false;
-      tile.job ??= repaintTile(tile, itemsIn, screen, retired);
+      tile.job ??= repaintTile(tile, screen, { artwork, farCells, workshop });
       if (!tile.job.next().done) return true;
       tile.job = null;
-      if (news !== 'onScreen') news = plan.visible.includes(tile) ? 'onScreen' : 'offScreen';
-      return true;
+      begun = undefined;
+      const isOnScreen = plan.visible.includes(tile);
+      if (news !== 'onScreen') news = isOnScreen ? 'onScreen' : 'offScreen';
+      return !isOnScreen || !isSharp();
     },
 
     record(): TileSheet[] {
       news = 'none';
-      dropUnwanted();
+      if (!sheer || isSharp()) lastSharp = plan;
+      cache.retain(new Set(tilesOf(plan).concat(lastSharp.nearby)), sheer ? 0 : SPARE_TILES);
       // Reaches as far as the camera could get before the next recording.
       const margin = (2 * TILE_PIXELS) / (ZOOM_RANGE.min * screen.pixelRatio);
       const region = inflate(areaAtZoom(sight.camera, ZOOM_RANGE.min, screen), margin);
-      const all = cache.all();
-      return scalesAtHand(all, sight.camera.zoom * screen.pixelRatio).map((scale) =>
-        recordLevel(all, scale, region, { alpha: 1, blend: BlendMode.Src }),
-      );
+      const tiles = cache.all();
+      const scales = sheer
+        ? [lastSharp.scale]
+        : scalesAtHand(tiles, sight.heading ? sight.camera.zoom * screen.pixelRatio : plan.scale);
+      return scales.map((scale) => recordLevel(tiles, scale, region, sheer?.laying ?? OPAQUE));
+    },
+
+    dispose(): void {
+      cache.dispose();
+      farCells.clear();
     },
   };
 }

@@ -3,6 +3,7 @@ import { visibleArea } from '@/engine';
 import type { Bounds, Camera } from '@/types';
 import { centerOf, distanceBetween, inflate } from '@/utils/geometry';
 import { viewThrough, type Screen } from '../paint/screen';
+import { squareRange } from './squares';
 import { TILE_PIXELS, type Tile } from './tile';
 import type { TileCache } from './tileCache';
 
@@ -15,6 +16,8 @@ export type Sight = {
   readonly isMoving: boolean;
   readonly isTouching: boolean;
 };
+
+export type Outlook = { readonly sight: Sight; readonly screen: Screen };
 
 /** Tiles in the order they are painted: on screen, just off it, then the coarse ones that gestures fall back on. */
 export type TilePlan = {
@@ -45,14 +48,26 @@ function workingScale(exact: number, isZooming: boolean, current: number | undef
   return current && stretch >= STRETCH_RANGE.min && stretch <= STRETCH_RANGE.max ? current : powerOfTwoBelow(exact);
 }
 
-export function planTiles(cache: TileCache, sight: Sight, screen: Screen, previous: TilePlan | null): TilePlan {
+function backdropFor(cache: TileCache, camera: Camera, screen: Screen): Tile[] {
+  const overviewScale = powerOfTwoBelow(ZOOM_RANGE.min * screen.pixelRatio);
+  const middleZoom = camera.zoom / MIDDLE_COARSENESS;
+  const middleScale = powerOfTwoBelow(middleZoom * screen.pixelRatio);
+  const widest = inflate(areaAtZoom(camera, ZOOM_RANGE.min, screen), TILE_PIXELS / overviewScale);
+  const overview = cache.cover(widest, overviewScale);
+  const middle = middleScale > overviewScale ? cache.cover(areaAtZoom(camera, middleZoom, screen), middleScale) : [];
+  return middle.concat(overview);
+}
+
+export function planTiles(
+  cache: TileCache,
+  { sight, screen }: Outlook,
+  previous: TilePlan | null,
+  hasBackdrop: boolean,
+): TilePlan {
   const camera = sight.heading ?? sight.camera;
   const { area, scale: exact } = viewThrough(camera, screen);
   const scale = workingScale(exact, sight.isZooming, previous?.scale);
-  const key = [
-    scale,
-    ...[area.minX, area.minY, area.maxX, area.maxY].map((edge) => Math.floor((edge * scale) / TILE_PIXELS)),
-  ].join();
+  const key = [scale, ...squareRange(area, TILE_PIXELS / scale)].join();
   if (key === previous?.key) return previous;
 
   const center = centerOf(area);
@@ -62,16 +77,7 @@ export function planTiles(cache: TileCache, sight: Sight, screen: Screen, previo
       .sort((a, b) => a.gap - b.gap)
       .map(({ tile }) => tile);
 
-  const overviewScale = powerOfTwoBelow(ZOOM_RANGE.min * screen.pixelRatio);
-  const middleScale = powerOfTwoBelow(exact / MIDDLE_COARSENESS);
-  const overview = cache.cover(
-    inflate(areaAtZoom(camera, ZOOM_RANGE.min, screen), TILE_PIXELS / overviewScale),
-    overviewScale,
-  );
-  const middle =
-    middleScale > overviewScale
-      ? cache.cover(areaAtZoom(camera, camera.zoom / MIDDLE_COARSENESS, screen), middleScale)
-      : [];
+  const backdrop = hasBackdrop ? backdropFor(cache, camera, screen) : [];
   const nearby = cache.cover(inflate(area, TILE_PIXELS / scale), scale);
-  return { scale, key, visible: centerFirst(cache.cover(area, scale)), nearby, backdrop: [...middle, ...overview] };
+  return { scale, key, visible: centerFirst(cache.cover(area, scale)), nearby, backdrop };
 }

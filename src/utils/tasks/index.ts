@@ -1,2 +1,4 @@
 export { createTurns } from './createTurns';
 export { nextTask } from './nextTask';
+export { inChunks } from './work';
+export type { Work } from './work';

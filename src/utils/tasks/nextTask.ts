@@ -1,4 +1,4 @@
-/** Runs `work` once touches and frames that are waiting have had their turn. */
+/** A timer would wait for the next frame. React Native runs an idle callback as soon as nothing else is waiting. */
 export function nextTask(work: () => void): void {
-  setTimeout(work);
+  requestIdleCallback(() => work());
 }
