@@ -94,6 +94,19 @@ withReaders('read by qpdf, poppler and librsvg', () => {
     expect(worstGap(read(svg, 'rsvg-convert', 'FILE'), png)).toBeLessThan(20);
   });
 
+  test('a page of 1,000 looping strokes is sound, and takes under 300 bytes a stroke', async () => {
+    const loops = Array.from({ length: 1000 }, (_, index) => {
+      const at = (step) => [
+        (index % 40) * 15 + step / 5 + 3 * Math.cos(index + step / 4),
+        index / 2 + 6 * Math.sin(index + step / 4),
+      ];
+      return stroke(Array.from({ length: 60 }, (_, step) => at(step)).flat(), { width: 2 });
+    });
+    const pdf = await bytesOf(await planOf(exportableBoard('Plan', loops), 'pdf'));
+    expect(read(pdf, 'qpdf', '--check', 'FILE').toString()).toContain('No syntax or stream encoding errors');
+    expect(pdf.length).toBeLessThan(300_000);
+  });
+
   test('the pattern is there only when asked for, and a transparent ground is empty', async () => {
     const board = exportableBoard('Plan', [mark(0, 0), mark(200, 200)]);
     async function colorsIn(format, ground) {

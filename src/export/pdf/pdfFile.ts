@@ -46,6 +46,8 @@ export function createPdfFile() {
       const packed: Uint8Array[] = [];
       const deflater = new Zlib({ level: 1, mem: 3 }, (chunk) => packed.push(chunk));
       for (const [index, chunk] of chunks.entries()) {
+        // Otherwise fflate hoards the first 96 KB, and deflates them in one long step.
+        if (index === 1) deflater.flush();
         deflater.push(chunk, index === chunks.length - 1);
         report?.((index + 1) / chunks.length);
         yield;

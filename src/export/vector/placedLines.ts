@@ -28,7 +28,7 @@ export function* placedLines(items: readonly BoardItem[], { origin, scale, clip 
     const em = block.fontSize;
     for (const { text, isRightToLeft, left, width, baseline } of linesOf(block)) {
       const [x, y] = [block.x + left * em, block.y + baseline * em];
-      if (width === 0 || !containsPoint(clip, { x: x + (width * em) / 2, y })) continue;
+      if (width <= 0 || !containsPoint(clip, { x: x + (width * em) / 2, y })) continue;
       placed.push({
         text: drawable(text),
         isRightToLeft,

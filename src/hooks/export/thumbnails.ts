@@ -1,7 +1,7 @@
 import { thumbnailDrawing } from '@/export';
-import { textsIn, type BoardItem } from '@/model';
+import { kindOf, textsIn, type BoardItem } from '@/model';
 import type { ThumbnailStore } from '@/platform/thumbnails';
-import { renderPng } from '@/render/snapshot';
+import { partition, renderPng, runInSlices } from '@/render/snapshot';
 import { loadFontsBriefly } from '@/render/text';
 import type { Notebook } from '@/storage';
 import type { Board } from '@/types';
@@ -59,10 +59,15 @@ export function renewThumbnail(
 
     const shown = items ?? (await readBoardItems(notebook, boardId)).items;
     const drawing = thumbnailDrawing(shown, paperFor(board.background, scheme));
+    const job = { signal, sliceMs: SLICE_MS };
+    const [written] = await runInSlices(
+      partition(shown, (item) => kindOf(item).writing !== null),
+      job,
+    );
     // One with boxes for letters is stored under a name that is never up to date, so it is drawn again.
-    const storedPath = (await loadFontsBriefly(textsIn(shown))) ? path : path.replace('/', '/draft-');
+    const storedPath = (await loadFontsBriefly(textsIn(written))) ? path : path.replace('/', '/draft-');
     const [folder, file] = storedPath.split('/');
-    await store.replace(folder, file, await renderPng(drawing, { signal, sliceMs: SLICE_MS }));
+    await store.replace(folder, file, await renderPng(drawing, job));
     notebook.updateBoard(boardId, { thumbnailPath: storedPath });
     return store.locate(folder, file);
   });

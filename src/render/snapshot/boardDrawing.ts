@@ -22,6 +22,9 @@ export type Framing = {
 /** Ink on a very large board is kept this many pixels wide, rather than fading to nothing. */
 const THINNEST_INK = 0.6;
 
+/** Batches are made as they are needed, since making all those of a large board takes longer than a slice. */
+const LONGEST_BATCH = 64;
+
 /** In an overview a few lines need weight to be seen, whereas thousands would run together. */
 const overviewInk = (itemCount: number) => Math.max(THINNEST_INK, 2.5 - Math.log10(itemCount + 1) / 2);
 
@@ -41,8 +44,8 @@ export function boardDrawing(items: readonly BoardItem[], framing: Framing, pape
     *paint(canvas, top, height, report) {
       const area = areaOf(framing, top, height);
       const visible = yield* itemsIn(inflate(area, EDGE_BLEED / scale), items);
-      let painted = 0;
-      for (const batch of splitIntoBatches(visible)) {
+      for (let painted = 0; painted < visible.length;) {
+        const [batch] = splitIntoBatches(visible.slice(painted, painted + LONGEST_BATCH));
         const widened = batch.map((item) => (item.width < thinnest ? { ...item, width: thinnest } : item));
         paintItems(canvas, widened, { area, scale, paper });
         painted += batch.length;

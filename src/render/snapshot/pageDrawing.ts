@@ -28,6 +28,8 @@ export const patternZoomOf = ({ clip }: Page) =>
 export function pageDrawing(page: Page, ground: Ground): Drawing {
   const { size, scale } = page;
   const { paper, pattern } = ground;
+  // At its true size the pattern could not be seen in an overview.
+  const pixelRatio = Math.max(scale / patternZoomOf(page), page.isOverview ? 2 : 0);
   return {
     size,
     background: backgroundOf(ground),
@@ -35,8 +37,7 @@ export function pageDrawing(page: Page, ground: Ground): Drawing {
       const area = areaOf(page, top, height);
       canvas.save();
       canvas.clipRect(pixelRect(page.clip, { area, scale }), ClipOp.Intersect, false);
-      if (pattern !== 'plain')
-        paintPaper(canvas, { area, scale, paper }, { pattern, pixelRatio: scale / patternZoomOf(page) });
+      if (pattern !== 'plain') paintPaper(canvas, { area, scale, paper }, { pattern, pixelRatio });
       yield* boardDrawing(page.items, page, paper).paint(canvas, top, height, report);
       canvas.restore();
       yield* boardDrawing(page.footer, page, paper).paint(canvas, top, height, () => {});
