@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { BannerFrame, OverlayHost } from '@/components/ui';
 import { useSaveFailed } from '@/hooks/data';
+import { useTraceRemoval } from '@/hooks/export';
 import { usePalette } from '@/theme';
 import { KeptScreen } from './KeptScreen';
 import { SavingSign } from './SavingSign';
@@ -17,6 +18,7 @@ const presentation = IS_WEB ? 'transparentModal' : 'card';
 const keepScreen = ({ children }: { children: ReactNode }) => <KeptScreen>{children}</KeptScreen>;
 
 export function ScreenStack() {
+  useTraceRemoval();
   const hasSaveFailed = useSaveFailed();
   const { surface } = usePalette().colors;
   const animation = useReducedMotion() ? 'none' : 'default';
