@@ -27,7 +27,7 @@ type Props = {
 /** What a note's menu opens, in the list and in the editor. */
 export function NoteOverlays({ shown, note, folders, onMove, onDelete, onClose }: Props) {
   const request = useMemo((): ExportRequest | null => {
-    if (shown === 'share') return { kind: 'note', noteId: note.id, format: 'pdf' };
+    if (shown === 'share') return { kind: 'note', noteId: note.id };
     return shown === 'png' || shown === 'pdf' ? { kind: 'note', noteId: note.id, format: shown } : null;
   }, [shown, note.id]);
 

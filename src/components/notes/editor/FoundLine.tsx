@@ -1,5 +1,5 @@
 import { useRef, useState, type ComponentRef } from 'react';
-import { Text, View } from 'react-native';
+import { Text, useWindowDimensions, View } from 'react-native';
 
 import { sliceSpans, textOf, type Field } from '@/model/richText';
 
@@ -7,17 +7,18 @@ import { BODY_FONT_SIZE, BODY_LINE_HEIGHT, paddingOf, spanStyle } from './spanSt
 
 export type LineView = ComponentRef<typeof View>;
 
-/** Where a search found something. `onPlaced` is called once its line is laid out. */
+/** Where a search found something. `onPlaced` is called when its line is laid out. */
 export type Found = { key: number; offset: number; onPlaced: (line: LineView) => void };
 
 type Props = { field: Field; found: Found };
 
 /** A band behind the line. An input cannot tell where its lines are, so the text up to there is first set unseen. */
 export function FoundLine({ field, found }: Props) {
-  const [bottom, setBottom] = useState<number | null>(null);
+  const { width } = useWindowDimensions();
+  const [measured, setMeasured] = useState<{ width: number; bottom: number } | null>(null);
   const band = useRef<LineView>(null);
 
-  if (bottom !== null) {
+  if (measured?.width === width) {
     return (
       <View
         key="band"
@@ -25,7 +26,7 @@ export function FoundLine({ field, found }: Props) {
         testID="found-line"
         onLayout={() => band.current && found.onPlaced(band.current)}
         className="absolute -inset-x-1.5 rounded-md bg-primary-container"
-        style={{ top: paddingOf(field) + bottom - BODY_LINE_HEIGHT, height: BODY_LINE_HEIGHT }}
+        style={{ top: paddingOf(field) + measured.bottom - BODY_LINE_HEIGHT, height: BODY_LINE_HEIGHT }}
       />
     );
   }
@@ -37,7 +38,7 @@ export function FoundLine({ field, found }: Props) {
       <Text
         textBreakStrategy="simple"
         style={{ fontSize: BODY_FONT_SIZE, lineHeight: BODY_LINE_HEIGHT }}
-        onLayout={({ nativeEvent }) => setBottom(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => setMeasured({ width, bottom: nativeEvent.layout.height })}
       >
         {sliceSpans(field.spans, 0, found.offset + restOfWord).map((span, index) => (
           <Text key={index} style={spanStyle(span)}>

@@ -32,7 +32,7 @@ export function HitList({ results, query, onOpenNote, onOpenBoard, onMore }: Pro
 
   /** A card for each matching text, or one for the board when it has none. */
   function boardRows(board: SearchResults['boards'][number]): Row[] {
-    const texts = board.texts.length > 0 ? board.texts : [{ itemId: null, excerpt: board.excerpt }];
+    const texts = board.texts.length > 0 ? board.texts : [{ itemId: null, excerpt: '' }];
     const shown = unfoldedIds.includes(board.id) ? texts : texts.slice(0, TEXTS_AT_FIRST);
     const rows = shown.map(({ itemId, excerpt }) => {
       const open = () => onOpenBoard(board.id, itemId);

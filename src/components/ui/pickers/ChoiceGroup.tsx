@@ -12,7 +12,7 @@ type ChoiceGroupProps<Value> = {
 
 export function ChoiceGroup<Value>({ label, options, value, onChange, disabled }: ChoiceGroupProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap items-center gap-x-2">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap items-center justify-end gap-x-2">
       <AppText variant="detail" tone="onSurfaceVariant" className="grow">
         {label}
       </AppText>

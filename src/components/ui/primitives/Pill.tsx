@@ -24,7 +24,7 @@ export function Pill({ label, selected, onPress, role = 'button', disabled }: Pi
       {...state}
     >
       <View
-        className="max-w-60 items-center rounded-full border px-4 pb-1 pt-1.5"
+        className={`max-w-60 items-center rounded-full border pb-1 pt-1.5 ${role === 'radio' ? 'px-3' : 'px-4'}`}
         style={{
           backgroundColor: selected ? colors.secondaryContainer : 'transparent',
           borderColor: selected ? colors.secondary : colors.outlineVariant,

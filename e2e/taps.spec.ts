@@ -1,0 +1,130 @@
+import type { Locator, Page } from '@playwright/test';
+import { expectItems, openBoardWith, openNewBoard } from './support/board';
+import { control, shieldGone } from './support/control';
+import { openExport, saveButton } from './support/exports';
+import { card, titleField } from './support/notes';
+import { line, type Spot } from './support/paths';
+import { seed } from './support/seed';
+import { expect, test } from './support/test';
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+test.beforeEach(({ page }) => page.clock.install());
+
+async function middleOf(target: Locator): Promise<Spot> {
+  await target.tap({ trial: true });
+  const { x, y, width, height } = (await target.boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** The page's clock stands still meanwhile, so a slow machine cannot stretch the gap between two taps. */
+async function inNoTime(page: Page, act: () => Promise<unknown>) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 600_000);
+  await shieldGone(page);
+  await act();
+  await page.clock.resume();
+  await shieldGone(page);
+}
+
+/** The second tap lands `gapMs` after the first has had its effect. */
+const tapTwice = (page: Page, { x, y }: Spot, effect: () => Promise<unknown>, gapMs = 150) =>
+  inNoTime(page, async () => {
+    await page.touchscreen.tap(x, y);
+    await effect();
+    await page.clock.runFor(gapMs);
+    await page.touchscreen.tap(x + 3, y + 3);
+  });
+
+const manyNotes = Array.from({ length: 9 }, (_, index) => ({ title: `Note ${index}` }));
+
+test('lifting from a long press chooses nothing, and a second tap on Delete leaves its dialog unanswered', async ({
+  page,
+  touch,
+}) => {
+  await seed(page, { notes: manyNotes });
+  const deleteRow = page.getByRole('menuitem', { name: 'Delete' });
+  const dialog = page.getByRole('dialog');
+  const holdAt = (spot: Spot) =>
+    inNoTime(page, async () => {
+      await touch.down(spot);
+      await page.clock.runFor(550);
+      await expect(deleteRow).toBeVisible();
+      await touch.up();
+    });
+
+  await expect(card(page, '.*').first()).toBeVisible();
+  await holdAt({ x: 200, y: 660 });
+  await deleteRow.tap();
+  const answer = await middleOf(control(page, 'Delete'));
+  await control(page, 'Cancel').tap();
+  await expect(card(page, '.*pinned')).toHaveCount(0);
+
+  // The menu's sixth row then lies where the dialog's Delete will be.
+  await holdAt({ x: 200, y: answer.y - 5.5 * 48 });
+  expect((await middleOf(deleteRow)).y).toBeCloseTo(answer.y, -1);
+  await tapTwice(page, answer, () => expect(dialog).toBeVisible());
+  await expect(dialog).toBeVisible();
+});
+
+test("a double tap on any folder's bin leaves its dialog unanswered", async ({ page }) => {
+  const folders = manyNotes.map((_, index) => ({ name: `Folder ${index}` }));
+  await seed(
+    page,
+    { folders, notes: manyNotes.map((note, at) => ({ ...note, folderId: `folder-${at}` })) },
+    '/folders',
+  );
+  for (const index of [0, 5, 6]) {
+    const bin = await middleOf(control(page, `Delete Folder ${index}`));
+    await tapTwice(page, { ...bin, x: bin.x - 18 }, () => expect(page.getByRole('dialog')).toBeVisible());
+    await control(page, 'Cancel').tap();
+  }
+  await expect(control(page, /^Delete Folder/)).toHaveCount(9);
+});
+
+test('a double tap on New note does not press what the editor has in its place', async ({ page }) => {
+  await seed(page, { notes: manyNotes });
+  await tapTwice(page, await middleOf(control(page, 'New note')), () => expect(titleField(page)).toBeFocused());
+  await expect(titleField(page)).toBeFocused();
+});
+
+test('a double tap on Save to files saves one file and leaves the selection alone', async ({ page }) => {
+  await openBoardWith(page, [{ kind: 'rect', x: 100, y: 200, w: 120, h: 80 }]);
+  await page.keyboard.press('Control+a');
+  const saved: unknown[] = [];
+  page.on('download', (download) => saved.push(download));
+  const bin = await middleOf(control(page, 'Delete'));
+  await openExport(page, 'Export PNG');
+  const spot = { x: bin.x, y: (await middleOf(saveButton(page))).y };
+
+  const sheetLeaves = () => expect(control(page, 'More options')).toBeFocused();
+  await tapTwice(page, spot, sheetLeaves, 550);
+  await expect.poll(() => saved).toHaveLength(1);
+  await expectItems(page, 1);
+  await expect(control(page, 'Delete')).toBeVisible();
+});
+
+test('double taps on a swatch and on Done do nothing more, while a stroke elsewhere and each Undo count', async ({
+  page,
+  touch,
+}) => {
+  await openNewBoard(page);
+  await control(page, 'Colour').tap();
+  const swatch = await middleOf(control(page, 'Teal'));
+  await inNoTime(page, async () => {
+    await page.touchscreen.tap(swatch.x, swatch.y);
+    await expect(page.getByTestId('tap-shield')).toBeVisible();
+    await touch.tap(swatch);
+    await touch.stroke(line({ x: 60, y: 160 }, { x: 300, y: 170 }));
+  });
+  await expectItems(page, 1);
+
+  const undo = await middleOf(control(page, 'Undo'));
+  await control(page, 'Text').tap();
+  await touch.tap({ x: 80, y: 300 });
+  await page.getByRole('textbox').fill('Keep me');
+  await tapTwice(page, await middleOf(control(page, 'Done')), () => expect(control(page, 'Done')).toBeHidden());
+  await expectItems(page, 2);
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await tapTwice(page, undo, () => expectItems(page, 1));
+  await expectItems(page, 0);
+});
