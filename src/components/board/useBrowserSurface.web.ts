@@ -24,13 +24,15 @@ export function useBrowserSurface(view: RefObject<HTMLElement | null>, loop: Fra
         zoomBy: isZoom ? Math.exp(-clamp(event.deltaY * unit, -LARGEST_ZOOM_DELTA, LARGEST_ZOOM_DELTA) / 100) : 1,
       });
     };
-    const preventDefault = (event: Event) => event.preventDefault();
+    const preventDefault = (event: Event) => event.cancelable && event.preventDefault();
 
     const listening = new AbortController();
     const options = { signal: listening.signal, passive: false };
     element.addEventListener('wheel', onWheel, options);
     // The mouse-down that follows a tap would take focus from the text field that the tap opened.
     element.addEventListener('mousedown', preventDefault, options);
+    // The click that follows a tap would land on whatever that tap has put under the finger.
+    element.addEventListener('touchend', preventDefault, options);
     element.addEventListener('contextmenu', preventDefault, options);
     return () => listening.abort();
   }, [view, loop]);
