@@ -1,4 +1,4 @@
-import type { BoardItem, ClosedShapeKind, Restyle } from '@/model';
+import type { BoardItem, Restyle } from '@/model';
 import type { Point } from '@/types';
 import { inflate } from '@/utils/geometry';
 import { wrapEach } from '@/utils/wrapEach';
@@ -141,6 +141,7 @@ export function createEditor(given: EditorContext, initial: Toolbox, onChange: (
     }),
     addNode: taps.addNode,
     setText: typing.setText,
+    turnInto: typing.turnInto,
     finishTyping: typing.finish,
 
     /** After a font has arrived. */
@@ -156,11 +157,6 @@ export function createEditor(given: EditorContext, initial: Toolbox, onChange: (
       if (selection.current()) return edits.restyle(style);
       toolbox = restyleTool(toolbox, style);
       onChange();
-    },
-
-    turnInto(kind: ClosedShapeKind): void {
-      endDrag(false);
-      (typing.draft() ? typing : edits).turnInto(kind);
     },
 
     state: (): EditorState => ({

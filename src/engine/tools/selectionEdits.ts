@@ -1,13 +1,4 @@
-import {
-  isClosedShape,
-  isSameItem,
-  kindOf,
-  relaidOut,
-  withBounds,
-  type BoardItem,
-  type ClosedShapeKind,
-  type Restyle,
-} from '@/model';
+import { isSameItem, kindOf, type BoardItem, type Restyle } from '@/model';
 import type { Point } from '@/types';
 import { centerOf, distanceBetween } from '@/utils/geometry';
 import { copiesOf } from '../diagram/copies';
@@ -44,8 +35,6 @@ export function createSelectionEdits({ document, stamp, measure, view, clipboard
     copy,
     remove,
     restyle: (style: Restyle) => editEach((item) => kindOf(item).restyle(item, style, measure)),
-    turnInto: (kind: ClosedShapeKind) =>
-      editEach((item) => (isClosedShape(item) ? relaidOut(withBounds({ ...item, kind }), measure) : item)),
 
     cut(): void {
       copy();

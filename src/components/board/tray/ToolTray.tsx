@@ -13,7 +13,9 @@ import { useTrayLayout } from './useTrayLayout';
 export function ToolTray(props: TrayProps) {
   const { session, state, shown, drawer, onDrawer, onChoose } = props;
   const { isOneRow, isAtTop } = useTrayLayout();
-  const { toolbox, draft } = state;
+  const { toolbox, draft, selected } = state;
+  const hasSize = toolbox.tool !== 'select' || selected.length > 0 || draft !== null;
+  const hasDrawer = drawer === 'size' ? hasSize : drawer === 'pen' && toolbox.tool === 'shape';
 
   function chooseTool(tool: ToolName) {
     const opensPen = tool === 'shape' && (toolbox.tool !== 'shape' || drawer === null);
@@ -23,7 +25,7 @@ export function ToolTray(props: TrayProps) {
 
   return (
     <HandGuard session={session} className={`items-center gap-1 ${isAtTop ? 'flex-col-reverse pt-2' : 'pb-2'}`}>
-      {drawer && (
+      {hasDrawer && (
         <Panel className="flex-row items-center px-0.5">
           {drawer === 'size' ? <SizeDrawer shown={shown} onRestyle={session.restyle} /> : <InkChoices {...props} />}
         </Panel>
