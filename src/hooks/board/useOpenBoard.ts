@@ -1,19 +1,19 @@
 import { useEffect, useState } from 'react';
-import { createDocument, writesFor, type BoardDocument } from '@/engine';
+import { Dimensions } from 'react-native';
+import { fromStoredView, visibleArea, type BoardDocument } from '@/engine';
 import { useNotebook } from '@/providers/NotebookProvider';
 import { useToast } from '@/providers/ToastProvider';
-import { readBoardItems } from '@/session';
+import { openBoardDocument } from '@/session';
 import type { Board } from '@/types';
 import { countOf } from '@/utils/format';
 
 type Opened = {
   readonly board: Board | null;
-  /** Null while the items are being read. */
+  /** Null until there is something to show. */
   readonly document: BoardDocument | null;
   readonly problem: 'missing' | 'failed' | null;
 };
 
-/** Reads a board, and from then on queues every change to it for saving. */
 export function useOpenBoard(id: string) {
   const notebook = useNotebook();
   const toast = useToast();
@@ -24,15 +24,15 @@ export function useOpenBoard(id: string) {
     const show = (changes: Partial<Opened>) => isOpen && setOpened((current) => ({ ...current, ...changes }));
 
     async function open() {
+      const board = await notebook.getBoard(id);
       // The editor and its canvas mount while the items are still being read.
-      const shown = notebook.getBoard(id).then((board) => show({ board, problem: board ? null : 'missing' }));
-      const [{ items, unreadable }] = await Promise.all([readBoardItems(notebook, id), shown]);
-      if (!isOpen) return;
-      const document = createDocument(items);
-      // Never unsubscribed: the last stroke can arrive after the screen has gone.
-      document.subscribe((swap, cause) => cause !== 'measuring' && notebook.saveItems(id, writesFor(swap)));
-      show({ document });
-      if (unreadable > 0) toast(`${countOf(unreadable, 'item')} couldn't be read and will be left as stored`);
+      show({ board, problem: board ? null : 'missing' });
+      if (!board || !isOpen) return;
+      const window = Dimensions.get('window');
+      const area = visibleArea(fromStoredView(board, window), window);
+      const onShow = (document: BoardDocument) => show({ document });
+      const { unreadable } = await openBoardDocument(notebook, { boardId: id, area, onShow });
+      if (isOpen && unreadable > 0) toast(`${countOf(unreadable, 'item')} couldn't be read and will be left as stored`);
     }
 
     open().catch(() => show({ problem: 'failed' }));
