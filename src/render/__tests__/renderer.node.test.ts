@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { line } from '@/engine/__tests__/hand';
 import { play, randomEdits } from '@/engine/__tests__/randomEdits';
-import { brushFor, clearStage, feedStage } from '..';
+import { brushFor, feedStage } from '..';
 import { loadTestFonts } from '../text/__tests__/loadTestFonts';
-import { createStudio, paintDirectly, stroke } from './studio';
+import { createStudio, paintDirectly, settledFrame, stroke } from './studio';
 
 beforeAll(() => loadTestFonts([]));
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['performance'] }));
@@ -13,19 +13,11 @@ const scribbles = Array.from({ length: 30 }, (_, row) =>
   stroke(line([-100, 0], [400, 0], 80).flatMap(([x]) => [x, row * 14 - 60 + 5 * Math.sin(x / 4 + row)])),
 );
 
-function settledFrame(items, options) {
-  const studio = createStudio(items, options);
-  const pixels = studio.settle();
-  studio.renderer.dispose();
-  clearStage(studio.stage);
-  return pixels;
-}
-
 test('after any edits, tiles repainted piece by piece equal a fresh paint', () => {
   return fc.assert(
     fc.property(
       randomEdits,
-      fc.constantFrom(0.4, 1, 2.3),
+      fc.constantFrom(0.15, 0.3, 0.4, 1, 2.3),
       fc.array(fc.nat(2), { minLength: 25 }),
       (edits, zoom, pauses) => {
         const camera = { x: -100 / zoom, y: -100 / zoom, zoom };
@@ -39,11 +31,10 @@ test('after any edits, tiles repainted piece by piece equal a fresh paint', () =
         }
         studio.hand.editor.deselect();
         expect(studio.settle().differences(settledFrame(studio.hand.items(), { camera }))).toBe(0);
-        studio.renderer.dispose();
-        clearStage(studio.stage);
+        studio.close();
       },
     ),
-    { numRuns: 12, endOnFailure: true },
+    { numRuns: 30, endOnFailure: true },
   );
 });
 
@@ -51,7 +42,7 @@ test.each([0.37, 1, 5.3])('at rest at %f×, ink is as sharp as a direct paint an
   const camera = { x: -130 / zoom, y: -70 / zoom, zoom };
   const tiled = settledFrame(scribbles, { camera });
   const direct = paintDirectly(scribbles, { side: 300, scale: zoom, x: camera.x, y: camera.y });
-  // Only the dot grid and the shading of edges may differ.
+  // Only the shading of edges may differ.
   expect(tiled.differences(direct, 70)).toBe(0);
 });
 

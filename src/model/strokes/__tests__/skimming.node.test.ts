@@ -1,0 +1,30 @@
+import * as fc from 'fast-check';
+import { packPoints, STEPS_PER_UNIT, unpackPoints } from '../packing';
+import { skimPoints } from '../skimming';
+
+function skimmed(text, least, most = Infinity) {
+  const hops = [];
+  hops.length = skimPoints(text, least * STEPS_PER_UNIT, most * STEPS_PER_UNIT, hops);
+  for (let i = 2; i < hops.length; i++) hops[i] += hops[i - 2];
+  return hops.map((steps) => steps / STEPS_PER_UNIT);
+}
+
+const pairsOf = (points) => points.flatMap((x, i) => (i % 2 ? [] : [[x, points[i + 1]]]));
+
+test('skimming keeps both ends and real samples only, and passes near all the others', () => {
+  const offset = fc.double({ min: -300, max: 300, noNaN: true });
+  const strokes = fc.array(fc.tuple(offset, offset), { minLength: 1, maxLength: 60 });
+  const property = fc.property(strokes, fc.constantFrom(0, -1e7, 1e12), fc.nat(200), (spots, origin, least) => {
+    const text = packPoints(spots.flat().map((value) => value + origin));
+    const [all, kept] = [pairsOf(unpackPoints(text)), pairsOf(skimmed(text, least))];
+    expect([kept[0], kept.at(-1)]).toEqual([all[0], all.at(-1)]);
+    expect(all).toEqual(expect.arrayContaining(kept));
+    expect(all.filter(([x, y]) => kept.every(([a, b]) => Math.hypot(x - a, y - b) > least + 0.01))).toEqual([]);
+  });
+  return fc.assert(property);
+});
+
+test('a stroke with far-apart samples, or with very many, is left to the full curve', () => {
+  expect(skimmed(packPoints([900, 900, 901, 900, 930, 900]), 1, 5)).toEqual([]);
+  expect(skimmed(packPoints(Array.from({ length: 6000 }, (_, i) => i)), 1, 5)).toEqual([]);
+});
