@@ -164,16 +164,44 @@ test('an erased stroke comes back between its neighbours', async ({ page, touch 
   ]);
 });
 
-test('resting at the end of a nearly straight stroke straightens it', async ({ page, touch }) => {
+test('a rest tidies a stroke under the finger, and one undo gives it back as drawn', async ({ page, touch }) => {
   await openNewBoard(page);
-  await touch.stroke(
-    line({ x: 60, y: 300 }, { x: 300, y: 300 }, 12).map(({ x, y }, i) => ({
-      x,
-      y: y + 8 * Math.sin((i * Math.PI) / 6),
-    })),
-    { holdMs: 1200 },
-  );
+  const wavy = row(300).map(({ x, y }, i) => ({ x, y: y + 8 * Math.sin((i * Math.PI) / 5) }));
+  await touch.stroke(wavy, { holdMs: 600 });
   await expect.poll(() => inkBounds(page)).toEqual(near({ x: 59, y: 299, width: 242, height: 2 }, 1));
+
+  const below = { ...OPEN_CANVAS, y: 350, height: 250 };
+  const [start, ...oval] = ring({ x: 0, y: 480 }, 80).map(({ x, y }) => ({ x: 200 + 1.1 * x, y }));
+  const circle = near(around({ x: 200, y: 480 }, 84.5));
+  await touch.down(start);
+  for (const spot of oval) await touch.move(spot);
+  await touch.rest(600);
+  await expect.poll(() => inkBounds(page, below)).toEqual(circle);
+  await touch.up();
+  await expectItems(page, 2);
+  await expect.poll(() => inkBounds(page, below)).toEqual(circle);
+  await control(page, 'Undo').tap();
+  await expect.poll(() => inkBounds(page, below)).toEqual(near({ x: 111, y: 399, width: 178, height: 162 }));
+});
+
+test('the eraser can take only a highlight, or only part of a stroke', async ({ page, touch }) => {
+  await openNewBoard(page);
+  await touch.stroke(row(200));
+  await control(page, 'Highlighter').tap();
+  await touch.stroke(row(200));
+  await control(page, 'Eraser').tap();
+  await control(page, 'Highlighter only').tap();
+  await touch.tap({ x: 180, y: 200 });
+  await expect.poll(() => inkBounds(page)).toEqual(near({ x: 59, y: 199, width: 242, height: 2 }, 1));
+
+  await control(page, 'Part of a stroke').tap();
+  await touch.down({ x: 180, y: 150 });
+  await touch.move({ x: 180, y: 300 });
+  const leftPiece = () => inkBounds(page, { x: 0, y: 180, width: 188, height: 40 });
+  await expect.poll(leftPiece).toEqual(near({ x: 59, y: 199, width: 111, height: 2 }, 1));
+  await touch.up();
+  await reopenBoard(page, 2);
+  await expect.poll(leftPiece).toEqual(near({ x: 59, y: 199, width: 111, height: 2 }, 1));
 });
 
 test.describe('nothing is lost by', () => {

@@ -1,6 +1,6 @@
-import { expectItems, inkBounds, near, openBoardWith, openNewBoard } from './support/board';
+import { expectItems, inkBounds, near, openBoardWith, openNewBoard, reopenBoard } from './support/board';
 import { control } from './support/control';
-import { line } from './support/paths';
+import { line, ring } from './support/paths';
 import { expect, test } from './support/test';
 
 const WRITING = line({ x: 60, y: 200 }, { x: 300, y: 200 }, 24).map((spot) => ({ ...spot, pressure: 0.5 }));
@@ -33,13 +33,43 @@ test('the wrist draws nothing; fingers then pan until the toggle gives drawing b
   await expectItems(page, 2);
 });
 
-test('a hand that spreads while the stylus is down moves nothing', async ({ page, touch, stylus }) => {
+test('while the stylus is down, the hand neither zooms nor presses Undo', async ({ page, touch, stylus }) => {
   await openNewBoard(page);
+  await stylus.stroke([WRITING[0]]);
+  await expectItems(page, 1);
+  const undo = await control(page, 'Undo').boundingBox();
+  const onUndo = { x: undo.x + undo.width / 2, y: undo.y + undo.height / 2 };
   await stylus.down(WRITING[0]);
   await touch.pinch({ x: 200, y: 500 }, 60, 200, { holdMs: 0 });
-  for (const spot of WRITING) await stylus.move(spot);
+  await touch.tap(onUndo);
+  await touch.down(onUndo);
+  await stylus.move(WRITING.at(-1));
   await stylus.up();
-  await expectItems(page, 1);
-  await expect(control(page, '100%')).toBeVisible();
+  await touch.up();
   await expect.poll(() => inkBounds(page)).toEqual(near({ x: 59, y: 199, width: 242, height: 2 }));
+  await expectItems(page, 2);
+  await expect(control(page, '100%')).toBeVisible();
+});
+
+test('after a restart the hand still draws nothing, though a mouse does', async ({ page, touch, stylus }) => {
+  await openNewBoard(page);
+  await stylus.stroke(WRITING);
+  await reopenBoard(page, 1);
+  await touch.stroke(line({ x: 250, y: 500 }, { x: 269, y: 500 }, 3), { holdMs: 150 });
+  await stylus.stroke(WRITING);
+  await expectItems(page, 2);
+  await page.mouse.click(100, 400);
+  await expectItems(page, 3);
+});
+
+test('the barrel button erases, and with Select the stylus lassoes at once', async ({ page, stylus }) => {
+  await openNewBoard(page);
+  await stylus.stroke(WRITING);
+  await expectItems(page, 1);
+  await stylus.stroke(line({ x: 180, y: 150 }, { x: 180, y: 250 }, 4).map((spot) => ({ ...spot, isBarrelHeld: true })));
+  await expectItems(page, 0);
+  await stylus.stroke(line({ x: 180, y: 350 }, { x: 220, y: 350 }, 4));
+  await control(page, 'Select').tap();
+  await stylus.stroke(ring({ x: 200, y: 350 }, 70, 12));
+  await expect(page.getByText('1 selected')).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { handClockOf } from './handClock.ts';
 import type { Spot } from './paths.ts';
 
 /** `pressure` runs from 0 to 1. */
-export type PenSpot = Spot & { pressure?: number };
+export type PenSpot = Spot & { pressure?: number; isBarrelHeld?: boolean };
 
 /** A real pen pointer, which can be down together with fingers. */
 export async function createStylus(page: Page) {
@@ -19,8 +19,8 @@ export async function createStylus(page: Page) {
       x: spot.x,
       y: spot.y,
       pointerType: 'pen',
-      button: 'left',
-      buttons: isLifting ? 0 : 1,
+      button: spot.isBarrelHeld ? 'right' : 'left',
+      buttons: isLifting ? 0 : spot.isBarrelHeld ? 2 : 1,
       clickCount: type === 'mouseMoved' ? 0 : 1,
       force: isLifting ? 0 : (spot.pressure ?? 0.5),
       timestamp: clock.stamp('stylus', !isLifting),

@@ -1,12 +1,11 @@
 import { useRef, type ComponentRef } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { useFlingGuard } from '@/components/ui';
 import type { SurfaceLayout } from '@/hooks/board';
 import type { FrameLoopRef } from '@/session';
 import { StageView, type StageHandle } from './surface/StageView';
+import { TouchArea } from './touch/TouchArea';
 import { useBrowserSurface } from './useBrowserSurface';
-import { useTouchGesture } from './useTouchGesture';
 
 type DrawingSurfaceProps = {
   loop: FrameLoopRef;
@@ -17,7 +16,6 @@ type DrawingSurfaceProps = {
 export function DrawingSurface({ loop, label, onLayout }: DrawingSurfaceProps) {
   const view = useRef<ComponentRef<typeof View>>(null);
   const stage = useRef<StageHandle>(null);
-  const gesture = useTouchGesture(loop);
   useBrowserSurface(view, loop);
   useFlingGuard(view);
 
@@ -29,7 +27,7 @@ export function DrawingSurface({ loop, label, onLayout }: DrawingSurfaceProps) {
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      <GestureDetector gesture={gesture}>
+      <TouchArea loop={loop}>
         <View
           ref={view}
           accessible
@@ -41,7 +39,7 @@ export function DrawingSurface({ loop, label, onLayout }: DrawingSurfaceProps) {
         >
           <StageView ref={stage} />
         </View>
-      </GestureDetector>
+      </TouchArea>
     </View>
   );
 }
