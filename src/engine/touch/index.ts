@@ -2,6 +2,6 @@ export { keepCenter, toScreen, visibleArea } from './camera';
 export { UNSETTLED_POINTS } from './liveInk';
 export type { LiveInk } from './liveInk';
 export { createRouter } from './routerState';
-export type { Gesture, TouchInput, Waypoint } from './gestures';
+export type { Gesture, TouchInput } from './gestures';
 export type { Router, TouchRules } from './routerState';
 export { needsTicks, routeTouch } from './routeTouch';

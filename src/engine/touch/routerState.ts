@@ -4,8 +4,6 @@ import type { Gesture } from './gestures';
 import type { InkStyle, LiveInk } from './liveInk';
 import type { Motion, TrailMark } from './motion';
 
-export type { Gesture } from './gestures';
-
 /** What a lone finger or the stylus does with the current tool. */
 export type TouchRole =
   | { readonly kind: 'ink'; readonly style: InkStyle }

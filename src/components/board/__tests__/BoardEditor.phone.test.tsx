@@ -16,7 +16,7 @@ let mockPicture;
 const mockNotebook = { updateBoard: jest.fn() };
 
 jest.mock('react-native-gesture-handler', () => ({
-  __proto__: jest.requireActual('react-native-gesture-handler'),
+  ...jest.requireActual('react-native-gesture-handler'),
   ...require('../touch/__tests__/glass').library,
 }));
 jest.mock('@/render/live/showStage', () => ({

@@ -51,6 +51,8 @@ export function TouchArea({ loop, children }: TouchAreaProps) {
       onPointerUp={(event) => feed('up', event)}
       onPointerCancel={(event) => feed('cancel', event)}
       onLostPointerCapture={(event) => feed('cancel', event)}
+      // The browser would click whatever is under a tap as it ends, such as a button that ignored its landing.
+      onTouchEnd={(event) => event.cancelable && event.preventDefault()}
     >
       {children}
     </div>
