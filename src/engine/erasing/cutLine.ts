@@ -8,7 +8,7 @@ type Clearance = (share: number) => number;
 
 const SEARCH_STEPS = 32;
 
-function blend(a: Sample, b: Sample, share: number): Sample {
+function sampleBetween(a: Sample, b: Sample, share: number): Sample {
   const mix = (from: number, to: number) => from + (to - from) * share;
   return { x: mix(a.x, b.x), y: mix(a.y, b.y), pressure: mix(a.pressure, b.pressure) };
 }
@@ -48,11 +48,11 @@ export function cutLine(
 
   function cutBefore(i: number) {
     const [a, b] = [samples[i - 1], samples[i]];
-    const clearance = (share: number) => clearanceOf(blend(a, b, share));
+    const clearance = (share: number) => clearanceOf(sampleBetween(a, b, share));
     const covered = gaps[i - 1] < 0 ? 0 : gaps[i] < 0 ? 1 : deepestShare(clearance);
     if (Math.min(gaps[i - 1], gaps[i], clearance(covered)) >= 0) return;
-    if (gaps[i - 1] >= 0) runs[runs.length - 1].push(blend(a, b, edgeBetween(clearance, 0, covered)));
-    if (gaps[i] >= 0) runs.push([blend(a, b, edgeBetween(clearance, 1, covered))]);
+    if (gaps[i - 1] >= 0) runs[runs.length - 1].push(sampleBetween(a, b, edgeBetween(clearance, 0, covered)));
+    if (gaps[i] >= 0) runs.push([sampleBetween(a, b, edgeBetween(clearance, 1, covered))]);
   }
 
   function mayCrossEdge(i: number): boolean {

@@ -16,7 +16,6 @@ export type LiveInk = {
   hasTip: boolean;
   /** The sample before the newest, as it was before smoothing. */
   previous: Point | null;
-  isStraight: boolean;
 };
 
 // In screen pixels.
@@ -30,7 +29,7 @@ export const UNSETTLED_POINTS = 4;
 export function startInk(serial: number, style: InkStyle, at: Point, zoom: number): LiveInk {
   'worklet';
   const points = [snapToGrid(at.x), snapToGrid(at.y)];
-  return { serial, style, zoom, points, pressures: null, hasTip: false, previous: null, isStraight: false };
+  return { serial, style, zoom, points, pressures: null, hasTip: false, previous: null };
 }
 
 function lastOf(points: readonly number[]): Point {

@@ -1,4 +1,5 @@
 import { PortalProvider } from '@gorhom/portal';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { Profiler } from 'react';
@@ -6,7 +7,7 @@ import { BackHandler } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createDocument } from '@/engine';
-import { unpackPoints, unpackPressures } from '@/model';
+import { unpackPoints } from '@/model';
 import { PreferencesProvider } from '@/providers/PreferencesProvider';
 import { pixelsOf } from '@/render/__tests__/studio';
 import { BoardEditor } from '..';
@@ -15,10 +16,12 @@ import { glass } from '../touch/__tests__/glass';
 let mockPicture;
 const mockNotebook = { updateBoard: jest.fn() };
 
-jest.mock('react-native-gesture-handler', () => ({
-  ...jest.requireActual('react-native-gesture-handler'),
-  ...require('../touch/__tests__/glass').library,
-}));
+jest.mock('react-native-gesture-handler', () =>
+  Object.setPrototypeOf(
+    require('../touch/__tests__/glass').library,
+    jest.requireActual('react-native-gesture-handler'),
+  ),
+);
 jest.mock('@/render/live/showStage', () => ({
   showStage: (stage) => (mockPicture = require('@/render').recordFrame(stage)),
 }));
@@ -33,7 +36,16 @@ jest.mock('@/providers/NotebookProvider', () => ({ useNotebook: () => mockNotebo
 jest.mock('@/components/export', () => ({ ExportSheet: () => null }));
 jest.mock('@/hooks/export', () => ({ useThumbnailRefresh: () => () => {} }));
 
-const BOARD = { id: 'board', title: 'Plan', viewX: 0, viewY: 0, zoom: 1, background: 'white' };
+const BOARD = {
+  id: 'board',
+  title: 'Plan',
+  viewX: 0,
+  viewY: 0,
+  zoom: 1,
+  background: 'white',
+  pattern: 'plain',
+  places: [],
+};
 const FRAME = { x: 0, y: 0, width: 300, height: 300 };
 const nextFrames = () => act(() => jest.advanceTimersByTimeAsync(50));
 const isInked = (x, y) => pixelsOf(300, (canvas) => canvas.drawPicture(mockPicture)).at(x, y)[0] < 128;
@@ -67,12 +79,17 @@ async function openEditor() {
   return { scene: document.scene, onRender };
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  glass.reset();
+  jest.useFakeTimers();
+});
 
 test('a finger draws on the canvas while React renders nothing', async () => {
   const { scene, onRender } = await openEditor();
-  onRender.mockClear();
   await touch('down', 50, 100);
+  // Landing closes whatever the tray has open.
+  onRender.mockClear();
   await touch('move', 150, 100);
   expect([isInked(100, 100), isInked(200, 100)]).toEqual([true, false]);
   expect(onRender).not.toHaveBeenCalled();
@@ -103,12 +120,12 @@ test('when a stylus and a finger take turns, the stylus always draws and the fin
   const { scene } = await openEditor();
   for (const pressure of [0.5, undefined, 0.5]) {
     await touch('down', 50, 100, pressure);
-    await touch('move', 50, 140);
+    await touch('move', 50, 180);
     await act(() => jest.advanceTimersByTimeAsync(200));
     await touch('up');
   }
   expect(scene.items().map(({ points }) => unpackPoints(points))).toEqual([
-    [50, 100, 50, 140],
-    [50, 60, 50, 100],
+    [50, 100, 50, 180],
+    [50, 20, 50, 100],
   ]);
 });

@@ -1,7 +1,4 @@
-/**
- * Stands in for the gesture handler's native side, in the order of events that its source gives. Spread `library`
- * over the real module in `jest.mock`.
- */
+// Stands in for the gesture handler's native side, with events in the order that its source gives.
 const handlers = [];
 const touches = new Map();
 
