@@ -1,11 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
+import { control } from './support/control';
 import { line } from './support/paths';
-import { backupText, chooseBackup } from './support/seed';
+import { backupText, chooseBackup, pickBackup, stallReadingAfterFirstChunk } from './support/seed';
 import { expect, test } from './support/test';
 
-const SAMPLE = path.join(__dirname, '../src/storage/__tests__/fixtures/version1.jsonl');
+const SAMPLE = path.join(__dirname, '../src/storage/__tests__/fixtures/version2.jsonl');
 const recordsOf = (text: string) =>
   text
     .trimEnd()
@@ -21,14 +22,23 @@ async function backUp(page: Page) {
   return readFile(await download.path(), 'utf8');
 }
 
-test('a restored file backs up to the same records, and restoring it again adds nothing', async ({ page }) => {
+test('a restored file brings its settings, adds nothing a second time, and backs up to the same records', async ({
+  page,
+}) => {
   const sample = await readFile(SAMPLE, 'utf8');
   await chooseBackup(page, sample);
-  await expect(page.getByText('Added 2 notes, 1 board and 1 folder.')).toBeVisible();
-  await chooseBackup(page, sample);
+  await expect(page.getByText('Added 1 note, 1 board and 1 folder. Your settings came too.')).toBeVisible();
+  await expect(page.locator('html')).toHaveAttribute('data-scheme', 'dark');
+  await control(page, 'OK').click();
+  await pickBackup(page, sample);
   await expect(page.getByText('Everything in this backup was already here.')).toBeVisible();
-  await page.goto('/');
+  await control(page, 'OK').click();
+
+  const lastBackup = page.getByText('Last backup').locator('..');
+  await expect(lastBackup).toContainText('Never');
   expect(recordsOf(await backUp(page))).toEqual(recordsOf(sample));
+  await control(page, 'OK').click();
+  await expect(lastBackup).toContainText(/\d/);
 });
 
 test('work made with each tool moves to another device', async ({ page, touch, device }) => {
@@ -54,18 +64,20 @@ test('work made with each tool moves to another device', async ({ page, touch, d
   await expect(other.getByLabel('Board canvas, 4 items')).toBeVisible();
 });
 
-test('a cut-off file is refused with its line, and adds nothing', async ({ page }) => {
+test('a cut-off file is refused with its line, and neither it nor a cancelled restore adds anything', async ({
+  page,
+}) => {
   await chooseBackup(page, (await readFile(SAMPLE)).subarray(0, -40));
   await expect(page.getByText(/Line 12: the file is cut off.*Nothing was changed/)).toBeVisible();
-  await page.goto('/');
-  await expect(page.getByText('No notes yet')).toBeVisible();
-});
+  await control(page, 'OK').click();
 
-test('cancelling a restore adds nothing', async ({ page }) => {
-  const notes = Array.from({ length: 150_000 }, () => ({ title: 'Note' }));
-  await chooseBackup(page, backupText({ notes }));
+  const readOn = await stallReadingAfterFirstChunk(page);
+  await pickBackup(page, backupText({ notes: Array(10_000).fill({ title: 'Note' }) }));
   await page.getByRole('progressbar').waitFor();
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await control(page, 'Cancel').click();
+  await expect(page.getByRole('progressbar')).toBeHidden();
+  await readOn();
   await page.getByRole('tab', { name: 'Notes' }).click();
   await expect(page.getByText('No notes yet')).toBeVisible();
+  await expect(page.locator('html')).toHaveAttribute('data-scheme', 'light');
 });

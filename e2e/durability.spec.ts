@@ -1,55 +1,93 @@
 import { readFile } from 'node:fs/promises';
-import { setTimeout as sleep } from 'node:timers/promises';
+import path from 'node:path';
 import type { Page } from '@playwright/test';
-import { expectItems, INK, openNewBoard } from './support/board';
+import { chooseFromMenu, expectItems, INK, openNewBoard } from './support/board';
+import { tapConnection } from './support/connection';
 import { control } from './support/control';
-import { alterDatabase, inspectDatabase, readDatabaseBytes, valueOf, writeDatabaseBytes } from './support/database';
+import {
+  alterDatabase,
+  filesHolding,
+  inspectDatabase,
+  readDatabaseBytes,
+  replaceDatabase,
+  valueOf,
+} from './support/database';
 import type { Device } from './support/device';
 import { openExport, savePng } from './support/exports';
+import { times } from './support/killScenarios';
 import { line } from './support/paths';
+import { readyToEmpty, removeBoard } from './support/removing';
 import { seed, type Seed } from './support/seed';
 import { expect, test } from './support/test';
 import { createTouch } from './support/touch';
 
+const VERSION_1 = path.join(__dirname, '../src/storage/__tests__/fixtures/version1.db');
+const SECRET = 'marmalade';
+const TEXT = { kind: 'text', x: 0, w: 80, h: 28, fontSize: 20 };
+
 const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 const banner = (page: Page) => page.getByText(/Couldn.t save — free some space/);
 const strokeAt = (y: number) => line({ x: 60, y }, { x: 260, y: y + 20 }, 4);
-const marks = (length: number) => Array.from({ length }, (_, at) => ({ points: [40, 150 + at, 90, 160 + at] }));
+const marks = (length: number) => times(length, (at) => ({ points: [40, 150 + at, 90, 160 + at] }));
 const stored = (device: Device, sql: string) => inspectDatabase(device, (db) => valueOf(db, sql));
 
 async function prepare(device: Device, records: Seed) {
-  const page = await device.launch();
-  await seed(page, records);
-  await tab(page, 'Boards').waitFor();
+  await seed(await device.launch('about:blank'), records, 'about:blank');
   await device.quit();
 }
 
-test('a stroke every 300 ms for 10 s, then a kill, loses at most the last second', async ({ device }) => {
-  await prepare(device, { boards: [{}] });
-  const page = await device.launch('/board/board-0');
-  await expectItems(page, 0);
-  const touch = await createTouch(page);
-  const liftedAt: number[] = [];
-  for (const start = Date.now(); Date.now() < start + 10_000;) {
-    await Promise.all([
-      touch.stroke(strokeAt(120 + liftedAt.length * 12)).then(() => liftedAt.push(Date.now())),
-      sleep(300),
-    ]);
-  }
-  const due = liftedAt.filter((time) => time < Date.now() - 1000).length;
-  await device.kill();
+test('a version 1 notebook is upgraded whole, and what it had deleted is cleared from the files', async ({
+  device,
+}) => {
+  await (await device.launch()).getByText('No notes yet').waitFor();
+  await device.quit();
+  replaceDatabase(device, await readFile(VERSION_1));
+  alterDatabase(
+    device,
+    `UPDATE notes SET preview = replace(hex(zeroblob(9000)), '00', '${SECRET} ') WHERE id = 'n2';
+     DELETE FROM notes WHERE id = 'n2'`,
+  );
+  expect(filesHolding(device, SECRET)).toHaveLength(1);
 
-  const kept = Number(stored(device, 'SELECT count(*) FROM board_items'));
-  expect(due).toBeGreaterThan(5);
-  expect(kept).toBeGreaterThanOrEqual(due);
-  await expectItems(await device.launch('/board/board-0'), kept);
+  const page = await device.launch('/board/b1');
+  await expectItems(page, 7);
+  await expect(() => expect(filesHolding(device, SECRET)).toEqual([])).toPass();
+});
+
+test('Delete for good leaves no trace in the database, its journal or the thumbnails', async ({ device }) => {
+  const page = await device.launch('about:blank');
+  const texts = (word: string) =>
+    times(300, (at) => ({
+      id: `t${(at * 7919) % 1000}`,
+      ...TEXT,
+      y: 900 * at,
+      text: `${word} `.repeat(1 + (at % 70)),
+    }));
+  const boards = [SECRET, 'toast'].map((title) => ({ title, items: texts(title) }));
+  await seed(page, { boards }, '/');
+  await control(page, 'New note').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill(SECRET);
+  await chooseFromMenu(page, 'Delete');
+  await control(page, 'Delete').click();
+  await tab(page, 'Boards').click();
+  const thumbnails = () => page.evaluate(async () => (await (await caches.open('thumbnails')).keys()).length);
+  await expect.poll(thumbnails).toBe(2);
+  await removeBoard(page, new RegExp(`^${SECRET}`));
+  const empty = await readyToEmpty(page);
+  await expect(() => expect(filesHolding(device, SECRET)).not.toEqual([])).toPass();
+
+  await empty();
+  await expect(() => expect(filesHolding(device, SECRET)).toEqual([])).toPass();
+  await expect.poll(thumbnails).toBe(1);
+  await device.quit();
+  expect(stored(device, 'SELECT count(*) FROM board_items')).toBe(300);
 });
 
 test('a database that will not open gets an error with Retry, and is left alone', async ({ device }) => {
   await prepare(device, { notes: [{ title: 'Thesis' }] });
   const sound = readDatabaseBytes(device);
   const damaged = Buffer.from(sound).fill('x', 0, 100);
-  writeDatabaseBytes(device, damaged);
+  replaceDatabase(device, damaged);
 
   const page = await device.launch();
   await control(page, 'Retry').click();
@@ -58,7 +96,7 @@ test('a database that will not open gets an error with Retry, and is left alone'
   await device.quit();
   expect(readDatabaseBytes(device).equals(damaged)).toBe(true);
 
-  writeDatabaseBytes(device, sound);
+  replaceDatabase(device, sound);
   await expect(control(await device.launch(), /^Thesis/)).toBeVisible();
 });
 
@@ -121,26 +159,11 @@ test.describe('a full disk', () => {
 
   const storedEssay = (device: Device) => stored(device, `SELECT body ->> '$[0].spans[0].text' FROM notes`);
 
-  /** Sends SQL down the app's own connection, as expo-sqlite's page side does. */
-  async function tapConnection(page: Page) {
-    await page.addInitScript(() => {
-      const { postMessage } = Worker.prototype;
-      Worker.prototype.postMessage = function (message) {
-        if (message.type === 'open') {
-          const exec = (source) => this.postMessage({ type: 'exec', id: -1, data: { ...message.data, source } });
-          Object.assign(window, { exec });
-        }
-        postMessage.call(this, message);
-      };
-    });
-    return (sql: string) => page.evaluate(`exec(${JSON.stringify(sql)})`);
-  }
-
-  test('at max_page_count the banner stays, work can be reopened and exported, and is written later', async ({
+  test('at max_page_count the banner stays, work can be reopened and backed up, and is written once there is room', async ({
     device,
   }) => {
-    const page = await device.launch();
-    const exec = await tapConnection(page);
+    const page = await device.launch('about:blank');
+    const { exec } = await tapConnection(page);
     await page.goto('/');
     await page.getByText('No notes yet').waitFor();
     await exec('PRAGMA max_page_count = 1');
@@ -157,35 +180,31 @@ test.describe('a full disk', () => {
     await control(page, /^Essay/).click();
     await expect(page.getByRole('textbox', { name: 'Note text' })).toContainText(ESSAY);
     await exec('PRAGMA max_page_count = 100000');
-    await control(page, 'Pin').click();
     await expect(banner(page)).toBeHidden();
     await device.kill();
     expect(storedEssay(device)).toBe(ESSAY);
   });
 
   test('an unsaved board can be reopened and exported as a picture', async ({ page, touch }) => {
-    const exec = await tapConnection(page);
+    const { exec } = await tapConnection(page);
     await openNewBoard(page);
-    await exec('PRAGMA max_page_count = 1');
-    await control(page, 'Text').click();
-    await touch.tap({ x: 40, y: 200 });
-    await page.getByRole('textbox').fill('росток '.repeat(280));
-    await control(page, 'Done').click();
-    await control(page, 'Select').click();
-    await touch.tap({ x: 195, y: 400 });
-    for (let copy = 0; copy < 12; copy++) await control(page, 'Duplicate').click();
+    await exec('PRAGMA query_only = true');
+    await touch.stroke(strokeAt(300));
     await expect(banner(page)).toBeVisible();
 
     await control(page, 'Back').click();
     await control(page, /^Board/).click();
-    await expectItems(page, 13);
+    await expectItems(page, 1);
     await openExport(page, 'Export PNG');
-    expect((await savePng(page)).count(INK)).toBeGreaterThan(100_000);
+    expect((await savePng(page)).count(INK)).toBeGreaterThan(300);
     await expect(banner(page)).toBeVisible();
   });
 
-  test('out of browser quota, deleting a board makes room for what is queued', async ({ device, origin }) => {
-    await prepare(device, { boards: [{ title: 'Old term', items: marks(30_000) }] });
+  test('out of browser quota, deleting a board for good makes room for what is queued, and leaves no trace', async ({
+    device,
+    origin,
+  }) => {
+    await prepare(device, { boards: [{ title: `Old ${SECRET}`, items: marks(15_000) }] });
     const page = await device.launch('about:blank');
     const browser = await page.context().newCDPSession(page);
     await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
@@ -193,10 +212,11 @@ test.describe('a full disk', () => {
     await writeEssay(page);
 
     await tab(page, 'Boards').click();
-    await control(page, /^Old term/).click({ button: 'right' });
-    await page.getByRole('menuitem', { name: 'Delete' }).click();
-    await control(page, 'Delete').click();
+    await removeBoard(page, /^Old/);
+    const empty = await readyToEmpty(page);
+    await empty();
     await expect(banner(page)).toBeHidden();
+    await expect(() => expect(filesHolding(device, SECRET)).toEqual([])).toPass();
     await device.kill();
     expect([storedEssay(device), stored(device, 'PRAGMA integrity_check')]).toEqual([ESSAY, 'ok']);
   });

@@ -20,17 +20,26 @@ function storedFiles({ profile }: Device) {
     .filter(({ name }) => name.startsWith(DATABASE));
 }
 
-const databaseFile = (device: Device) => storedFiles(device).find(({ name }) => name === DATABASE)!;
-
-export const readDatabaseBytes = (device: Device) => databaseFile(device).contents;
+export const readDatabaseBytes = (device: Device) =>
+  storedFiles(device).find(({ name }) => name === DATABASE)!.contents;
 
 /** SQLite marks its journal from the moment it starts changing the database file until the write commits. */
 export const isHalfWritten = (device: Device) =>
   storedFiles(device).some(({ name, contents }) => name !== DATABASE && contents.toString('hex', 0, 4) === 'd9d505f9');
 
-export function writeDatabaseBytes(device: Device, bytes: Buffer) {
-  const { file, header } = databaseFile(device);
-  writeFileSync(file, Buffer.concat([header, bytes]));
+/** The files in which the app keeps things (database, journal, caches, preferences) that hold the text, in any case. */
+export function filesHolding({ profile }: Device, text: string) {
+  return readdirSync(path.join(profile, 'Default'), { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile() && /File System|CacheStorage|Local Storage/.test(entry.parentPath))
+    .map((entry) => path.join(entry.parentPath, entry.name))
+    .filter((file) => readFileSync(file, 'latin1').toLowerCase().includes(text));
+}
+
+/** Empties the journal too, since it belongs to the old file. */
+export function replaceDatabase(device: Device, bytes: Buffer) {
+  for (const { file, name, header } of storedFiles(device)) {
+    writeFileSync(file, name === DATABASE ? Buffer.concat([header, bytes]) : header);
+  }
 }
 
 /** Opens a copy of a stopped device's database and journal, so an interrupted write is rolled back in the copy only. */
@@ -51,8 +60,10 @@ export function inspectDatabase<Result>(device: Device, read: (db: DatabaseSync,
 export function alterDatabase(device: Device, sql: string) {
   inspectDatabase(device, (db, file) => {
     db.exec(sql);
-    writeDatabaseBytes(device, readFileSync(file));
+    replaceDatabase(device, readFileSync(file));
   });
 }
 
 export const valueOf = (db: DatabaseSync, sql: string) => Object.values(db.prepare(sql).get() ?? {})[0];
+
+export const count = (db: DatabaseSync, rows: string) => Number(valueOf(db, `SELECT count(*) FROM ${rows}`));

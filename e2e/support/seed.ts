@@ -27,14 +27,32 @@ export function backupText({ folders = [], notes = [], boards = [] }: Seed) {
   return lines.map((line) => `${JSON.stringify(line)}\n`).join('');
 }
 
-/** Picks a file in Settings, as a person would, without waiting for the outcome. */
-export async function chooseBackup(page: Page, contents: string | Buffer) {
-  await page.goto('/settings');
+/** Picks a file in Settings, which is open, as a person would. Does not wait for the outcome. */
+export async function pickBackup(page: Page, contents: string | Buffer) {
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Restore from a file' }).click();
   await (
     await chooser
   ).setFiles({ name: 'backup.jsonl', mimeType: 'application/jsonl', buffer: Buffer.from(contents) });
+}
+
+export async function chooseBackup(page: Page, contents: string | Buffer) {
+  await page.goto('/settings');
+  await pickBackup(page, contents);
+}
+
+/** Holds a restore part of the way through its file. The function that it gives lets it go on. */
+export async function stallReadingAfterFirstChunk(page: Page) {
+  await page.evaluate(() => {
+    const { arrayBuffer } = Blob.prototype;
+    const released = new Promise((release) => Object.assign(window, { release }));
+    let reads = 0;
+    Blob.prototype.arrayBuffer = async function () {
+      if (reads++ > 0) await released;
+      return arrayBuffer.call(this);
+    };
+  });
+  return () => page.evaluate('release()');
 }
 
 /** Restores the records through Settings, then opens `route`. */

@@ -46,11 +46,23 @@ export function useBackup() {
     const { signal } = running.current;
     setResult(null);
     setJob({ kind, fraction: null });
-    await work({ signal, onProgress: (fraction) => setJob({ kind, fraction }) }).catch((error: unknown) => {
-      if (!signal.aborted) setResult(describeFailure(kind, error));
-    });
+    await work({ signal, onProgress: (fraction) => signal.aborted || setJob({ kind, fraction }) }).catch(
+      (error: unknown) => {
+        if (!signal.aborted) setResult(describeFailure(kind, error));
+      },
+    );
+    if (!signal.aborted) end();
+  }
+
+  function end() {
     running.current = null;
     setJob(null);
+  }
+
+  /** Answers at once. The notebook stops at its next step. */
+  function cancel() {
+    running.current?.abort();
+    end();
   }
 
   async function deliver(file: StagedFile, report: BackupReport, destination: Destination) {
@@ -92,5 +104,5 @@ export function useBackup() {
     });
   }
 
-  return { job, result, backUp, restore, cancel: () => running.current?.abort(), dismiss: () => setResult(null) };
+  return { job, result, backUp, restore, cancel, dismiss: () => setResult(null) };
 }

@@ -1,0 +1,19 @@
+import type { Page } from '@playwright/test';
+import { control } from './control';
+
+/** From the boards list. */
+export async function removeBoard(page: Page, title: RegExp) {
+  await control(page, title).click({ button: 'right' });
+  await page.getByRole('menuitem', { name: 'Delete' }).click();
+  await control(page, 'Delete').click();
+}
+
+/** Goes as far as the question in Recently deleted. The function that it gives confirms. */
+export async function readyToEmpty(page: Page) {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await control(page, 'Recently deleted').last().click();
+  await control(page, 'Empty').click();
+  const confirm = control(page, 'Delete for good').last();
+  await confirm.click({ trial: true });
+  return () => confirm.click({ force: true });
+}
