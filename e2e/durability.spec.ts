@@ -16,7 +16,7 @@ import type { Device } from './support/device';
 import { openExport, savePng } from './support/exports';
 import { times } from './support/killScenarios';
 import { line } from './support/paths';
-import { readyToEmpty, removeBoard } from './support/removing';
+import { openRecentlyDeleted, readyToEmpty, removeBoard } from './support/removing';
 import { seed, type Seed } from './support/seed';
 import { expect, test } from './support/test';
 import { createTouch } from './support/touch';
@@ -73,6 +73,7 @@ test('Delete for good leaves no trace in the database, its journal or the thumbn
   const thumbnails = () => page.evaluate(async () => (await (await caches.open('thumbnails')).keys()).length);
   await expect.poll(thumbnails).toBe(2);
   await removeBoard(page, new RegExp(`^${SECRET}`));
+  await openRecentlyDeleted(page);
   const empty = await readyToEmpty(page);
   await expect(() => expect(filesHolding(device, SECRET)).not.toEqual([])).toPass();
 
@@ -213,6 +214,7 @@ test.describe('a full disk', () => {
 
     await tab(page, 'Boards').click();
     await removeBoard(page, /^Old/);
+    await control(page, 'Make room').click();
     const empty = await readyToEmpty(page);
     await empty();
     await expect(banner(page)).toBeHidden();

@@ -5,8 +5,8 @@ import { expectItems } from './board';
 import { control } from './control';
 import { count, valueOf } from './database';
 import { line } from './paths';
-import { readyToEmpty, removeBoard } from './removing';
-import type { Seed } from './seed';
+import { openRecentlyDeleted, readyToEmpty, removeBoard } from './removing';
+import { backupText, pickBackup, type Seed } from './seed';
 import { createTouch } from './touch';
 
 /** Calls `done` as the app takes each edit, and may be cut off anywhere. */
@@ -166,6 +166,7 @@ export const SCENARIOS: Record<string, Scenario> = {
     windowMs: 400,
     async prepare(page) {
       await removeBoard(page, /^Term/);
+      await openRecentlyDeleted(page);
       return readyToEmpty(page);
     },
     countEdits(db) {
@@ -190,11 +191,11 @@ export const SCENARIOS: Record<string, Scenario> = {
 
   restoring: {
     seed: { notes: [{ id: 'mine', title: 'Mine' }] },
-    route: '/',
+    route: '/settings',
     windowMs: 800,
     async prepare(page) {
       const notes = times(500, () => ({ body: [paragraph(SENTENCE)] }));
-      await chooseBackup(page, backupText({ notes, boards: [{ items: scribbles(LARGE) }] }));
+      await pickBackup(page, backupText({ notes, boards: [{ items: scribbles(LARGE) }] }));
       return async () => {};
     },
     countEdits: (db) => allOrNothing([count(db, 'notes'), count(db, 'board_items')], [1, 0], [501, LARGE]),

@@ -8,12 +8,15 @@ export async function removeBoard(page: Page, title: RegExp) {
   await control(page, 'Delete').click();
 }
 
-/** Goes as far as the question in Recently deleted. The function that it gives confirms. */
-export async function readyToEmpty(page: Page) {
+export async function openRecentlyDeleted(page: Page) {
   await page.getByRole('tab', { name: 'Settings' }).click();
-  await control(page, 'Recently deleted').last().click();
+  await control(page, 'Recently deleted').click();
+}
+
+/** Goes as far as the question. The function that it gives confirms. */
+export async function readyToEmpty(page: Page) {
   await control(page, 'Empty').click();
-  const confirm = control(page, 'Delete for good').last();
+  const confirm = page.getByRole('dialog').getByRole('button', { name: 'Delete for good' });
   await confirm.click({ trial: true });
   return () => confirm.click({ force: true });
 }

@@ -29,7 +29,7 @@ export type TextHit = { readonly itemId: string; readonly excerpt: string };
 export type SearchResults = {
   /** `matchAt` is an offset in the note's plain text. */
   readonly notes: readonly (SearchHit & { readonly preview: string; readonly matchAt: number | null })[];
-  readonly boards: readonly (SearchHit & { readonly texts: readonly TextHit[] })[];
+  readonly boards: readonly (Omit<SearchHit, 'excerpt'> & { readonly texts: readonly TextHit[] })[];
   /** Whether any matches were left out. */
   readonly truncated: boolean;
 };

@@ -13,7 +13,7 @@ import { recentlyDeletedOf } from './recentlyDeleted';
 import { searchNotebook } from './searchNotebook';
 
 export function createNotebook(queue: WriteQueue): Notebook {
-  const { store, view, status, inTurn, flush, subscribe } = queue;
+  const { store, deletions, view, status, inTurn, flush, subscribe } = queue;
   const tidy = createTidying(queue);
   // Finishes what the last launch left, and erases what has expired since.
   void tidy();
@@ -36,6 +36,7 @@ export function createNotebook(queue: WriteQueue): Notebook {
     async restoreBackup(file, job) {
       if (!(await flush())) throw new StoreWriteError('There are unsaved edits.');
       await tidy();
+      if (deletions.all().some(deletions.isDue)) throw new StoreWriteError('A record is half erased.');
       const { report, revived } = await inTurn(() => restoreBackup(queue, file, job));
       await bringBack(queue, revived);
       return report;

@@ -25,7 +25,7 @@ export async function searchNotebook(view: EditedView, query: string, limit: num
       const texts = match.texts
         .slice(0, limit)
         .map((found) => ({ itemId: found.id, excerpt: excerptAround(found.text, query) }));
-      return { id, title, updatedAt, texts, excerpt: '' };
+      return { id, title, updatedAt, texts };
     }),
     truncated: [notes, boards, ...boards.map(({ texts }) => texts)].some(({ length }) => length > limit),
   };
