@@ -17,6 +17,7 @@ function openLoop(ref: FrameLoopRef, { viewId, camera, screen }: Opening, onRepo
     isAwake: false,
     isClosed: false,
   };
+  wakeLoop(ref.value);
 }
 
 function setRules(ref: FrameLoopRef, rules: TouchRules, brush: Brush | null) {

@@ -96,7 +96,7 @@ test.each(['rect', 'ellipse', 'diamond'])(
 );
 
 test('the edge of a vast fill stays under its outline at 8×', () => {
-  const vast = { ...labelled('diamond', 0, 0), label: null, w: 1e5, h: 1e5, maxX: 1e5, maxY: 1e5 };
+  const vast = { ...labelled('diamond', 0, 0), label: null, x: 0, y: 0, w: 1e5, h: 1e5, maxX: 1e5, maxY: 1e5 };
   const { at } = settledFrame([vast], { camera: { x: 25_000 - 20, y: 25_000 - 20, zoom: 8 } });
   expect(at(150, 150)).toEqual(WHITE);
   expect(at(170, 170)).toEqual(at(290, 290));

@@ -1,6 +1,6 @@
 import { BlendMode, type SkPaint } from '@shopify/react-native-skia';
 import { UNSETTLED_POINTS, type LiveInk } from '@/engine';
-import { radiusAt, traceCurve } from '@/model';
+import { radiusAt, traceCurve, type Polyline } from '@/model';
 import { createPaint, type Brush } from '../paint/brush';
 import { CURVE_TOLERANCE, type PaintView } from '../paint/view';
 import type { Cel } from '../present/sheet';
@@ -17,65 +17,65 @@ export type WetInk = {
   /** Lays the patches on the paper, so that a translucent ink has one even tone. */
   readonly brush: Brush;
   readonly patches: Patches;
-  tail: Patch[];
   bakedUpTo: number;
+  /** Where the points began that could still move in the last frame, and the patches under them. */
+  tipFrom: number;
+  tip: Patch[];
 };
 
-const LONGEST_TAIL = { points: 24, patches: 4 };
+const LONGEST_TAIL_POINTS = 24;
 
 export function startWetInk(ink: LiveInk, brush: Brush, view: PaintView): WetInk {
   'worklet';
   const solid = createPaint({ color: brush.color, alpha: 1, blend: BlendMode.SrcOver });
-  return { ink, view, solid, brush, patches: new Map(), tail: [], bakedUpTo: 0 };
+  return { ink, view, solid, brush, patches: new Map(), bakedUpTo: 0, tipFrom: 0, tip: [] };
 }
 
-function clearPatches(wet: WetInk): void {
+export function disposeWetInk(wet: WetInk): void {
   'worklet';
   wet.patches.forEach((patch) => {
     patch.baked?.dispose();
     patch.withTail?.dispose();
   });
-  wet.patches.clear();
-  wet.tail = [];
-  wet.bakedUpTo = 0;
-}
-
-export function disposeWetInk(wet: WetInk): void {
-  'worklet';
-  clearPatches(wet);
   wet.solid.dispose();
 }
 
-/** Paints from the baked part up to point `to` into each patch's `slot`, and gives those patches. */
-function paintUpTo(wet: WetInk, to: number, slot: 'baked' | 'withTail'): Patch[] {
+function curveBetween({ ink, view }: WetInk, from: number, to: number): Polyline {
   'worklet';
-  const { ink, view } = wet;
-  const line = traceCurve(ink, CURVE_TOLERANCE / view.scale, wet.bakedUpTo, to);
-  const touched = patchesUnder(wet.patches, line, radiusAt(ink.style.width, 1), view);
-  for (const patch of touched) {
-    const image = paintOverPatch(patch, line, ink.style.width, wet.solid, view);
-    if (!image) continue;
-    patch[slot]?.dispose();
-    patch[slot] = image;
-  }
-  return touched;
+  return traceCurve(ink, CURVE_TOLERANCE / view.scale, from, to);
+}
+
+function patchesAlong({ patches, ink, view }: WetInk, line: Polyline): Patch[] {
+  'worklet';
+  return patchesUnder(patches, line, radiusAt(ink.style.width, 1), view);
+}
+
+function paintInto(slot: 'baked' | 'withTail', patch: Patch, line: Polyline, { ink, solid, view }: WetInk): void {
+  'worklet';
+  const image = paintOverPatch(patch, line, ink.style.width, solid, view);
+  if (!image) return;
+  patch.withTail?.dispose();
+  patch.withTail = null;
+  patch[slot]?.dispose();
+  patch[slot] = image;
 }
 
 /** Paints what the stroke has gained. The images are good until the next call. */
 export function wetCels(wet: WetInk): Cel[] {
   'worklet';
   const last = wet.ink.points.length / 2 - 1;
-  const settled = last - UNSETTLED_POINTS;
-  const isTailLong = settled - wet.bakedUpTo >= LONGEST_TAIL.points || wet.tail.length > LONGEST_TAIL.patches;
-  if (isTailLong && settled > wet.bakedUpTo) {
-    paintUpTo(wet, settled, 'baked');
+  const settled = Math.max(wet.tipFrom, last - UNSETTLED_POINTS);
+  const changed = new Set(wet.tip.concat(patchesAlong(wet, curveBetween(wet, wet.tipFrom, last))));
+  if (settled - wet.bakedUpTo >= LONGEST_TAIL_POINTS) {
+    const dried = curveBetween(wet, wet.bakedUpTo, settled);
+    patchesAlong(wet, dried).forEach((patch) => paintInto('baked', patch, dried, wet));
     wet.bakedUpTo = settled;
   }
-  for (const patch of wet.tail) {
-    patch.withTail?.dispose();
-    patch.withTail = null;
-  }
-  wet.tail = paintUpTo(wet, last, 'withTail');
+  const tail = curveBetween(wet, wet.bakedUpTo, last);
+  changed.forEach((patch) => paintInto('withTail', patch, tail, wet));
+  wet.tipFrom = settled;
+  wet.tip = patchesAlong(wet, curveBetween(wet, settled, last));
+
   const cels: Cel[] = [];
   wet.patches.forEach(({ x, y, baked, withTail }) => {
     const image = withTail ?? baked;
