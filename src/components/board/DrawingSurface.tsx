@@ -37,7 +37,7 @@ export function DrawingSurface({ loop, label, onLayout }: DrawingSurfaceProps) {
           style={StyleSheet.absoluteFill}
           onLayout={handleLayout}
         >
-          <StageView ref={stage} />
+          <StageView ref={stage} loop={loop} />
         </View>
       </TouchArea>
     </View>

@@ -7,7 +7,7 @@ import type { FrameLoopRef } from '@/session';
 
 export type StageHandle = { viewId(): number | undefined };
 
-export type StageViewProps = { ref: Ref<StageHandle>; loop?: FrameLoopRef };
+export type StageViewProps = { ref: Ref<StageHandle>; loop: FrameLoopRef };
 
 // Left to itself an opaque canvas is a SurfaceView, which would not fade with the screen's transition.
 const ANDROID = { surfaceType: 'TextureView' } as const;
@@ -18,7 +18,7 @@ export function StageView({ ref, loop }: StageViewProps) {
   // Until the loop has painted its paper, an opaque canvas would be black.
   const [hasPaper, setHasPaper] = useState(false);
   useAnimatedReaction(
-    () => !!loop?.value,
+    () => !!loop.value,
     (isOpen) => {
       if (isOpen) scheduleOnRN(setHasPaper, true);
     },
