@@ -12,7 +12,7 @@ export function AreaTile({ number, picture, onPress }: AreaTileProps) {
     <View className="p-1">
       <PaperCard id={label} label={label} onPress={onPress} className="">
         <Picture source={picture} className="min-h-12 p-2" style={{ aspectRatio: 5 / 4 }} />
-        <NumberTag number={number} style={{ start: 4, top: 4 }} />
+        <NumberTag number={number} style={{ right: 4, bottom: 4 }} />
       </PaperCard>
     </View>
   );

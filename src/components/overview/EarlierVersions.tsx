@@ -3,7 +3,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, BlankState, Button, Dialog, ReadFailure } from '@/components/ui';
 import { KEPT_DAYS, VERSION_LIMIT } from '@/constants';
-import { useEarlierVersions } from '@/hooks/overview';
+import { useEarlierVersions, useVersionOpening } from '@/hooks/overview';
 import type { Board } from '@/types';
 import { countOf } from '@/utils/format';
 import { CoverPage } from './CoverPage';
@@ -14,7 +14,8 @@ const NARROWEST_TILE = 200;
 type EarlierVersionsProps = { board: Board; onClose: () => void };
 
 export function EarlierVersions({ board, onClose }: EarlierVersionsProps) {
-  const { rows, failed, reload, openingId, open, clear } = useEarlierVersions(board);
+  const { rows, itemCounts, failed, reload, clear } = useEarlierVersions(board.id);
+  const { opening, open } = useVersionOpening(board);
   const [isClearing, setIsClearing] = useState(false);
   const { bottom } = useSafeAreaInsets();
   const columns = Math.max(2, Math.floor(useWindowDimensions().width / NARROWEST_TILE));
@@ -44,8 +45,9 @@ export function EarlierVersions({ board, onClose }: EarlierVersionsProps) {
                 <VersionTile
                   version={version}
                   picture={picture}
-                  isOpening={version.id === openingId}
-                  onPress={() => void open(version)}
+                  itemCount={itemCounts[version.id]}
+                  isOpening={version.id === opening?.id}
+                  onPress={() => open(version)}
                 />
               </View>
             ))}

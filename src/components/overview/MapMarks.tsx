@@ -27,9 +27,9 @@ function pathRound(box: Bounds, leastSide: number) {
 
 const hasPicture = (box: Bounds) => Math.max(box.maxX - box.minX, box.maxY - box.minY) >= LEAST_SIDE.picture;
 
-/** On the corner of a picture, or in place of one. */
+/** On a picture's last corner, clear of its heading, or in place of one. */
 function tagSpot(box: Bounds) {
-  const { x, y } = hasPicture(box) ? { x: box.minX, y: box.minY } : centerOf(box);
+  const { x, y } = hasPicture(box) ? { x: box.maxX, y: box.maxY } : centerOf(box);
   return { left: x - TAG_SIDE / 2, top: y - TAG_SIDE / 2 };
 }
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, SectionHeading } from '@/components/ui';
+import { withSurroundings } from '@/engine';
 import { useBoardPictures, usePlaces } from '@/hooks/overview';
 import { paperFor } from '@/model/ink';
 import type { BoardSession } from '@/session';
@@ -30,7 +31,7 @@ export function Overview({ session, board, onUpdate, onClose }: OverviewProps) {
   const paper = paperFor(board.background, usePalette().scheme);
   const pictureOf = useBoardPictures(session.scene, paper);
   const edits = usePlaces(session, board.places, (places) => onUpdate({ places }));
-  const [areas] = useState(session.areas);
+  const [areas] = useState(() => session.areas().map(withSurroundings));
   const [view] = useState(session.viewArea);
   const isSideways = width > height;
 

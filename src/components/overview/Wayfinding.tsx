@@ -1,15 +1,21 @@
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { placeAt } from '@/engine';
 import type { BoardSession, SessionState } from '@/session';
 import type { Board } from '@/types';
 import { EdgePointer } from './EdgePointer';
 import { Stepper } from './Stepper';
 
+/** On a phone the stepper is by the thumb, clear of headings. From this width it is at the top, clear of a writing hand. */
+const WIDE_SCREEN = 600;
+/** For the caption that counts a selection. */
+const CAPTION_ROOM = 24;
+
 type WayfindingProps = { session: BoardSession; state: SessionState; board: Board; onOverview: () => void };
 
 /** Fills the clear part of the canvas, and is empty unless there is somewhere to lead. Renders with each new `state`. */
 export function Wayfinding({ session, state, board: { places }, onOverview }: WayfindingProps) {
+  const isWide = useWindowDimensions().width >= WIDE_SCREEN;
   const tour = useSyncExternalStore(session.watchSteps, session.areaTour);
   const placeId = useSyncExternalStore(session.watchSteps, session.placeId);
 
@@ -24,7 +30,14 @@ export function Wayfinding({ session, state, board: { places }, onOverview }: Wa
   const common = { onOverview, onClose: () => session.markPlace(null) };
 
   return (
-    <View pointerEvents="box-none" className="absolute inset-0 gap-2 p-2">
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-0 top-0 gap-2 p-2"
+      style={{
+        flexDirection: isWide ? 'column' : 'column-reverse',
+        bottom: state.selected.length > 0 ? CAPTION_ROOM : 0,
+      }}
+    >
       {tour && (
         <Stepper
           noun="area"

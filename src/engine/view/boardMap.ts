@@ -1,5 +1,5 @@
 import type { Bounds, Point, Size } from '@/types';
-import { centerOf, distanceBetween } from '@/utils/geometry';
+import { centerOf, distanceBetween, inflate } from '@/utils/geometry';
 import { AREA_GAP } from '../areas';
 import { createMapAxis } from './mapAxis';
 import { nearestOf } from './nearestInk';
@@ -17,8 +17,11 @@ const longSideOf = (box: Bounds) => Math.max(box.maxX - box.minX, box.maxY - box
 const distanceToBox = ({ x, y }: Point, box: Bounds) =>
   Math.hypot(Math.max(box.minX - x, 0, x - box.maxX), Math.max(box.minY - y, 0, y - box.maxY));
 
+/** A small area with some blank round it, so that its picture does not blow a dot up to a disc. */
+export const withSurroundings = (area: Bounds) => inflate(area, Math.max(0, AREA_GAP / 2 - longSideOf(area)) / 2);
+
 /** Lays out areas and the view in `size` pixels, keeping their order left to right and top to bottom. */
-export function layOutMap<Area extends Bounds>(areas: readonly Area[], view: Bounds, size: Size) {
+export function layOutMap(areas: readonly Bounds[], view: Bounds, size: Size) {
   const usualSide = Math.max(AREA_GAP, areas.reduce((sum, area) => sum + longSideOf(area), 0) / (areas.length || 1));
   // Only the view's edges claim room: zoomed out, it is mostly blank.
   const axisOf = (start: 'minX' | 'minY', end: 'maxX' | 'maxY') =>
@@ -58,7 +61,7 @@ export function layOutMap<Area extends Bounds>(areas: readonly Area[], view: Bou
     place,
 
     /** What a tap on the map means: an area as a whole, or else a spot on the board. */
-    targetAt(tap: Point): Area | Point {
+    targetAt(tap: Point): Bounds | Point {
       const inReach = placed.filter(({ box }) => distanceToBox(tap, box) <= TAP_REACH);
       const wholes = inReach.filter(({ box }) => longSideOf(box) < DETAILED_SIDE || distanceToBox(tap, box) > 0);
       const nearest = nearestOf(wholes, ({ box }) => distanceToBox(tap, box) + distanceBetween(tap, centerOf(box)) / 8);

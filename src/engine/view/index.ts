@@ -1,4 +1,4 @@
-export { layOutMap } from './boardMap';
+export { layOutMap, withSurroundings } from './boardMap';
 export { areaInClear, cameraShowing, frameBounds, nudgeIntoClear, roomIn, zoomAboutCenter } from './framing';
 export { placeAt, movePlace, freePlaceName } from './places';
 export { fromStoredView, toStoredView } from './storedView';

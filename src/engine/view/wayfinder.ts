@@ -19,8 +19,8 @@ export type Viewer = {
 /** The areas that Fit could not show at once, and the one that it shows. */
 type AreaTour = { readonly stops: readonly Bounds[]; readonly index: number; readonly revision: number };
 
-/** Screen pixels left free above an area, for the control that steps to the others. */
-const STEPPER_ROOM = 56;
+/** Screen pixels left free above and below an area, for the control that steps to the others. */
+const STEPPER_ROOM = 48;
 /** The least at which handwriting can be read. */
 const READING_ZOOM = 0.5;
 
@@ -47,8 +47,8 @@ export function createWayfinder(scene: Scene, viewer: Viewer) {
   }
 
   function tourTo(stops: readonly Bounds[], index: number) {
-    const below = { ...room(), minY: room().minY + STEPPER_ROOM };
-    const camera = frameBounds(stops[index], canFit(stops[index], below) ? below : room());
+    const inner = { ...room(), minY: room().minY + STEPPER_ROOM, maxY: room().maxY - STEPPER_ROOM };
+    const camera = frameBounds(stops[index], canFit(stops[index], inner) ? inner : room());
     flyWith(camera, stops.length > 1 ? { stops, index, revision: scene.revision() } : null);
   }
 

@@ -3,3 +3,4 @@ export { useEarlierVersions } from './useEarlierVersions';
 export { usePicture } from './usePicture';
 export type { PictureSource } from './usePicture';
 export { usePlaces } from './usePlaces';
+export { useVersionOpening } from './useVersionOpening';

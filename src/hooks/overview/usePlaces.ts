@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { movePlace } from '@/engine';
 import { device } from '@/platform/device';
 import { useToast } from '@/providers/ToastProvider';
@@ -8,12 +8,17 @@ import type { Place } from '@/types';
 /** The edits to a board's places. */
 export function usePlaces(session: BoardSession, places: readonly Place[], store: (places: readonly Place[]) => void) {
   const toast = useToast();
-  // Undo puts back the whole list, so it must not outlast another edit.
-  const withdrawUndo = useRef(() => {});
-  useEffect(() => () => withdrawUndo.current(), []);
+  const [beforeRemoval, setBeforeRemoval] = useState<readonly Place[]>();
+
+  // Undo puts back the whole list, so its toast is withdrawn at the next edit.
+  const putBack = useEffectEvent(store);
+  useEffect(
+    () => beforeRemoval && toast('Place deleted', { label: 'Undo', onPress: () => putBack(beforeRemoval) }),
+    [beforeRemoval, toast],
+  );
 
   function change(next: readonly Place[]) {
-    withdrawUndo.current();
+    setBeforeRemoval(next.length < places.length ? [...places] : undefined);
     store(next);
   }
 
@@ -27,9 +32,6 @@ export function usePlaces(session: BoardSession, places: readonly Place[], store
       if (name !== renamed.name) change(places.map((place) => (place.id === renamed.id ? { ...place, name } : place)));
     },
     move: (from: number, to: number) => change(movePlace(places, from, to)),
-    remove({ id }: Place): void {
-      change(places.filter((place) => place.id !== id));
-      withdrawUndo.current = toast('Place deleted', { label: 'Undo', onPress: () => store(places) });
-    },
+    remove: ({ id }: Place) => change(places.filter((place) => place.id !== id)),
   };
 }

@@ -7,6 +7,10 @@ import { useToast } from '@/providers/ToastProvider';
 import type { Notebook } from '@/storage';
 import type { Board, BoardVersion, Page } from '@/types';
 import { copyTitle, formatMoment, freeTitle } from '@/utils/format';
+import { createTurns } from '@/utils/tasks';
+
+/** So that a copy knows the title of one that is still being written. */
+const inTurn = createTurns();
 
 async function readTitles(notebook: Notebook) {
   const titles = new Set<string>();
@@ -25,10 +29,15 @@ export function useBoardActions() {
   const toast = useToast();
   const removeThumbnail = useThumbnailRemoval();
 
-  async function copyOf(board: Board, titleAmong: (taken: ReadonlySet<string>) => string): Promise<Board> {
-    const title = titleAmong(await readTitles(notebook));
-    const now = Date.now();
-    return { ...board, id: device.newId(), title, thumbnailPath: null, createdAt: now, updatedAt: now };
+  /** Rejects when the copy cannot be written. */
+  function makeCopy(board: Board, titleAmong: (taken: Set<string>) => string, write: (copy: Board) => Promise<void>) {
+    return inTurn(async (): Promise<Board> => {
+      const title = titleAmong(await readTitles(notebook));
+      const now = Date.now();
+      const copy = { ...board, id: device.newId(), title, thumbnailPath: null, createdAt: now, updatedAt: now };
+      await write(copy);
+      return copy;
+    });
   }
 
   return {
@@ -52,19 +61,21 @@ export function useBoardActions() {
       return { ...board, ...changes };
     },
 
-    /** Rejects when the copy cannot be written. */
-    async duplicate(board: Board): Promise<Board> {
-      const copy = await copyOf(board, (taken) => copyTitle(board.title, taken, TITLE_LIMIT));
-      await notebook.duplicateBoard(board.id, copy);
-      return copy;
+    duplicate(board: Board) {
+      return makeCopy(
+        board,
+        (taken) => copyTitle(board.title, taken, TITLE_LIMIT),
+        (copy) => notebook.duplicateBoard(board.id, copy),
+      );
     },
 
-    /** Rejects when the copy cannot be written. */
-    async copyVersion(board: Board, version: BoardVersion): Promise<Board> {
+    copyVersion(board: Board, version: BoardVersion) {
       const tagFor = (number: number) => ` (${formatMoment(version.updatedAt)}${number > 1 ? `, ${number}` : ''})`;
-      const copy = await copyOf(board, (taken) => freeTitle(board.title, tagFor, taken, TITLE_LIMIT));
-      await notebook.copyVersion(version, copy);
-      return copy;
+      return makeCopy(
+        board,
+        (taken) => freeTitle(board.title, tagFor, taken, TITLE_LIMIT),
+        (copy) => notebook.copyVersion(version, copy),
+      );
     },
 
     remove({ id }: Board): void {
