@@ -82,17 +82,17 @@ export function BoardEditor({ board, document, focusItemId, onUpdate, onBack }: 
       </HandGuard>
       {isAtTop && tray}
       <ClearArea onLayout={editor.setClear}>
+        {session && state && (
+          <HandGuard session={session} className="absolute inset-0">
+            <Wayfinding session={session} state={state} board={board} onOverview={onOverview} />
+          </HandGuard>
+        )}
         {state ? (
           <BoardCaption state={state} notice={editor.notice} />
         ) : (
           <View className="m-auto w-48">
             <ProgressBar label="Opening the board" fraction={null} />
           </View>
-        )}
-        {session && state && (
-          <HandGuard session={session} className="absolute inset-0">
-            <Wayfinding session={session} state={state} board={board} onOverview={onOverview} />
-          </HandGuard>
         )}
       </ClearArea>
       {!isAtTop && tray}
