@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { fromItemFields, isConnector, itemRecordSchema, kindOf, toItemFields, toItemRecord } from '@/model';
 import { makeItem } from '@/model/__tests__/makeItem';
 import { distanceToLoop, overlaps } from '@/utils/geometry';
-import { byDepth, createDocument, createScene, writesFor } from '..';
+import { byDepth, createDocument, createScene, putting, writesFor } from '..';
 import { createHand } from './hand';
 import { play, randomEdits } from './randomEdits';
 
@@ -15,6 +15,25 @@ describe('history', () => {
     for (let dot = 0; dot < 120; dot++) hand.tap([dot, 0]);
     while (hand.document.canUndo()) hand.editor.undo();
     expect(hand.items()).toHaveLength(20);
+  });
+
+  test('a new edit after an undo ends redo', () => {
+    const document = createDocument([]);
+    document.commit(putting([box(0, 0, 0)]));
+    document.undo();
+    document.commit(putting([box(1, 0, 0)]));
+    expect([document.canRedo(), document.redo()]).toEqual([false, null]);
+  });
+
+  test('an undo ends a run, so what follows never joins an earlier step', () => {
+    const document = createDocument([]);
+    const run = {};
+    document.commit(putting([box(0, 0, 0)]));
+    document.commit(putting([box(1, 0, 0)]), run);
+    document.undo();
+    document.commit(putting([box(2, 0, 0)]), run);
+    document.undo();
+    expect(document.scene.items()).toEqual([box(0, 0, 0)]);
   });
 
   test('after any edits, undoing all gives the starting scene and redoing all the last', () => {

@@ -33,6 +33,17 @@ describe('the eraser', () => {
     expect(hand.items()).toHaveLength(0);
   });
 
+  test.each([
+    [29, 0],
+    [31, 1],
+  ])('%i px from the middle of a stroke 40 wide leaves %i', (y, left) => {
+    const hand = createHand();
+    hand.editor.restyle({ width: 40 });
+    hand.stroke(line([0, 0], [200, 0]));
+    erase(hand, [100, y]);
+    expect(hand.items()).toHaveLength(left);
+  });
+
   test('that touches nothing makes no history entry', () => {
     const hand = createHand();
     erase(hand, [0, 0], [50, 50]);
