@@ -1,10 +1,16 @@
 import { kindOf, type BoardItem, type ItemWrites, type Placement } from '@/model';
+import type { Bounds } from '@/types';
 
 /** What each edited id becomes. Null removes the item. */
 export type Change = ReadonlyMap<string, BoardItem | null>;
 
 /** What a change did: `before` left the scene and `after` entered it. An id in both was updated. */
-export type Swap = { readonly before: readonly BoardItem[]; readonly after: readonly BoardItem[] };
+export type Swap = {
+  readonly before: readonly BoardItem[];
+  readonly after: readonly BoardItem[];
+  /** Where the rest of a board has been read: too many items to go through in one frame. */
+  readonly filledIn?: readonly Bounds[];
+};
 
 /** Items moved or scaled as one. There may be thousands, so their edits are written out only once, at the lift. */
 export type Carried = { readonly items: readonly BoardItem[]; readonly placement: Placement };

@@ -40,12 +40,13 @@ export function joinBounds(a: Bounds, b: Bounds): Bounds {
 }
 
 /** Null when there is nothing to enclose. */
-export function unionOf(all: Iterable<Bounds>): Bounds | null {
+export function unionOf(all: readonly Bounds[]): Bounds | null {
   let minX = Infinity;
   let minY = Infinity;
   let maxX = -Infinity;
   let maxY = -Infinity;
-  for (const bounds of all) {
+  for (let index = 0; index < all.length; index++) {
+    const bounds = all[index];
     if (bounds.minX < minX) minX = bounds.minX;
     if (bounds.minY < minY) minY = bounds.minY;
     if (bounds.maxX > maxX) maxX = bounds.maxX;
