@@ -26,12 +26,14 @@ export function CardList<Card extends { id: string }>({
   const columns = Math.max(1, Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH));
   const list = useRef<FlashListRef<Card | string>>(null);
   const index = rows.findIndex((row) => typeof row !== 'string' && row.id === awaitedId);
-  const hasJoined = index >= 0;
+  const isListed = index >= 0;
+  const wasListed = useRef(isListed);
 
   const reveal = useEffectEvent(() => void list.current?.scrollToIndex({ index, viewPosition: 0.5 }));
   useEffect(() => {
-    if (hasJoined) reveal();
-  }, [hasJoined]);
+    if (isListed && !wasListed.current) reveal();
+    wasListed.current = isListed;
+  }, [isListed]);
 
   return (
     <FlashList

@@ -60,8 +60,8 @@ export function useNativeText({ editor, field, placement, lead, input }: Options
     if (placement) input.current?.focus();
     const frame = requestAnimationFrame(() => {
       const { selection } = editor.getState();
-      if (selection?.key === key)
-        input.current?.setSelection(selection.start + lead.length, selection.end + lead.length);
+      const range = selection?.key === key && shifted(selection, lead.length);
+      if (range) input.current?.setSelection(range.start, range.end);
       isPlacing.current = false;
     });
     return () => {

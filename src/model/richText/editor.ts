@@ -24,6 +24,7 @@ export type SpanEditor = ReturnType<typeof createSpanEditor>;
 
 const isEdit = (from: EditorState, to: EditorState) => from.fields !== to.fields || from.title !== to.title;
 
+/** A letter, a Backspace or a step of composition, but not the wiping of a selection. */
 const isKeystroke = ({ start, end, text }: TextChange) =>
   end - start <= Math.max(1, 2 * text.length) && /^\S{0,8}$/.test(text);
 

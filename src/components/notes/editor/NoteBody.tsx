@@ -29,18 +29,9 @@ export function NoteBody({ editor, scrollTop, found }: Props) {
 
   const heightOf = (field: Field) => heights.get(field.key) || guessHeight(field, Math.min(screen.width, WIDEST_PAGE));
   // The fields above a found one are measured before the page goes there, or they would push it out of view.
-  const aboveFound = found
-    ? fields.slice(
-        0,
-        fields.findIndex(({ key }) => key === found.key),
-      )
-    : [];
-  const top =
-    scrollTop ??
-    Math.max(
-      0,
-      aboveFound.reduce((sum, field) => sum + heightOf(field), -screen.height),
-    );
+  const foundIndex = found ? fields.findIndex(({ key }) => key === found.key) : 0;
+  const foundTop = fields.slice(0, foundIndex).reduce((sum, field) => sum + heightOf(field), 0);
+  const top = scrollTop ?? Math.max(0, foundTop - screen.height);
   const rows = windowFields(fields, {
     top: top - OVERSCAN,
     bottom: top + screen.height + OVERSCAN,
