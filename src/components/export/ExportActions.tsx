@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Button, ProgressBar } from '@/components/ui';
+import { Button, ProgressBar, useIsWindowShort } from '@/components/ui';
 import type { ExportChoices, ExportRun } from '@/hooks/export';
 
 const BUTTONS = {
@@ -15,6 +15,9 @@ type ExportActionsProps = {
 };
 
 export function ExportActions({ run, format, disabled, onStart }: ExportActionsProps) {
+  // Sideways, the buttons share a narrow column.
+  const hasIcons = !useIsWindowShort();
+
   if (run.progress !== null) {
     // Cancel is away from the main button, so that a double tap on that does not land on it.
     return (
@@ -32,7 +35,8 @@ export function ExportActions({ run, format, disabled, onStart }: ExportActionsP
       {run.destinationsFor(format).map((destination, index) => (
         <Button
           key={destination}
-          {...BUTTONS[destination]}
+          label={BUTTONS[destination].label}
+          icon={hasIcons ? BUTTONS[destination].icon : undefined}
           kind={index === 0 ? 'filled' : 'tonal'}
           className="grow"
           disabled={disabled}

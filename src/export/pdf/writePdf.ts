@@ -15,6 +15,8 @@ import { createResources } from './resources';
 
 /** The share of a page's progress that tracing stands for; the rest is deflating. */
 const TRACING_SHARE = 0.6;
+/** In bytes: about a slice's worth where there is no JIT. */
+const DEFLATED_AT_ONCE = 16_384;
 
 export function* writePdf(
   title: string,
@@ -33,7 +35,7 @@ export function* writePdf(
     const step = page.scale / grid.scale;
     const clip = pixelRect(page.clip, grid);
     const items = yield* itemsIn(page.clip, page.items);
-    const out = createByteWriter();
+    const out = createByteWriter(DEFLATED_AT_ONCE);
     const sink = createPdfSink(out, resources);
 
     out.text(`${pdfColor(PAPER_COLORS[ground.paper])} rg 0 0 ${width} ${height} re f\n`);

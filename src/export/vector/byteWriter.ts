@@ -1,12 +1,10 @@
-/** Small enough to be deflated within a slice where there is no JIT. */
-const CHUNK_BYTES = 16_384;
 const LONGEST_NUMBER = 24;
 const [SPACE, MINUS, ZERO] = [32, 45, 48];
 
 /** Builds a file as bytes: joining millions of numbers as strings costs several times as much. */
-export function createByteWriter() {
+export function createByteWriter(chunkBytes = 1 << 19) {
   const chunks: Uint8Array[] = [];
-  const buffer = new Uint8Array(CHUNK_BYTES + LONGEST_NUMBER);
+  const buffer = new Uint8Array(chunkBytes + LONGEST_NUMBER);
   let flushed = 0;
   let at = 0;
 
@@ -18,8 +16,8 @@ export function createByteWriter() {
 
   function bytes(data: Uint8Array) {
     for (let done = 0; done < data.length;) {
-      if (at >= CHUNK_BYTES) flush();
-      const part = data.subarray(done, done + CHUNK_BYTES - at);
+      if (at >= chunkBytes) flush();
+      const part = data.subarray(done, done + chunkBytes - at);
       buffer.set(part, at);
       at += part.length;
       done += part.length;
@@ -35,14 +33,14 @@ export function createByteWriter() {
       for (let i = 0; i < text.length; i++) {
         const code = text.charCodeAt(i);
         if (code > 127) return bytes(new TextEncoder().encode(text.slice(i)));
-        if (at >= CHUNK_BYTES) flush();
+        if (at >= chunkBytes) flush();
         buffer[at++] = code;
       }
     },
 
     /** Followed by a space. */
     integer(value: number) {
-      if (at >= CHUNK_BYTES) flush();
+      if (at >= chunkBytes) flush();
       if (value < 0) buffer[at++] = MINUS;
       let rest = value < 0 ? -value : value;
       const end = at + (rest < 10 ? 1 : rest < 100 ? 2 : rest < 1000 ? 3 : `${rest}`.length);

@@ -43,11 +43,12 @@ export function boardDrawing(items: readonly BoardItem[], framing: Framing, pape
     background: PAPER_COLORS[paper],
     *paint(canvas, top, height, report) {
       const area = areaOf(framing, top, height);
+      const view = { area, scale, paper, isDistant: framing.isOverview };
       const visible = yield* itemsIn(inflate(area, EDGE_BLEED / scale), items);
       for (let painted = 0; painted < visible.length;) {
-        const [batch] = splitIntoBatches(visible.slice(painted, painted + LONGEST_BATCH));
+        const [batch] = splitIntoBatches(visible.slice(painted, painted + LONGEST_BATCH), view);
         const widened = batch.map((item) => (item.width < thinnest ? { ...item, width: thinnest } : item));
-        paintItems(canvas, widened, { area, scale, paper });
+        paintItems(canvas, widened, view);
         painted += batch.length;
         report(painted / visible.length);
         yield;

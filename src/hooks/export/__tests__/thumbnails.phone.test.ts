@@ -3,6 +3,7 @@ import { PNG } from 'pngjs';
 import { mark } from '@/export/__tests__/items';
 import { fileSystem } from '@/platform/output/__tests__/nativeModules';
 import { thumbnailStore as store } from '@/platform/thumbnails';
+import * as fonts from '@/render/text/fonts';
 import { loadTestFonts } from '@/render/text/__tests__/loadTestFonts';
 import { removeOrphanThumbnails, removeThumbnail, renewThumbnail, storedThumbnail } from '../thumbnails';
 
@@ -48,6 +49,13 @@ test('the editor hands over its items, so the list reads none', async () => {
   ]);
   expect(uris[1]).toBe(uris[0]);
   expect(notebook.loadItems).not.toHaveBeenCalled();
+});
+
+test('a thumbnail that was painted without one of its fonts is painted again', async () => {
+  const { light } = notebookWith();
+  jest.spyOn(fonts, 'loadFontsBriefly').mockResolvedValueOnce(false);
+  const withBoxes = await renewThumbnail(light, 'plan', signal, [mark(0, 0)]);
+  expect(await renewThumbnail(light, 'plan', signal)).not.toBe(withBoxes);
 });
 
 test('thumbnails count towards the storage used', async () => {
