@@ -219,7 +219,7 @@ test('other scripts and joined emoji reach the PNG, the PDF and the SVG whole', 
     ['กขค', 'งจฉ'],
     ['∀∈∇', '∃∉⊕'],
   ];
-  const rightToLeft = 'שורה ראשונה ארוכה\nשנייה\nשלישית';
+  const rightToLeft = 'שורה ראשונה ארוכה\nشكراً لك\nשלישית';
   const items = pairs.flatMap(([left, right], row) => [
     label(left, 0, 100 * row, 40),
     label(right, 300, 100 * row, 40),

@@ -23,6 +23,8 @@ const TEXTS = [
   'يولد جميع الناس أحرارًا',
   'تمام انسان آزاد پیدا ہوئے ہیں',
   'اشتريت iPhone جديد',
+  'شكراً جزيلاً لك',
+  'ذَهَبَ الوَلَدُ إِلَى المَدْرَسَةِ',
   'Sprout 🌱 here',
 ];
 const folder = mkdtempSync(path.join(tmpdir(), 'exports-'));
@@ -40,7 +42,7 @@ function read(bytes, program, ...options) {
   );
 }
 
-const wordsIn = (text) => text.split(/[\s\u202A-\u202E]+/).filter(Boolean);
+const wordsIn = (text) => text.split(/[\s\u200F\u202A-\u202E]+/).filter(Boolean);
 const textOf = (pdf) => read(pdf, 'pdftotext', 'FILE', '-').toString();
 
 /** The largest difference in any channel between the means of two pictures' 16 px squares, which hides hinting. */
@@ -137,6 +139,11 @@ withReaders('read by qpdf, poppler and librsvg', () => {
     expect(wordsIn(textOf(await bytesOf(await planOf(board, 'pdf')))).join('')).toBe(text);
   });
 
+  test('a hyphen at the end of a line is extracted', async () => {
+    const board = exportableBoard('Plan', [label('well-\nknown', 0, 0)]);
+    expect(wordsIn(textOf(await bytesOf(await planOf(board, 'pdf'))))).toEqual(['well\u2010', 'known']);
+  });
+
   test('a PDF has its title, page numbers and a bookmark for each place', async () => {
     const [title, name] = ['Bio) /Author (é 🌱', '>> endobj 计划'];
     const places = [{ name, area: { minX: -5100, minY: -100, maxX: -4700, maxY: 300 } }];
@@ -147,6 +154,12 @@ withReaders('read by qpdf, poppler and librsvg', () => {
       { title: name, destpageposfrom1: 2 },
     ]);
     expect(textOf(pdf).replace(/[ \n]/g, '')).toBe('1/3\f2/3\f3/3\f');
+  });
+
+  test('lines that lie outside a place cannot be extracted from its page', async () => {
+    const places = [{ name: 'Quiz', area: { minX: -20, minY: -20, maxX: 300, maxY: 50 } }];
+    const board = exportableBoard('Plan', [label('Question\n\n\nAnswer', 0, 0), label('Marks', 400, 0)], places);
+    expect(wordsIn(textOf(await bytesOf(await planOf(board, 'pdf', 'places'))))).toEqual(['Question']);
   });
 
   test('markup and control characters in an SVG stay text', async () => {

@@ -42,7 +42,9 @@ function* bestBreak(blocks: readonly Block[], ink: Survey): Work<Break | null> {
   const down = yield* breakAlong(DOWN, height, width, across ? scale : Math.min(scale, ROOM.long / width));
   if (!across || !down) return across ?? down;
   // A break between lines keeps the reading order, so one between columns needs a clearly wider blank.
-  return (down.merit * (isTooTall ? 4 : 1)) / (isTooWide ? 2 : 1) >= across.merit ? down : across;
+  return (down.merit * (isTooTall ? 4 : Math.min(1, height / width))) / (isTooWide ? 2 : 1) >= across.merit
+    ? down
+    : across;
 }
 
 /** Several blocks as two lots, in reading order. Null if they are best left on one page. */

@@ -9,8 +9,11 @@ import { chunksOf, hex, utf16Hex, type PdfFile } from './pdfFile';
 type Font = Map<string, { readonly code: number; readonly width: number }>;
 
 const CODES_IN_FONT = 256;
-/** Readers end a word at a narrower character. It is also the width of a space. */
+/** Readers end a word at a narrower character. */
 const NARROWEST = 280;
+/** After a wider one, pdf.js parts the last vowel of an Arabic word from it. */
+const SPACE_BEFORE_MARK = 90;
+const MARK = /\p{Mn}/u;
 /** Readers judge the size of such a font by its first character, which they take for half an em. */
 const newFont = (): Font => new Map([['\uFFFD', { code: 0, width: 500 }]]);
 
@@ -18,16 +21,19 @@ let bidi: Bidi | undefined;
 
 /** From left to right. Readers put right-to-left words back in order by themselves. */
 function visualOrder({ text, isRightToLeft }: PlacedLine): string[] {
-  const characters = [...text];
+  // Readers would drop a plain hyphen at the end, and join the words on its two sides.
+  const characters = [...text.replace(/-$/, '\u2010')];
   // Readers take every letter beyond the first 65,536 for a left-to-right one.
   const units = text.replace(/[^\0-\uFFFF]/gu, (pair) => (/\p{L}/u.test(pair) ? 'a' : '*'));
   bidi ??= createBidi();
   const levels = bidi.getEmbeddingLevels(units, isRightToLeft ? 'rtl' : 'ltr');
-  return bidi.getReorderedIndices(units, levels).map((index) => characters[index]);
+  const visual = bidi.getReorderedIndices(units, levels).map((index) => characters[index]);
+  // A mark has no direction of its own, so at the far left it needs a right-to-left sign to stay with its word.
+  return MARK.test(visual[0]) ? ['\u200F', ...visual] : visual;
 }
 
 function widthOf(character: string) {
-  if (/[\p{Mn}\s]/u.test(character)) return NARROWEST;
+  if (MARK.test(character)) return NARROWEST;
   const { width } = measureText({ text: character, fontSize: 1000, wrap: 10, isCentered: false });
   return Math.max(NARROWEST, Math.round(width));
 }
@@ -67,15 +73,17 @@ export function createHiddenText(file: PdfFile) {
         const characters = waiting.splice(0, CODES_IN_FONT - 1);
         const number = fontWithRoomFor(characters);
         const font = fonts[number];
-        shown += `/F${number} ${decimals(line.fontSize)} Tf <`;
-        for (const character of characters) {
+        shown += `/F${number} ${decimals(line.fontSize)} Tf [<`;
+        for (const [index, character] of characters.entries()) {
           const glyph = font.get(character) ?? { code: font.size, width: widthOf(character) };
           font.set(character, glyph);
-          shown += hex(glyph.code, 2);
-          ems += glyph.width / 1000;
+          const space = characters[index - 1] === ' ' && MARK.test(character) && font.get(' ');
+          const stepBack = space ? space.width - SPACE_BEFORE_MARK : 0;
+          shown += (stepBack ? `>${stepBack}<` : '') + hex(glyph.code, 2);
+          ems += (glyph.width - stepBack) / 1000;
           yield;
         }
-        shown += '> Tj ';
+        shown += '>] TJ ';
       }
       const stretch = line.width / (ems * line.fontSize);
       return `BT 3 Tr ${decimals(stretch, 0, 0, 1, line.x, pageHeight - line.y)} Tm ${shown}ET\n`;
