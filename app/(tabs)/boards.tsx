@@ -2,18 +2,16 @@ import { useCallback, useState } from 'react';
 import { BoardGrid, BoardMenu, type BoardMenuTarget } from '@/components/boards';
 import { BackupReminder } from '@/components/settings';
 import { BlankState, CreateButton, ReadFailure, Screen, TabHeader } from '@/components/ui';
-import { usePagedRows } from '@/hooks/data';
-import { useBoardActions, useOpenOnce } from '@/hooks/shell';
-import type { Notebook } from '@/storage';
+import { useBoardActions, useBoardRows } from '@/hooks/boards';
+import { useOpenOnce } from '@/hooks/shell';
 import type { Board, Point } from '@/types';
 
-const readBoards = (notebook: Notebook, after: string | null) => notebook.listBoards(after);
 const routeOf = ({ id }: Board) => ({ pathname: '/board/[id]', params: { id } });
 
 export default function BoardsTab() {
   const openOnce = useOpenOnce();
   const { create } = useBoardActions();
-  const { rows, loading, failed, loadMore, reload } = usePagedRows('boards', readBoards);
+  const { rows, loading, failed, loadMore, reload } = useBoardRows();
   const [menuTarget, setMenuTarget] = useState<BoardMenuTarget | null>(null);
   const [moved, setMoved] = useState<Board | null>(null);
   const open = useCallback((board: Board) => openOnce(() => routeOf(board)), [openOnce]);

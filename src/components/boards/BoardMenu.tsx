@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ExportSheet, type ExportRequest } from '@/components/export';
 import { Dialog, Menu, RenameDialog, type MenuItem } from '@/components/ui';
 import { KEPT_DAYS, TITLE_LIMIT } from '@/constants';
-import { useBoardActions } from '@/hooks/shell';
+import { useBoardActions } from '@/hooks/boards';
 import { useToast } from '@/providers/ToastProvider';
 import type { Board, Point } from '@/types';
 

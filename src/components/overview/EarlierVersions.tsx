@@ -30,7 +30,7 @@ export function EarlierVersions({ board, onClose }: EarlierVersionsProps) {
         <BlankState
           art="sketch"
           title="No earlier versions"
-          hint={`When you come back to this board and change it, the board as it was is kept here for ${KEPT_DAYS} days.`}
+          hint={`When you come back and change this board, it is kept here as it was for ${KEPT_DAYS} days.`}
         />
       )}
       {count > 0 && (

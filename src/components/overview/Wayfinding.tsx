@@ -6,14 +6,14 @@ import type { Board } from '@/types';
 import { EdgePointer } from './EdgePointer';
 import { Stepper } from './Stepper';
 
-/** On a phone the stepper is by the thumb, clear of headings. From this width it is at the top, clear of a writing hand. */
+/** On a phone the stepper is by the thumb. From this width it is at the top, clear of a writing hand. */
 const WIDE_SCREEN = 600;
 /** For the caption that counts a selection. */
 const CAPTION_ROOM = 24;
 
 type WayfindingProps = { session: BoardSession; state: SessionState; board: Board; onOverview: () => void };
 
-/** Fills the clear part of the canvas, and is empty unless there is somewhere to lead. Renders with each new `state`. */
+/** Fills the clear part of the canvas, and is empty unless there is somewhere to lead. */
 export function Wayfinding({ session, state, board: { places }, onOverview }: WayfindingProps) {
   const isWide = useWindowDimensions().width >= WIDE_SCREEN;
   const tour = useSyncExternalStore(session.watchSteps, session.areaTour);

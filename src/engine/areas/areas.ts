@@ -1,6 +1,7 @@
 import type { BoardItem } from '@/model';
 import type { Bounds, Size } from '@/types';
 import { boundsOfPoints, centerOf } from '@/utils/geometry';
+import { inChunks, type Work } from '@/utils/tasks';
 import { boxRound, weightOf, WRITING_WEIGHT, type AreaPart, type InkBox } from './inkBox';
 import { createInkGrid, joinPatches, rootOf, type Patch } from './inkGrid';
 import { inkPiecesOf } from './inkPieces';
@@ -21,30 +22,33 @@ function addTo<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value) {
   else groups.set(key, [value]);
 }
 
-function* visitInSteps<Value>(values: readonly Value[], visit: (value: Value, index: number) => void) {
-  for (let index = 0; index < values.length; index++) {
-    visit(values[index], index);
-    if (index % STEP_LENGTH === 0) yield;
-  }
+function visitInSteps<Value>(values: readonly Value[], visit: (value: Value, index: number) => void): Work {
+  let index = 0;
+  return inChunks(values, STEP_LENGTH, (chunk) => chunk.forEach((value) => visit(value, index++)));
 }
 
 const cornersOf = ({ minX, minY, maxX, maxY }: Bounds) => [boundsOfPoints([minX, minY]), boundsOfPoints([maxX, maxY])];
 
 /** The work of `findAreas`, in short steps. */
-export function* areaSteps(items: readonly BoardItem[], gap = AREA_GAP): Generator<void, Area[]> {
+export function* areaSteps(items: readonly BoardItem[], gap = AREA_GAP): Work<Area[]> {
   const grid = createInkGrid(gap);
   const homes = new Array<Patch>(items.length);
   const large: number[] = [];
 
+  function settle(index: number, home: Patch) {
+    homes[index] = home;
+    home.weight += weightOf(items[index]);
+  }
+
   yield* visitInSteps(items, (item, index) => {
     if (item.maxX - item.minX > gap || item.maxY - item.minY > gap) large.push(index);
-    else (homes[index] = grid.add(item)).weight += weightOf(item);
+    else settle(index, grid.add(item));
   });
   for (const index of large) {
     const item = items[index];
     // Tracing is slow, and tells nothing new of a line that lies wholly over writing.
     const pieces = grid.isFilledUnder(item, WRITING_WEIGHT) ? cornersOf(item) : inkPiecesOf(item, gap / 2);
-    (homes[index] = pieces.map(grid.add).reduce(joinPatches)).weight += weightOf(item);
+    settle(index, pieces.map(grid.add).reduce(joinPatches));
     yield;
   }
   yield* visitInSteps(grid.patches, grid.joinNeighbours);
@@ -61,8 +65,8 @@ export function* areaSteps(items: readonly BoardItem[], gap = AREA_GAP): Generat
 }
 
 /**
- * The board's areas in reading order. Ink less than `gap` apart is always in one area, and a blank band that wide
- * always parts two. Each item is in exactly one area, and items keep their order.
+ * The board's areas in reading order. Ink less than `gap` apart is in one area, and a blank band that wide parts two.
+ * Each item is in exactly one area, and items keep their order.
  */
 export function findAreas(items: readonly BoardItem[], gap = AREA_GAP): Area[] {
   const steps = areaSteps(items, gap);

@@ -1,6 +1,6 @@
 import type { Bounds } from '@/types';
 
-/** Rows from the top, each from the left. A row takes the boxes that start within `slack` of its highest bottom edge. */
+/** Rows from the top, each from the left. A row takes whatever starts before its first end, plus `slack`. */
 export function inReadingOrder<Box extends Bounds>(boxes: readonly Box[], slack = 0): Box[] {
   const rows: Box[][] = [];
   let rowEnd = -Infinity;

@@ -18,7 +18,7 @@ const distanceToBox = ({ x, y }: Point, box: Bounds) =>
   Math.hypot(Math.max(box.minX - x, 0, x - box.maxX), Math.max(box.minY - y, 0, y - box.maxY));
 
 /** A small area with some blank round it, so that its picture does not blow a dot up to a disc. */
-export const withSurroundings = (area: Bounds) => inflate(area, Math.max(0, AREA_GAP / 2 - longSideOf(area)) / 2);
+export const withSurroundings = (area: Bounds) => inflate(area, Math.max(0, AREA_GAP / 4 - longSideOf(area)) / 2);
 
 /** Lays out areas and the view in `size` pixels, keeping their order left to right and top to bottom. */
 export function layOutMap(areas: readonly Bounds[], view: Bounds, size: Size) {

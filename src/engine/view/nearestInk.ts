@@ -1,5 +1,5 @@
 import { kindOf, type BoardItem } from '@/model';
-import type { Bounds, Point } from '@/types';
+import type { Bounds } from '@/types';
 import { boundsOfFrame, centerOf, containsBounds, distanceBetween, loopAround, overlaps } from '@/utils/geometry';
 import { inkPiecesOf, isSpeck, type AreaPart } from '../areas';
 import type { Scene } from '../scene/scene';
@@ -35,7 +35,7 @@ export function nearestOf<Value>(values: readonly Value[], distanceTo: (value: V
   return nearest;
 }
 
-/** The work nearest to the view, and the angle towards its ink, clockwise from the right. Stray dots are passed over. */
+/** The nearest work, stray dots aside, and the angle towards its ink, clockwise from the right. */
 export function nearestWork(scene: Scene, parts: readonly AreaPart[], visible: Bounds) {
   const from = centerOf(visible);
   const nearestBox = <Box extends Bounds>(boxes: readonly Box[]) =>

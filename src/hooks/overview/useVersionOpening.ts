@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useNotebook } from '@/providers/NotebookProvider';
 import { useToast } from '@/providers/ToastProvider';
 import type { Board, BoardVersion } from '@/types';
-import { useBoardActions } from '../shell';
+import { useBoardActions } from '../boards';
 
 /** Copies an earlier version to a new board and goes there. `opening` is the one being copied. */
 export function useVersionOpening(board: Board) {

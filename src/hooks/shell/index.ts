@@ -1,4 +1,3 @@
-export { useBoardActions } from './useBoardActions';
 export { useGoBack } from './useGoBack';
 export { useOpenOnce } from './useOpenOnce';
 export { useRemembered } from './useRemembered';

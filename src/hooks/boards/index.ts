@@ -1,0 +1,2 @@
+export { useBoardActions } from './useBoardActions';
+export { useBoardRows } from './useBoardRows';
