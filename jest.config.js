@@ -52,4 +52,9 @@ const node = {
   setupFilesAfterEnv: ['<rootDir>/jest/seed.js'],
 };
 
-module.exports = { projects: [phone('ios'), phone('android'), node], testTimeout: 60_000 };
+module.exports = {
+  projects: [phone('ios'), phone('android'), node],
+  maxWorkers: '100%',
+  // With an empty cache, a test that renders the app first compiles some 2,000 files.
+  testTimeout: 240_000,
+};

@@ -1,10 +1,11 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions, PHONE } from './scripts/lib/browser';
 
 export default defineConfig({
   testDir: 'e2e',
-  // Without a GPU one browser keeps two cores busy, and a starved one misreads gestures.
-  workers: 1,
+  fullyParallel: true,
+  workers: Math.min(availableParallelism(), 6),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),

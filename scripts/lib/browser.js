@@ -2,7 +2,15 @@ const { existsSync } = require('node:fs');
 const path = require('node:path');
 const { chromium } = require('@playwright/test');
 
-const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome.exe'];
+// The headless shell comes first because it has no window to set up for each test.
+const COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+  'chrome.exe',
+];
 const APPLICATIONS = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
@@ -22,10 +30,10 @@ function findBrowser() {
   );
 }
 
-/** Playwright already turns off background networking. SwiftShader gives WebGL where there is no GPU. */
+/** Playwright already turns off background networking. */
 const launchOptions = () => ({
   executablePath: findBrowser(),
-  args: ['--disable-quic', '--enable-unsafe-swiftshader'],
+  args: ['--disable-quic'],
 });
 
 const PHONE = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2, hasTouch: true, isMobile: true };
