@@ -1,7 +1,7 @@
 // Not from the folder's index, whose import of expo-sqlite starts fetching its worker.
 import { claimDatabase } from '../database/claimDatabase';
 
-const TAKEOVER_PATIENCE_MS = 10_000;
+const TAKEOVER_PATIENCE_MS = 5000;
 
 /**
  * Hands over to a release that was downloaded on an earlier visit, and resolves to whether it did. Holding the

@@ -61,15 +61,18 @@ test('back closes a sheet before it leaves the screen', async () => {
 test('back closes a menu, and a dialog, before it leaves the screen', async () => {
   await launch('/boards');
   await press('New board');
-  await press('More options');
+  await press('Back');
+  const [tile] = await screen.findAllByRole('button', { name: /^Board / });
+  const openMenu = () => fireEvent(tile, 'longPress', { nativeEvent: { pageX: 90, pageY: 180 } });
+  await openMenu();
   await screen.findByText('Export PNG');
   await pressBack();
   expect(screen.queryByText('Export PNG')).toBeNull();
 
-  await press('More options');
+  await openMenu();
   await press('Rename', 'menuitem');
   await screen.findByText('Save');
   await pressBack();
   expect(screen.queryByText('Save')).toBeNull();
-  expect(screen.getByRole('button', { name: 'More options' })).toBeTruthy();
+  expect(screen.getByRole('tab', { name: 'Boards' })).toBeSelected();
 });
