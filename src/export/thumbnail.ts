@@ -1,9 +1,10 @@
 import { PAPER_COLORS } from '@/constants';
 import { areaSteps, mainOf, partsOf, type InkBox } from '@/engine/areas';
 import type { BoardItem } from '@/model';
-import { boardDrawing, type Drawing, type Framing, type Work } from '@/render/snapshot';
+import { boardDrawing, type Drawing, type Framing } from '@/render/snapshot';
 import type { Paper } from '@/types';
 import { unionOf } from '@/utils/geometry';
+import type { Work } from '@/utils/tasks';
 import { centerOn, scaleToFit } from './framing';
 
 const SIZE = { width: 480, height: 360 };

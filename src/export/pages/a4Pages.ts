@@ -1,8 +1,9 @@
 import { AREA_GAP, inkPiecesOf } from '@/engine/areas';
 import { kindOf, type BoardItem } from '@/model';
-import type { Page, Work } from '@/render/snapshot';
+import type { Page } from '@/render/snapshot';
 import type { Bounds } from '@/types';
 import { containsBounds, inflate, joinBounds, overlaps } from '@/utils/geometry';
+import type { Work } from '@/utils/tasks';
 import { hangOnA4 } from './a4';
 import { pageReference } from './pageMarks';
 import { paginate } from './paginate';

@@ -1,5 +1,6 @@
 import { AREA_GAP } from '@/engine/areas';
-import { partition, type Work } from '@/render/snapshot';
+import { partition } from '@/render/snapshot';
+import type { Work } from '@/utils/tasks';
 import { sizeOf } from '../framing';
 import { PAGE_SPAN, pageScaleOf, ROOM, spanOf } from './a4';
 import { surveyOf, type Block, type Survey } from './blocks';

@@ -1,7 +1,8 @@
 import { areaSteps } from '@/engine/areas';
-import { kindOf } from '@/model';
-import { partition, type Work } from '@/render/snapshot';
+import { isText, kindOf } from '@/model';
+import { partition } from '@/render/snapshot';
 import { containsBounds } from '@/utils/geometry';
+import type { Work } from '@/utils/tasks';
 import { LEGIBLE_POINTS, legibleScaleOf, PAGE_SPAN, pageScaleOf, spanOf } from './a4';
 import { joinBlocks, type Block, type Survey } from './blocks';
 
@@ -14,7 +15,8 @@ const MOST_ITEMS = 1000;
 /** Letters and small marks that may print too small, so that the drawing which they annotate stays whole. */
 const MOST_DETAILS = 40;
 
-const largestIn = ({ items }: Block) => (items.length > MOST_ITEMS ? 0 : Math.max(...items.map(spanOf)));
+const largestIn = ({ items }: Block) =>
+  items.length > MOST_ITEMS ? 0 : Math.max(...items.map((item) => (isText(item) ? 0 : spanOf(item))));
 
 /** Whether it is made of large lines, so that next to nothing is lost by scaling it onto one page. */
 export function isSparse(block: Block): boolean {

@@ -1,7 +1,8 @@
 import type { BoardItem } from '@/model';
-import { areaOf, itemsIn, partition, type Page, type Work } from '@/render/snapshot';
+import { areaOf, itemsIn, partition, type Page } from '@/render/snapshot';
 import type { Bounds, Place } from '@/types';
 import { overlaps } from '@/utils/geometry';
+import type { Work } from '@/utils/tasks';
 import { cropTo } from '../framing';
 import { centerOnA4, MARGIN, NATURAL_SCALE, pageScaleOf, spanOf } from './a4';
 import { a4Pages } from './a4Pages';
@@ -29,6 +30,8 @@ export type PagedBoard = {
 
 /** Finer lines drop out in print. */
 const THINNEST_PRINTED = 0.35;
+/** A phone's view at 800% fills a page at a smaller scale than this. */
+const CLOSEST_PLACE = 16;
 /** 200 inches, the most that PDF readers take, less the margins. */
 const LONGEST_SHEET = 14_400 - 2 * MARGIN - 1;
 
@@ -53,7 +56,13 @@ function* bookmarksOn(pages: readonly Page[], places: readonly Place[]): Work<Bo
 /** Null past the page limit. */
 export function* layOutPages({ items, bounds, places }: BoardContent, layout: PdfLayout): Work<PagedBoard | null> {
   if (layout === 'places') {
-    const pages = numbered(places.map(({ area }) => ({ ...centerOnA4(area, pageScaleOf(area)), clip: area, items })));
+    const pages = numbered(
+      places.map(({ area }) => ({
+        ...centerOnA4(area, Math.min(CLOSEST_PLACE, pageScaleOf(area))),
+        clip: area,
+        items,
+      })),
+    );
     return { pages, bookmarks: places.map((place, page) => ({ ...place, page })), thinnestLine: THINNEST_PRINTED };
   }
   if (layout === 'onePage') {

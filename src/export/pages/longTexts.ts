@@ -5,7 +5,7 @@ import { legibleScaleOf, ROOM } from './a4';
 /** A text too tall to be legible on one page, as several texts that look the same together. Other items stay whole. */
 export function inPageLengths(item: BoardItem): BoardItem[] {
   const block = isText(item) && kindOf(item).text(item);
-  if (!block || block.h * legibleScaleOf(block.fontSize) <= ROOM.long) return [item];
+  if (!block || block.h * legibleScaleOf(block.fontSize) <= ROOM.long || block.text.trim() === '') return [item];
 
   const lineHeight = block.fontSize * TEXT_LINE_HEIGHT;
   const rows = Math.round(block.h / lineHeight);

@@ -1,7 +1,8 @@
 import { areaSteps } from '@/engine/areas';
 import { isConnector, isStroke, type BoardItem } from '@/model';
-import { partition, type Work } from '@/render/snapshot';
+import { partition } from '@/render/snapshot';
 import { overlaps } from '@/utils/geometry';
+import type { Work } from '@/utils/tasks';
 import { PAGE_SPAN, pageScaleOf, spanOf } from './a4';
 import { blockOf, blocksOf, boxOf, joinBlocks, surveyOf, type Block } from './blocks';
 import { breakInTwo, readsWell } from './breaks';

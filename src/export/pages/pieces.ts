@@ -1,7 +1,8 @@
 import { isText, type BoardItem } from '@/model';
-import { visitAll, type Work } from '@/render/snapshot';
+import { visitAll } from '@/render/snapshot';
 import type { Bounds } from '@/types';
 import { inflate, intersectionOf, joinBounds, overlaps } from '@/utils/geometry';
+import type { Work } from '@/utils/tasks';
 import { spanOf } from './a4';
 import { blocksOf, boxOf, type Block } from './blocks';
 

@@ -1,6 +1,6 @@
 import createBidi, { type Bidi } from 'bidi-js';
-import type { Work } from '@/render/snapshot';
 import { measureText } from '@/render/text';
+import type { Work } from '@/utils/tasks';
 import { decimals } from '../vector/byteWriter';
 import type { PlacedLine } from '../vector/placedLines';
 import { chunksOf, hex, utf16Hex, type PdfFile } from './pdfFile';

@@ -1,5 +1,6 @@
 import { Zlib } from 'fflate';
-import type { Report, Work } from '@/render/snapshot';
+import type { Report } from '@/render/snapshot';
+import type { Work } from '@/utils/tasks';
 import { createByteWriter } from '../vector/byteWriter';
 
 /** An object's reference, such as "12 0 R". */

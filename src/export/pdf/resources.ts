@@ -1,6 +1,7 @@
 import type { Coat } from '@/model/ink';
-import type { TextPicture, Work } from '@/render/snapshot';
+import type { TextPicture } from '@/render/snapshot';
 import { boundsOfPoints, inflate } from '@/utils/geometry';
+import type { Work } from '@/utils/tasks';
 import { decimals } from '../vector/byteWriter';
 import { chunksOf, type PdfFile, type Ref } from './pdfFile';
 

@@ -1,4 +1,5 @@
-import { backgroundOf, itemsIn, type Ground, type Page, type Report, type Work } from '@/render/snapshot';
+import { backgroundOf, itemsIn, type Ground, type Page, type Report } from '@/render/snapshot';
+import type { Work } from '@/utils/tasks';
 import { escapeMarkup } from '../markup';
 import { createByteWriter, decimals } from '../vector/byteWriter';
 import { gridOf } from '../vector/grid';

@@ -1,4 +1,4 @@
-import type { Work } from '@/render/snapshot';
+import type { Work } from '@/utils/tasks';
 import { simplify } from './simplify';
 
 /** Outlines are given in these parts of a pixel. */

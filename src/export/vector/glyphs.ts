@@ -1,7 +1,8 @@
 import type { Lettering, TextBlock } from '@/model';
-import { textCoverage, textPicture, type TextPicture, type Work } from '@/render/snapshot';
+import { textCoverage, textPicture, type TextPicture } from '@/render/snapshot';
 import { linesOf, TEXT_LINE_HEIGHT } from '@/render/text';
 import type { Frame } from '@/types';
+import type { Work } from '@/utils/tasks';
 import { traceBlots, type Blot } from './contours';
 
 // A phone's fallback fonts cannot be embedded, and Skia gives no glyph outlines on the web. So Skia paints the text,

@@ -1,6 +1,7 @@
 import { rulingOf } from '@/render/paper/ruling';
-import { patternZoomOf, type Page, type Work } from '@/render/snapshot';
+import { patternZoomOf, type Page } from '@/render/snapshot';
 import type { PaperPattern } from '@/types';
+import type { Work } from '@/utils/tasks';
 import type { Grid } from './grid';
 import { strokeMark } from './marks';
 import type { VectorSink } from './traceItems';

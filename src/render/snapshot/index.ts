@@ -12,4 +12,4 @@ export { textCoverage, textPicture } from './textPixels';
 export type { TextPicture } from './textPixels';
 export type { Drawing } from './types';
 export { partition, runInSlices, visitAll } from './work';
-export type { Job, Report, Work } from './work';
+export type { Job, Report } from './work';

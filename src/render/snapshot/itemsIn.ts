@@ -1,7 +1,8 @@
 import type { BoardItem } from '@/model';
 import type { Bounds } from '@/types';
 import { overlaps } from '@/utils/geometry';
-import { partition, visitAll, type Work } from './work';
+import type { Work } from '@/utils/tasks';
+import { partition, visitAll } from './work';
 
 const SORTED_AT_ONCE = 512;
 

@@ -1,6 +1,7 @@
 import type { SkCanvas, SkSurface } from '@shopify/react-native-skia';
 import type { Size } from '@/types';
-import type { Report, Work } from './work';
+import type { Work } from '@/utils/tasks';
+import type { Report } from './work';
 
 /** Something to be painted off screen, `size` pixels large. */
 export type Drawing = {

@@ -1,7 +1,4 @@
-import { nextTask } from '@/utils/tasks';
-
-/** Long work that can pause at each `yield`, which it reaches every millisecond or two. */
-export type Work<Result = void> = Generator<void, Result>;
+import { nextTask, type Work } from '@/utils/tasks';
 
 export type Report = (fraction: number) => void;
 
