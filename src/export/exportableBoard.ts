@@ -1,7 +1,8 @@
 import type { BoardItem } from '@/model';
-import { areaOf, pageDrawing, runInSlices, type Framing, type Ground, type Page } from '@/render/snapshot';
+import { areaOf, pageDrawing, type Framing, type Ground, type Page } from '@/render/snapshot';
 import type { Place } from '@/types';
 import { unionOf } from '@/utils/geometry';
+import { runInSlices } from '@/utils/tasks';
 import { asPreview, framePng } from './framing';
 import { layOutPages, PDF_LAYOUTS, type PagedBoard, type PdfLayout } from './pages/layOutPages';
 import { writePdf } from './pdf/writePdf';

@@ -1,5 +1,6 @@
-import type { Drawing, Ground, Job } from '@/render/snapshot';
+import type { Drawing, Ground } from '@/render/snapshot';
 import type { Size } from '@/types';
+import type { Job } from '@/utils/tasks';
 import type { PdfLayout } from './pages/layOutPages';
 
 export const EXPORT_FORMATS = ['png', 'pdf', 'svg', 'txt'] as const;

@@ -1,7 +1,6 @@
 import { isText, kindOf, type BoardItem } from '@/model';
-import { visitAll } from '@/render/snapshot';
 import type { Bounds } from '@/types';
-import type { Work } from '@/utils/tasks';
+import { visitAll, type Work } from '@/utils/tasks';
 import { legibleScaleOf } from './a4';
 
 /** What the layout needs to know of some ink. */

@@ -1,6 +1,5 @@
 import { AREA_GAP } from '@/engine/areas';
-import { partition } from '@/render/snapshot';
-import type { Work } from '@/utils/tasks';
+import { partition, type Work } from '@/utils/tasks';
 import { sizeOf } from '../framing';
 import { PAGE_SPAN, pageScaleOf, ROOM, spanOf } from './a4';
 import { surveyOf, type Block, type Survey } from './blocks';

@@ -1,7 +1,6 @@
 import { AREA_GAP } from '@/engine/areas';
-import { visitAll } from '@/render/snapshot';
 import type { Bounds } from '@/types';
-import type { Work } from '@/utils/tasks';
+import { visitAll, type Work } from '@/utils/tasks';
 
 export const ACROSS = { start: 'minX', end: 'maxX' } as const;
 export const DOWN = { start: 'minY', end: 'maxY' } as const;

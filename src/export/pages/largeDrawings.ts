@@ -1,8 +1,7 @@
 import { areaSteps } from '@/engine/areas';
 import { isText, kindOf } from '@/model';
-import { partition } from '@/render/snapshot';
 import { containsBounds } from '@/utils/geometry';
-import type { Work } from '@/utils/tasks';
+import { partition, type Work } from '@/utils/tasks';
 import { LEGIBLE_POINTS, legibleScaleOf, PAGE_SPAN, pageScaleOf, spanOf } from './a4';
 import { joinBlocks, type Block, type Survey } from './blocks';
 

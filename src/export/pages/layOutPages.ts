@@ -1,8 +1,8 @@
 import type { BoardItem } from '@/model';
-import { areaOf, itemsIn, partition, type Page } from '@/render/snapshot';
+import { areaOf, itemsIn, type Page } from '@/render/snapshot';
 import type { Bounds, Place } from '@/types';
 import { overlaps } from '@/utils/geometry';
-import type { Work } from '@/utils/tasks';
+import { partition, type Work } from '@/utils/tasks';
 import { cropTo } from '../framing';
 import { centerOnA4, MARGIN, NATURAL_SCALE, pageScaleOf, spanOf } from './a4';
 import { a4Pages } from './a4Pages';

@@ -1,8 +1,7 @@
 import { areaSteps } from '@/engine/areas';
 import { isConnector, isStroke, type BoardItem } from '@/model';
-import { partition } from '@/render/snapshot';
 import { overlaps } from '@/utils/geometry';
-import type { Work } from '@/utils/tasks';
+import { partition, type Work } from '@/utils/tasks';
 import { PAGE_SPAN, pageScaleOf, spanOf } from './a4';
 import { blockOf, blocksOf, boxOf, joinBlocks, surveyOf, type Block } from './blocks';
 import { breakInTwo, readsWell } from './breaks';

@@ -1,8 +1,7 @@
 import { isText, type BoardItem } from '@/model';
-import { visitAll } from '@/render/snapshot';
 import type { Bounds } from '@/types';
 import { inflate, intersectionOf, joinBounds, overlaps } from '@/utils/geometry';
-import type { Work } from '@/utils/tasks';
+import { visitAll, type Work } from '@/utils/tasks';
 import { spanOf } from './a4';
 import { blocksOf, boxOf, type Block } from './blocks';
 

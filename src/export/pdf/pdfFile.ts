@@ -1,6 +1,5 @@
 import { Zlib } from 'fflate';
-import type { Report } from '@/render/snapshot';
-import type { Work } from '@/utils/tasks';
+import type { Report, Work } from '@/utils/tasks';
 import { createByteWriter } from '../vector/byteWriter';
 
 /** An object's reference, such as "12 0 R". */

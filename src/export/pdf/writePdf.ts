@@ -1,7 +1,7 @@
 import { PAPER_COLORS } from '@/constants';
 import { pixelRect } from '@/render/paint/view';
-import { itemsIn, type Ground, type Page, type Report } from '@/render/snapshot';
-import type { Work } from '@/utils/tasks';
+import { itemsIn, type Ground, type Page } from '@/render/snapshot';
+import type { Report, Work } from '@/utils/tasks';
 import type { PagedBoard } from '../pages/layOutPages';
 import { createByteWriter, decimals } from '../vector/byteWriter';
 import { gridOf } from '../vector/grid';

@@ -1,5 +1,5 @@
-import { backgroundOf, itemsIn, type Ground, type Page, type Report } from '@/render/snapshot';
-import type { Work } from '@/utils/tasks';
+import { backgroundOf, itemsIn, type Ground, type Page } from '@/render/snapshot';
+import type { Report, Work } from '@/utils/tasks';
 import { escapeMarkup } from '../markup';
 import { createByteWriter, decimals } from '../vector/byteWriter';
 import { gridOf } from '../vector/grid';

@@ -1,10 +1,10 @@
 import { inReadingOrder } from '@/engine/areas';
 import { kindOf, type BoardItem, type TextBlock } from '@/model';
-import { visitAll, type Page } from '@/render/snapshot';
+import type { Page } from '@/render/snapshot';
 import { drawable, linesOf } from '@/render/text';
 import type { Bounds } from '@/types';
 import { boundsOfFrame, containsPoint } from '@/utils/geometry';
-import type { Work } from '@/utils/tasks';
+import { visitAll, type Work } from '@/utils/tasks';
 
 /** A line of text whose baseline runs from `x`, `y` to the right, in the page's own points or pixels. */
 export type PlacedLine = {

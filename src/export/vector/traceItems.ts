@@ -1,10 +1,9 @@
 import { kindOf, type BoardItem, type TextBlock } from '@/model';
 import { coatOf, type Coat } from '@/model/ink';
 import { continuesStroke } from '@/render/paint/batches';
-import type { Report } from '@/render/snapshot';
 import type { Bounds } from '@/types';
 import { boundsOfFrame, clamp, overlaps } from '@/utils/geometry';
-import type { Work } from '@/utils/tasks';
+import type { Report, Work } from '@/utils/tasks';
 import { SUBPIXELS } from './contours';
 import { glyphsIn, windowsOver, type Glyphs } from './glyphs';
 import { STEP_TOLERANCE, type Grid } from './grid';

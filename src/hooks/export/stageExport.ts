@@ -1,6 +1,7 @@
 import { safeFileName, type Exportable, type ExportPlan, type ExportShape } from '@/export';
 import { output } from '@/platform/output';
-import type { Ground, Job } from '@/render/snapshot';
+import type { Ground } from '@/render/snapshot';
+import type { Job } from '@/utils/tasks';
 
 export type ExportOrder = { readonly subject: Exportable; readonly shape: ExportShape; readonly ground: Ground };
 

@@ -1,13 +1,13 @@
 import { thumbnailDrawing } from '@/export';
 import { kindOf, textsIn, type BoardItem } from '@/model';
 import type { ThumbnailStore } from '@/platform/thumbnails';
-import { partition, renderPng, runInSlices } from '@/render/snapshot';
+import { renderPng } from '@/render/snapshot';
 import { loadFontsBriefly } from '@/render/text';
 import type { Notebook } from '@/storage';
 import type { Board } from '@/types';
 import { paperFor } from '@/model/ink';
-import { createTurns } from '@/utils/tasks';
 import { readBoardItems } from '@/session';
+import { partition, runInSlices, createTurns } from '@/utils/tasks';
 
 export type ThumbnailContext = {
   readonly notebook: Notebook;

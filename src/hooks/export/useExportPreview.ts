@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
-import { renderDataUri, type Job } from '@/render/snapshot';
+import { renderDataUri } from '@/render/snapshot';
+import type { Job } from '@/utils/tasks';
 import type { ExportOrder } from './stageExport';
 import { useJobResult } from './useJobResult';
 

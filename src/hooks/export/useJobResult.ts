@@ -1,14 +1,14 @@
 import { useEffect, useState } from 'react';
-import type { Job } from '@/render/snapshot';
+import type { Job } from '@/utils/tasks';
 
 /** Short enough for the sheet to slide smoothly meanwhile. */
 const SLICE_MS = 8;
 
-type Task<Result> = (job: Job) => Promise<Result>;
+type SlicedTask<Result> = (job: Job) => Promise<Result>;
 
 /** Undefined until the task has ended. It is stopped when another takes its place, and held back while `isPaused`. */
-export function useJobResult<Result>(task: Task<Result> | undefined, isPaused: boolean) {
-  const [done, setDone] = useState<{ task: Task<Result>; result: Result } | null>(null);
+export function useJobResult<Result>(task: SlicedTask<Result> | undefined, isPaused: boolean) {
+  const [done, setDone] = useState<{ task: SlicedTask<Result>; result: Result } | null>(null);
   const isDone = done?.task === task;
 
   useEffect(() => {

@@ -11,5 +11,3 @@ export { OutOfMemoryError } from './surfaces';
 export { textCoverage, textPicture } from './textPixels';
 export type { TextPicture } from './textPixels';
 export type { Drawing } from './types';
-export { partition, runInSlices, visitAll } from './work';
-export type { Job, Report } from './work';

@@ -1,8 +1,7 @@
 import type { BoardItem } from '@/model';
 import type { Bounds } from '@/types';
 import { overlaps } from '@/utils/geometry';
-import type { Work } from '@/utils/tasks';
-import { partition, visitAll } from './work';
+import { partition, visitAll, type Work } from '@/utils/tasks';
 
 const SORTED_AT_ONCE = 512;
 

@@ -1,9 +1,8 @@
 import { Skia } from '@shopify/react-native-skia';
-import type { Work } from '@/utils/tasks';
+import { pause, runInSlices, type Work, type Job, type Report } from '@/utils/tasks';
 import { createPngCanvas } from './pngCanvas';
 import { makeSurface } from './surfaces';
 import type { Drawing, PngCanvas } from './types';
-import { pause, runInSlices, type Job, type Report } from './work';
 
 const BAND_PIXELS = 4_000_000;
 

@@ -1,7 +1,6 @@
 import type { SkCanvas, SkSurface } from '@shopify/react-native-skia';
 import type { Size } from '@/types';
-import type { Work } from '@/utils/tasks';
-import type { Report } from './work';
+import type { Work, Report } from '@/utils/tasks';
 
 /** Something to be painted off screen, `size` pixels large. */
 export type Drawing = {
