@@ -70,6 +70,21 @@ describe('gone means gone', () => {
     expectSound(sqlite);
   });
 
+  test('no stale copy is left in the pages that deleted boards shared with others', async () => {
+    const ids = Array.from({ length: 120 }, (_, index) => `b${index}`);
+    for (const id of ids) notebook.createBoard(board(id));
+    await notebook.flush();
+    await store.transaction(async () => {
+      for (let index = 0; index < 4800; index++) {
+        const text = label(scatteredId(index), saying(index % 2 ? SECRET : 'toast', Math.floor(index / 7)));
+        await store.saveItems(ids[index % ids.length], adding(text));
+      }
+    });
+    await Promise.all(ids.filter((_, index) => index % 2).map((id) => notebook.deleteBoard(id)));
+    await notebook.emptyDeleted();
+    expect(filesHold(file, SECRET)).toBe(false);
+  });
+
   test('text that was rubbed out goes when the board’s earlier versions are cleared', async () => {
     notebook.createBoard(board('b'));
     notebook.saveItems('b', adding(strokes(1500), shape('box', 'rect', labelled(SECRET))));

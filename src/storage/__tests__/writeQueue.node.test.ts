@@ -1,6 +1,15 @@
 import * as fc from 'fast-check';
 import { anyBoard, anyFolder, anyItem, anyNote, anyText, idFrom } from './support/arbitraries';
-import { allRows, contentsOf, openTestNotebook, settled, STORE_KINDS, withQuietClock } from './support/notebooks';
+import {
+  allRows,
+  backUp,
+  contentsOf,
+  openTestNotebook,
+  restore,
+  settled,
+  STORE_KINDS,
+  withQuietClock,
+} from './support/notebooks';
 import { adding, block, board, folder, idsOf, note, stroke } from './support/records';
 
 withQuietClock();
@@ -99,6 +108,33 @@ describe.each(STORE_KINDS)('the write queue over the %s store', (kind) => {
     notebook.saveItems('b', adding(stroke('s')));
     await jest.advanceTimersByTimeAsync(1000);
     expect(await storedItems()).toEqual(['later']);
+  });
+
+  test('what is typed while a note is being written is saved after it', async () => {
+    const { saveNote } = store;
+    jest.spyOn(store, 'saveNote').mockImplementationOnce((written) => {
+      notebook.saveNote(note('n', { title: 'Lab' }), 'typing');
+      return saveNote(written);
+    });
+    notebook.saveNote(note('n', { title: 'La' }), 'now');
+    await jest.advanceTimersByTimeAsync(800);
+    expect(await (await relaunch()).getNote('n')).toMatchObject({ title: 'Lab' });
+  });
+
+  test('a note waits for a new folder that could not be written, and so stays in it', async () => {
+    jest.spyOn(store, 'saveFolder').mockRejectedValueOnce(new Error('full'));
+    notebook.saveFolder(folder('f'));
+    notebook.saveNote(note('n', { folderId: 'f' }), 'now');
+    await jest.advanceTimersByTimeAsync(3000);
+    expect(await (await relaunch()).getNote('n')).toMatchObject({ folderId: 'f' });
+  });
+
+  test('a restore is refused while an unsaved edit could overwrite what it brings', async () => {
+    notebook.saveNote(note('n'), 'now');
+    const { text } = await backUp(notebook);
+    jest.spyOn(store, 'saveNote').mockRejectedValue(new Error('full'));
+    notebook.saveNote(note('n', { title: 'Spoilt' }), 'now');
+    await expect(restore(notebook, text)).rejects.toThrow('Free some space');
   });
 
   test('moving the view neither reorders the list nor reloads it', async () => {
