@@ -129,6 +129,17 @@ test('a sitting that adds a stroke to a large board does not copy the board', as
   expect(changes() - before).toBe(4);
 });
 
+test('a list’s versions are rebuilt from one reading of the board, however it changes meanwhile', async () => {
+  const { notebook, store } = await withBoard();
+  for (const id of ['a', 'b', 'c']) await sit(notebook, adding(stroke(id)));
+  const readings = jest.spyOn(store, 'loadItems');
+  const [newer, older] = await notebook.listVersions('b');
+  await notebook.loadVersion(older);
+  await sit(notebook, removing('a'), adding(stroke('d')));
+  expect(idsOf(byId((await notebook.loadVersion(newer)).items))).toEqual(['a', 'b']);
+  expect(readings).toHaveBeenCalledTimes(1);
+});
+
 test('through random sittings and kills, each version is the board as it was then', async () => {
   const anyEdit = fc.oneof(
     {

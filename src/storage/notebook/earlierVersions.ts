@@ -1,3 +1,5 @@
+import type { LoadedItems } from '@/model';
+import type { BoardVersion } from '@/types';
 import { toItemEdits, withEdits } from '../itemEdits';
 import type { Notebook } from '../Notebook';
 import { keptSince } from '../queue/createDeletions';
@@ -16,6 +18,8 @@ export function extendSitting({ sittings }: UnsavedEdits, boardId: string): void
 
 export function earlierVersionsOf(queue: WriteQueue, tidy: () => Promise<void>) {
   const { store, edits, status, inTurn, flush, announce } = queue;
+  /** The versions of one list share one reading of their board: any state later than theirs leads back to them. */
+  const readings = new WeakMap<BoardVersion, { board?: LoadedItems }>();
 
   function endSitting(boardId: string): void {
     const sitting = edits.sittings.get(boardId);
@@ -29,13 +33,17 @@ export function earlierVersionsOf(queue: WriteQueue, tidy: () => Promise<void>) 
     async listVersions(boardId) {
       await flush();
       const versions = await inTurn(() => store.listVersions(boardId));
+      const reading = {};
+      for (const version of versions) readings.set(version, reading);
       return versions.filter(({ replacedAt }) => replacedAt >= keptSince());
     },
 
     loadVersion: (version) =>
       inTurn(async () => {
         const reversal = await store.loadReversal(version);
-        return withEdits(await store.loadItems(version.boardId), toItemEdits(reversal));
+        const reading = readings.get(version) ?? {};
+        reading.board ??= await store.loadItems(version.boardId);
+        return withEdits(reading.board, toItemEdits(reversal));
       }),
 
     async copyVersion(version, copy) {
@@ -47,9 +55,8 @@ export function earlierVersionsOf(queue: WriteQueue, tidy: () => Promise<void>) 
     async clearVersions(boardId) {
       await inTurn(() => store.dropVersions(boardId));
       endSitting(boardId);
-      announce('versions');
+      announce('versions', 'erased');
       await tidy();
-      announce('erased');
     },
   } satisfies Partial<Notebook>;
 }

@@ -36,8 +36,9 @@ export function createTidying({ store, edits, deletions, status, inTurn, flush, 
   async function tidy(): Promise<void> {
     await saveNow();
     const due = deletions.all().filter(deletions.isDue);
+    const expired = due.filter(({ deletedAt }) => deletedAt !== FOR_GOOD);
     // A clock that is set back must not offer a half-erased board.
-    for (const record of due) deletions.set(record, FOR_GOOD);
+    for (const record of expired) deletions.set(record, FOR_GOOD);
     await saveNow();
     for (const record of due) await repeat(() => eraseSome(record));
     await repeat(() => store.sweepVersions(keptSince()));
@@ -46,7 +47,7 @@ export function createTidying({ store, edits, deletions, status, inTurn, flush, 
     await repeat(store.shrink);
     await repeat(store.scrub);
     if (status.hasSaveFailed()) await flush();
-    if (due.length > 0) announce('erased');
+    if (expired.length > 0) announce('erased');
   }
 
   return sharingRuns(createTurns(), () => status.watch(tidy()));
