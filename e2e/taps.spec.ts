@@ -102,7 +102,7 @@ test('a double tap on Save to files saves one file and leaves the selection alon
   await expect(control(page, 'Delete')).toBeVisible();
 });
 
-test('double taps on a swatch and on Done do nothing more, while a stroke elsewhere and each Undo count', async ({
+test('a double tap on a swatch leaves no dot, and a stroke begun elsewhere meanwhile is drawn', async ({
   page,
   touch,
 }) => {
@@ -112,19 +112,29 @@ test('double taps on a swatch and on Done do nothing more, while a stroke elsewh
   await inNoTime(page, async () => {
     await page.touchscreen.tap(swatch.x, swatch.y);
     await expect(page.getByTestId('tap-shield')).toBeVisible();
+    await page.clock.runFor(400);
+    await expect(page.getByRole('dialog')).toBeHidden();
     await touch.tap(swatch);
     await touch.stroke(line({ x: 60, y: 160 }, { x: 300, y: 170 }));
   });
   await expectItems(page, 1);
+});
 
-  const undo = await middleOf(control(page, 'Undo'));
+test('a double tap on Done does nothing more, while both taps on Undo count', async ({ page, touch }) => {
+  await openNewBoard(page);
+  await touch.stroke(line({ x: 60, y: 160 }, { x: 300, y: 170 }));
   await control(page, 'Text').tap();
+  const controls = async () => (await page.locator('body').ariaSnapshot()).match(/button ".*"/g);
+  await expect(control(page, 'Text')).toHaveAttribute('aria-pressed', 'true');
+  const before = await controls();
   await touch.tap({ x: 80, y: 300 });
   await page.getByRole('textbox').fill('Keep me');
-  await tapTwice(page, await middleOf(control(page, 'Done')), () => expect(control(page, 'Done')).toBeHidden());
+  const done = (await control(page, 'Done').boundingBox())!;
+  const overUndo = { x: done.x + done.width - 5, y: done.y + done.height / 2 };
+  await tapTwice(page, overUndo, () => expect(control(page, 'Done')).toBeHidden());
   await expectItems(page, 2);
-  await expect(page.getByRole('dialog')).toBeHidden();
+  expect(await controls()).toEqual(before);
 
-  await tapTwice(page, undo, () => expectItems(page, 1));
+  await tapTwice(page, await middleOf(control(page, 'Undo')), () => expectItems(page, 1));
   await expectItems(page, 0);
 });

@@ -43,29 +43,32 @@ export function OpenSheet({ open, title, onClose, onGone, children }: OpenSheetP
   return (
     <ModalLayer isActive={open} onClose={onClose}>
       <Backdrop isDimmed={open} onPress={onClose} />
-      <SlidingSheet
-        ref={sheet}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        enablePanDownToClose
-        enableContentPanningGesture={false}
-        keyboardBlurBehavior="restore"
-        animationConfigs={SLIDE}
-        topInset={insets.top}
-        maxDynamicContentSize={height - insets.top - 48}
-        style={{ marginHorizontal: Math.max(insets.left, insets.right, (width - widest) / 2) }}
-        backgroundComponent={SheetPaper}
-        handleComponent={SheetHandle}
-        onClose={() => onSwipedAway.current?.()}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View role="dialog" aria-label={title} className="px-5" style={{ paddingBottom: insets.bottom + 20 }}>
-            <SectionHeading title={title} />
-            {children}
-          </View>
-        </BottomSheetScrollView>
-      </SlidingSheet>
+      {/* A browser would scroll the sheet's frame to reach a control that is still sliding in, and leave it so. */}
+      <View pointerEvents="box-none" className="flex-1 web:[&>*]:!overflow-clip">
+        <SlidingSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          enableContentPanningGesture={false}
+          keyboardBlurBehavior="restore"
+          animationConfigs={SLIDE}
+          topInset={insets.top}
+          maxDynamicContentSize={height - insets.top - 48}
+          style={{ marginHorizontal: Math.max(insets.left, insets.right, (width - widest) / 2) }}
+          backgroundComponent={SheetPaper}
+          handleComponent={SheetHandle}
+          onClose={() => onSwipedAway.current?.()}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View role="dialog" aria-label={title} className="px-5" style={{ paddingBottom: insets.bottom + 20 }}>
+              <SectionHeading title={title} />
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </SlidingSheet>
+      </View>
     </ModalLayer>
   );
 }

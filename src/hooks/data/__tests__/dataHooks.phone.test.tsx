@@ -1,6 +1,7 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { useCallback } from 'react';
 import { output } from '@/platform/output';
+import { PreferencesProvider } from '@/providers/PreferencesProvider';
 import { openTestNotebook } from '@/storage/__tests__/support/notebooks';
 import { board, idsOf, note } from '@/storage/__tests__/support/records';
 import { useBackup, useNotebookQuery, usePagedRows } from '..';
@@ -83,7 +84,8 @@ test('a second tap starts no second backup, and one that cannot be saved is offe
   const deliver = jest.fn().mockRejectedValueOnce(new Error('denied')).mockResolvedValue('handed-over');
   const { stageFile } = output;
   jest.spyOn(output, 'stageFile').mockImplementation(async (...args) => ({ ...(await stageFile(...args)), deliver }));
-  const { result } = await renderHook(useBackup);
+  const { result } = await renderHook(useBackup, { wrapper: PreferencesProvider });
+  await waitFor(() => expect(result.current).toBeTruthy());
 
   await act(() => Promise.all([result.current.backUp(), result.current.backUp()]));
   expect(result.current).toMatchObject({ job: null, result: { title: "Couldn't save the backup" } });
