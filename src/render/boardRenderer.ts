@@ -33,7 +33,7 @@ export function createBoardRenderer(document: BoardDocument, initial: Outlook, d
   const freeRetired = () => retired.splice(0).forEach((image) => image.dispose());
 
   function handOver(items: readonly BoardItem[]) {
-    tiles.mark(items);
+    tiles.spoil(items);
     isHandingOver ||= items.length > 0;
   }
 
@@ -48,7 +48,8 @@ export function createBoardRenderer(document: BoardDocument, initial: Outlook, d
   }
 
   function hasWork(): boolean {
-    return selection.hasWork() || tiles.hasWork();
+    // While the board is still being read, only what is on screen is known.
+    return selection.hasWork() || (document.isWhole() ? tiles.hasWork() : !tiles.isSharp());
   }
 
   function deliverNews() {
@@ -72,15 +73,16 @@ export function createBoardRenderer(document: BoardDocument, initial: Outlook, d
     freeRetired();
   }
 
-  const unsubscribe = document.subscribe(({ before, after }, cause) => {
-    tiles.mark(shown.withoutReplaced(before));
-    tiles.mark(shown.withoutReplaced(after), cause === 'addition');
+  const unsubscribe = document.subscribe(({ before, after, filledIn = [] }, cause) => {
+    tiles.spoil(filledIn);
+    tiles.spoil(shown.withoutReplaced(before));
+    (cause === 'addition' ? tiles.add : tiles.spoil)(shown.withoutReplaced(after));
     isHandingOver = true;
     slices.schedule();
   });
 
   const display: Display = {
-    pretend: (change) => tiles.mark(shown.replace(change)),
+    pretend: (change) => tiles.spoil(shown.replace(change)),
     mark: (dragMarks) => overlay.update({ dragMarks }),
 
     select(items, selectionMarks) {

@@ -1,48 +1,61 @@
-import { BlendMode } from '@shopify/react-native-skia';
 import { PAPER_COLORS } from '@/constants';
+import { containsBounds } from '@/utils/geometry';
 import { viewThrough } from '../paint/screen';
-import { createCanvasLayer, PINNED, type CanvasLayer } from '../present/browser/canvasLayer';
+import type { PaintView } from '../paint/view';
+import { createCompositor } from '../present/browser/compositor';
+import { placeCels } from '../present/browser/placeCels';
 import { recordCels, type Recording } from '../present/recording.web';
-import { anchorOf } from '../present/sheet';
-import { sheetsInView, type Stage } from './stage';
+import { anchorOf, placeInView, windowOn } from '../present/sheet';
+import { areaAtZoom } from '../tiles/tilePlan';
+import { sheetsInView, sightOf, type Stage } from './stage';
 import { wetCels } from './wetInk';
 
-type Scenery = { readonly root: HTMLElement; layers: Map<string, CanvasLayer> };
+// While the zoom changes, the browser stretches the canvas this far before it is drawn again.
+const MOST_STRETCH = 1.5;
+// While it shrinks, the canvas takes in this much more than the screen, to last for several frames.
+const WIDENING = 1.25;
+// Fingers that pan waver by less.
+const CLEAR_SHRINKING = 0.99;
 
-const sceneries = new WeakMap<object, Scenery>();
+const presenters = new WeakMap<Stage<Recording>, () => void>();
 
-function sceneryOf(stage: Stage<Recording>, host: HTMLElement): Scenery {
-  const known = sceneries.get(stage);
-  if (known) return known;
-  const scenery = { root: document.createElement('div'), layers: new Map() };
-  scenery.root.style.cssText = PINNED;
-  host.replaceChildren(scenery.root);
-  sceneries.set(stage, scenery);
-  return scenery;
+function createPresenter(stage: Stage<Recording>, context: CanvasRenderingContext2D) {
+  const compose = createCompositor(context);
+  let drawn: { readonly view: PaintView; readonly zoom: number; readonly hasWetInk: boolean } | null = null;
+
+  function draw(view: PaintView) {
+    const pixels = windowOn(anchorOf(view), view);
+    const wet = stage.wet.map((ink) => ({
+      anchor: anchorOf(ink.view),
+      recording: recordCels(wetCels(ink), ink.brush),
+    }));
+    compose(placeCels([...sheetsInView(stage, view), ...wet], view, pixels), pixels, PAPER_COLORS[view.paper]);
+    return { view, zoom: stage.router.camera.zoom, hasWetInk: wet.length > 0 };
+  }
+
+  return () => {
+    const { screen } = stage;
+    const { camera, isZooming, heading } = sightOf(stage.router);
+    const view = viewThrough(camera, screen);
+    if (!drawn || drawn.hasWetInk || !(isZooming || heading)) drawn = draw(view);
+    else if (!containsBounds(drawn.view.area, view.area) || view.scale > drawn.view.scale * MOST_STRETCH) {
+      const wider = { ...view, area: areaAtZoom(camera, camera.zoom / WIDENING, screen), scale: view.scale / WIDENING };
+      drawn = draw(camera.zoom < drawn.zoom * CLEAR_SHRINKING ? wider : view);
+    }
+    // The canvas is laid out at its size in device pixels: one in CSS pixels would be rounded, and blur it.
+    const { x, y, stretch } = placeInView(anchorOf(drawn.view), view);
+    context.canvas.style.transform = `scale(${1 / screen.pixelRatio}) translate(${x}px, ${y}px) scale(${stretch})`;
+  };
 }
 
-/** The browser stacks and moves finished pixels itself, at a fraction of the cost of a WebGL frame. */
+/** The pixels are finished, so a 2D canvas shows them at a fraction of the cost of a WebGL frame. */
 export function showStage(stage: Stage<Recording>, viewId: number): void {
-  const host = document.getElementById(String(viewId));
-  if (!host) return;
-  const { screen } = stage;
-  const scenery = sceneryOf(stage, host);
-  const view = viewThrough(stage.router.camera, screen);
-  host.style.backgroundColor = PAPER_COLORS[screen.paper];
-  scenery.root.style.transform = `scale(${1 / screen.pixelRatio})`;
-
-  const wet = stage.wet.map((ink) => ({ anchor: anchorOf(ink.view), recording: recordCels(wetCels(ink), ink.brush) }));
-  const unused = scenery.layers;
-  scenery.layers = new Map();
-  [...sheetsInView(stage, view), ...wet].forEach((sheet, depth) => {
-    const { laying } = sheet.recording;
-    // A sheet takes over the canvases of the one most like it, which mostly hold its cels already.
-    let key = `${laying.blend} ${laying.blend === BlendMode.Src ? sheet.anchor.scale : laying.alpha}`;
-    while (scenery.layers.has(key)) key += '+';
-    const layer = unused.get(key) ?? createCanvasLayer(laying);
-    if (!unused.delete(key)) scenery.root.append(layer.element);
-    scenery.layers.set(key, layer);
-    layer.show(sheet, view, depth);
-  });
-  unused.forEach(({ element }) => element.remove());
+  if (!presenters.has(stage)) {
+    const context = document.querySelector<HTMLCanvasElement>(`#stage-${viewId}`)?.getContext('2d', { alpha: false });
+    if (!context) return;
+    presenters.set(stage, createPresenter(stage, context));
+    // A browser that is short of memory may throw a canvas's pixels away.
+    context.canvas.oncontextrestored = () => presenters.delete(stage) && showStage(stage, viewId);
+  }
+  presenters.get(stage)?.();
 }

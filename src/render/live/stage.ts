@@ -62,10 +62,16 @@ function dropWetInk(stage: Stage, isDropped: (wet: WetInk) => boolean): void {
   stage.wet = stage.wet.filter((wet) => !isDropped(wet));
 }
 
+function isZooming({ contacts, motion }: Router): boolean {
+  'worklet';
+  return contacts.length > 1 || motion?.kind === 'wheel';
+}
+
 export function feedStage(stage: Stage, input: TouchInput, time: number): void {
   'worklet';
   const { router } = stage;
   const { camera, ink } = router;
+  const wasZooming = isZooming(router);
   routeTouch(router, input, time);
   // A stroke that is held is replaced by its shape, under the same serial.
   const brush = stage.wet.find((wet) => wet.ink.serial === router.ink?.serial)?.brush ?? stage.brush;
@@ -76,7 +82,7 @@ export function feedStage(stage: Stage, input: TouchInput, time: number): void {
     stage.wet.push(startWetInk(router.ink, brush, viewThrough(router.camera, stage.screen)));
   }
   const hasInkChanged = router.ink !== ink || (!!ink && (input.type !== 'tick' || router.gestures.length > 0));
-  stage.isStale ||= hasInkChanged || router.camera !== camera;
+  stage.isStale ||= hasInkChanged || router.camera !== camera || (wasZooming && !isZooming(router));
 }
 
 function replaced<List extends readonly Sheet<Recording>[]>(old: List, next: List | null): List {
@@ -101,12 +107,13 @@ export function receiveDelivery(stage: Stage, delivery: Delivery): void {
   stage.isStale ||= !unseenFrom || unseenFrom.x !== x || unseenFrom.y !== y || unseenFrom.zoom !== zoom;
 }
 
-export function sightOf({ camera, motion, phase, contacts }: Router): Sight {
+export function sightOf(router: Router): Sight {
   'worklet';
+  const { camera, motion, phase } = router;
   return {
     camera,
     heading: motion?.kind === 'flight' ? motion.to : null,
-    isZooming: contacts.length > 1 || motion?.kind === 'wheel',
+    isZooming: isZooming(router),
     isMoving: phase === 'navigate' || motion !== null,
     isTouching: phase !== 'idle',
   };

@@ -4,7 +4,7 @@ import { radiusAt, traceCurve, type Polyline } from '@/model';
 import { createPaint, type Brush } from '../paint/brush';
 import { CURVE_TOLERANCE, type PaintView } from '../paint/view';
 import type { Cel } from '../present/sheet';
-import { paintOverPatch, patchesUnder, type Patch, type Patches } from './wetPatches';
+import { paintOverPatch, PATCH_PIXELS, patchesUnder, type Patch, type Patches } from './wetPatches';
 
 /**
  * A stroke that the tiles do not show yet. It is painted solid into small patches on the CPU, like the tiles it will
@@ -79,7 +79,7 @@ export function wetCels(wet: WetInk): Cel[] {
   const cels: Cel[] = [];
   wet.patches.forEach(({ x, y, baked, withTail }) => {
     const image = withTail ?? baked;
-    if (image) cels.push({ image, x, y });
+    if (image) cels.push({ image, x, y, side: PATCH_PIXELS });
   });
   return cels;
 }

@@ -6,7 +6,7 @@ import { copyImage } from '../paint/copyImage';
 import { createSurface } from '../paint/createSurface';
 import { EDGE_BLEED, type PaintView } from '../paint/view';
 
-const PATCH_PIXELS = 128;
+export const PATCH_PIXELS = 128;
 
 /** A square of the screen that a live stroke has reached. `withTail` is `baked` plus the part still moving. */
 export type Patch = { readonly x: number; readonly y: number; baked: SkImage | null; withTail: SkImage | null };

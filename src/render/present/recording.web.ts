@@ -1,18 +1,19 @@
-import { BlendMode, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
+import { BlendMode, type SkCanvas } from '@shopify/react-native-skia';
 import type { Size } from '@/types';
 import { createSurface } from '../paint/createSurface.web';
+import type { CelImage } from './browser/bitmaps';
 import { cutOut } from './browser/imageData';
 import type { Cel, Laying } from './sheet';
 
-/** Each cel becomes a canvas, which the browser moves and stacks. */
-export type Recording = { readonly cels: readonly Cel<SkImage | ImageData>[]; readonly laying: Laying };
+export type Recording = { readonly cels: readonly Cel<CelImage>[]; readonly laying: Laying };
 
 const PIECE_PIXELS = 128;
 
 export const recordCels = (cels: readonly Cel[], laying: Laying): Recording => ({ cels, laying });
 
 /** Marks are mostly empty space, so only the pieces that hold something go to the browser. */
-export function recordDrawing(draw: (canvas: SkCanvas) => void, { width, height }: Size): Recording {
+export function recordDrawing(draw: (canvas: SkCanvas) => void, size: Size): Recording {
+  const [width, height] = [size.width, size.height].map((length) => Math.ceil(length / PIECE_PIXELS) * PIECE_PIXELS);
   const cels: Cel<ImageData>[] = [];
   const surface = createSurface(width, height);
   if (surface) {
@@ -20,8 +21,8 @@ export function recordDrawing(draw: (canvas: SkCanvas) => void, { width, height 
     const pixels = surface.pixels();
     for (let y = 0; y < height; y += PIECE_PIXELS) {
       for (let x = 0; x < width; x += PIECE_PIXELS) {
-        const image = cutOut(pixels, width, { x, y, width: PIECE_PIXELS, height: PIECE_PIXELS });
-        if (image) cels.push({ image, x, y });
+        const image = cutOut(pixels, width, y * width + x, PIECE_PIXELS);
+        if (image) cels.push({ image, x, y, side: PIECE_PIXELS });
       }
     }
     surface.dispose();

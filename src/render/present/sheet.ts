@@ -2,8 +2,13 @@ import type { BlendMode, SkImage } from '@shopify/react-native-skia';
 import type { Bounds } from '@/types';
 import type { PaintView } from '../paint/view';
 
-/** A finished image, at whole pixels of its sheet. */
-export type Cel<Image = SkImage> = { readonly image: Image; readonly x: number; readonly y: number };
+/** A finished square image, at whole pixels of its sheet. */
+export type Cel<Image = SkImage> = {
+  readonly image: Image;
+  readonly x: number;
+  readonly y: number;
+  readonly side: number;
+};
 
 /** How a sheet's cels go onto what lies beneath. `Src` is for opaque ones. */
 export type Laying = { readonly alpha: number; readonly blend: BlendMode };

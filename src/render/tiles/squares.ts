@@ -6,6 +6,7 @@ export type Square = { readonly column: number; readonly row: number; readonly a
 // A share of a square, far less than a pixel, by which rounding may take an edge past it.
 const SLIVER = 1e-4;
 const PATCHES_ACROSS = 12;
+export const MOST_PATCHES = PATCHES_ACROSS ** 2;
 
 /** The first and last column and row of the squares that cover `area`. */
 export function squareRange({ minX, minY, maxX, maxY }: Bounds, side: number): number[] {
@@ -26,11 +27,11 @@ export function squaresOver(area: Bounds, side: number): Square[] {
 
 /** A few boxes that together cover these, however many they are. */
 export function patchesOver(boxes: readonly Bounds[]): readonly Bounds[] {
-  const all = boxes.length > PATCHES_ACROSS ** 2 && unionOf(boxes);
+  const all = boxes.length > MOST_PATCHES && unionOf(boxes);
   if (!all) return boxes;
   const { minX, minY } = all;
   const side = (Math.max(all.maxX - minX, all.maxY - minY) + 1) / PATCHES_ACROSS;
-  const groups = Array.from({ length: PATCHES_ACROSS ** 2 }, (): Bounds[] => []);
+  const groups = Array.from({ length: MOST_PATCHES }, (): Bounds[] => []);
   for (let i = 0; i < boxes.length; i++) {
     const box = boxes[i];
     groups[(((box.minY - minY) / side) | 0) * PATCHES_ACROSS + (((box.minX - minX) / side) | 0)].push(box);

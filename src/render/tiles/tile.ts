@@ -49,7 +49,8 @@ export function* repaintTile(tile: Tile, screen: Screen, { artwork, farCells, wo
 
   const damage = image ? tile.damage : area;
   const isWhole = !!damage && containsBounds(damage, area);
-  const part = inflate(intersectionOf(damage ?? area, inflate(area, bleed)), isWhole ? bleed : 2 * bleed + 1 / scale);
+  const nearDamage = intersectionOf(damage ?? area, inflate(area, bleed));
+  const part = inflate(nearDamage, isWhole ? bleed : 2 * bleed + 1 / scale);
   const itemsIn: ItemSource = damage ? artwork.itemsIn : (within) => additions.filter((item) => overlaps(item, within));
   const view = viewOf(area, scale, screen);
   tile.damage = null;
@@ -65,7 +66,7 @@ export function* repaintTile(tile: Tile, screen: Screen, { artwork, farCells, wo
 
     // Painting inside a clip would shade edges differently, so the undamaged pixels are put back instead.
     if (image && damage && !isWhole) {
-      canvas.clipRect(touchedPixels(damage, view), ClipOp.Difference, false);
+      canvas.clipRect(touchedPixels(nearDamage, view), ClipOp.Difference, false);
       copyImage(canvas, image);
     }
     tile.image = surface.makeImageSnapshot();

@@ -2,11 +2,12 @@ import { BlendMode } from '@shopify/react-native-skia';
 import { ZOOM_RANGE } from '@/constants';
 import { byDepth } from '@/engine';
 import type { BoardItem } from '@/model';
+import type { Bounds } from '@/types';
 import { inflate } from '@/utils/geometry';
 import { looksAlike } from '../paint/screen';
 import type { Artwork } from './artwork';
 import { createFarCells } from './farCells';
-import { patchesOver } from './squares';
+import { MOST_PATCHES, patchesOver } from './squares';
 import { isCurrent, repaintTile, TILE_PIXELS, type Tile, type Workshop } from './tile';
 import { createTileCache } from './tileCache';
 import { areaAtZoom, planTiles, type Outlook, type TilePlan } from './tilePlan';
@@ -42,18 +43,26 @@ export function createTileLayer(artwork: Artwork, initial: Outlook, workshop: Wo
     return plan.nearby.find(isDue) ?? (sight.isMoving ? undefined : plan.backdrop.find(isDue));
   }
 
+  /** Marks where items came or went. */
+  function spoil(boxes: readonly Bounds[]) {
+    const patches = patchesOver(boxes);
+    farCells.forget(patches);
+    cache.spoil(patches);
+    begun = undefined;
+  }
+
   return {
+    spoil,
     isSharp,
     hasWork: () => nextTile() !== undefined,
     /** Whether anything has changed since the last recording, and whether it shows. */
     news: () => news,
 
-    /** Marks where items came or went. */
-    mark(items: readonly BoardItem[], areOnTop = false): void {
-      const patches = patchesOver(items);
-      farCells.forget(patches);
-      if (areOnTop && patches === items) cache.add([...items].sort(byDepth));
-      else cache.spoil(patches);
+    /** For items that came on top of all others. */
+    add(items: readonly BoardItem[]): void {
+      if (items.length > MOST_PATCHES) return spoil(items);
+      farCells.forget(items);
+      cache.add([...items].sort(byDepth));
       begun = undefined;
     },
 

@@ -26,7 +26,12 @@ export function recordLevel(tiles: readonly Tile[], scale: number, region: Bound
   const spots: number[] = [];
   tiles.forEach((tile) => {
     if (tile.scale !== scale || !tile.image || !overlaps(tile.area, region)) return;
-    const cel = { image: tile.image, x: tile.column * TILE_PIXELS - left, y: tile.row * TILE_PIXELS - top };
+    const cel = {
+      image: tile.image,
+      x: tile.column * TILE_PIXELS - left,
+      y: tile.row * TILE_PIXELS - top,
+      side: TILE_PIXELS,
+    };
     cels.push(cel);
     spots.push(cel.x, cel.y);
   });

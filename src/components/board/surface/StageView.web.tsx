@@ -3,12 +3,14 @@ import type { StageViewProps } from './StageView';
 
 let viewCount = 0;
 
-/** The frame loop finds this element by its id and fills it with canvases, which take no touches. */
+/** The frame loop finds the canvas by its id, and sizes it. */
 export function StageView({ ref }: StageViewProps) {
   const [viewId] = useState(() => ++viewCount);
   useImperativeHandle(ref, () => ({ viewId: () => viewId }));
 
   return (
-    <div id={String(viewId)} style={{ position: 'absolute', inset: 0, contain: 'strict', pointerEvents: 'none' }} />
+    <div style={{ position: 'absolute', inset: 0, contain: 'strict', pointerEvents: 'none' }}>
+      <canvas id={`stage-${viewId}`} style={{ position: 'absolute', left: 0, transformOrigin: '0 0' }} />
+    </div>
   );
 }
