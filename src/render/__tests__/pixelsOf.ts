@@ -12,7 +12,10 @@ export function pixelsOf(width, draw, height = width) {
 
   return {
     data,
-    at: (x, y) => [0, 1, 2].map((channel) => data[(y * width + x) * 4 + channel]),
+    at(x, y) {
+      const first = (y * width + x) * 4;
+      return [data[first], data[first + 1], data[first + 2]];
+    },
     /** How many channel values differ from another picture's by more than `tolerance`. */
     differences(other, tolerance = 0) {
       let count = 0;
