@@ -19,12 +19,12 @@ const GESTURES: Tip[] = [
 ];
 
 const toolKeys = TOOL_NAMES.map((tool) => `${TOOL_KEYS[tool].toUpperCase()} ${TOOL_LABELS[tool].toLowerCase()}`);
-const KEYS: Tip = {
+const SHORTCUTS: Tip = {
   icon: 'keyboard',
   title: 'Keys',
   how: `${toolKeys.join(', ')}. Ctrl or ⌘ with Z, Y, C, X, V, A or D.`,
 };
-const TIPS = Platform.OS === 'web' ? [...GESTURES, KEYS] : GESTURES;
+const TIPS = Platform.OS === 'web' ? [...GESTURES, SHORTCUTS] : GESTURES;
 
 type GesturesSheetProps = { open: boolean; onClose: () => void };
 
