@@ -17,7 +17,7 @@ import { createResources } from './resources';
 /** The share of a page's progress that tracing stands for; the rest is deflating. */
 const TRACING_SHARE = 0.6;
 /** In bytes: about a slice's worth where there is no JIT. */
-const DEFLATED_AT_ONCE = 16_384;
+const DEFLATED_AT_ONCE = 8192;
 
 export function* writePdf(
   title: string,

@@ -13,7 +13,7 @@ export type ExportFailure =
   | { readonly cause: 'unsaved' | 'unshared'; readonly tryAgain: () => void };
 
 /** The sheet only has to answer Cancel, so the slices can be long. */
-const SLICE_MS = 20;
+const SLICE_MS = 16;
 
 /** Each report draws a frame, which takes time from the export. */
 const REPORT_EVERY_MS = 250;
