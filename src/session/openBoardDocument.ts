@@ -1,12 +1,15 @@
-import { createDocument, putting, removing, writesFor, type BoardDocument } from '@/engine';
+import { COORDINATE_LIMIT } from '@/constants';
+import { createDocument, putting, removing, writesFor, type BoardDocument, type Scene } from '@/engine';
+import { isSameItem, type BoardItem } from '@/model';
 import type { Notebook } from '@/storage';
 import type { Bounds } from '@/types';
+import { inflate, overlaps } from '@/utils/geometry';
 import { createTurns } from '@/utils/tasks';
 import { inSlices, measuredAfresh, readBoardItems } from './readBoardItems';
 
 type Request = {
   readonly boardId: string;
-  /** What the first view will show. */
+  /** What the first view's tiles will show. */
   readonly area: Bounds;
   /** Called once. A large board is not whole yet. */
   onShow(document: BoardDocument): void;
@@ -14,6 +17,27 @@ type Request = {
 
 // A board that is opened again at once must be read after the strokes that waited for its last opening.
 const inTurn = createTurns();
+
+const EVERYWHERE = inflate({ minX: 0, minY: 0, maxX: 0, maxY: 0 }, 2 * COORDINATE_LIMIT);
+
+const allAround = ({ minX, minY, maxX, maxY }: Bounds) =>
+  [{ maxX: minX }, { maxY: minY }, { minX: maxX }, { minY: maxY }].map((side) => ({ ...EVERYWHERE, ...side }));
+
+/** Makes the scene hold just these items, and says whether `area` is as it was. */
+async function fillScene(scene: Scene, items: readonly BoardItem[], area: Bounds): Promise<boolean> {
+  const unmatched = new Map(scene.items().map((item) => [item.id, item]));
+  let isUnchanged = true;
+  await inSlices(items, (batch) => {
+    scene.apply(putting(batch));
+    for (const item of batch.filter((each) => overlaps(each, area))) {
+      const glimpsed = unmatched.get(item.id);
+      if (glimpsed && isSameItem(glimpsed, item)) unmatched.delete(item.id);
+      else isUnchanged = false;
+    }
+  });
+  scene.apply(removing([...unmatched.values()].filter((glimpsed) => scene.get(glimpsed.id) === glimpsed)));
+  return isUnchanged && unmatched.size === 0;
+}
 
 async function open(notebook: Notebook, { boardId, area, onShow }: Request) {
   notebook.beginSitting(boardId);
@@ -24,13 +48,8 @@ async function open(notebook: Notebook, { boardId, area, onShow }: Request) {
   if (glimpse) onShow(document);
 
   const { items, unreadable } = await readBoardItems(notebook, boardId);
-  const goneSince = new Map(removing(glimpse ?? []));
-  await inSlices(items, (batch) => {
-    document.scene.apply(putting(batch));
-    batch.forEach(({ id }) => goneSince.delete(id));
-  });
-  document.scene.apply(goneSince);
-  document.complete({ before: glimpse ?? [], after: items });
+  const isViewUnchanged = await fillScene(document.scene, items, area);
+  document.complete({ before: [], after: [], filledIn: isViewUnchanged ? allAround(area) : [EVERYWHERE] });
   if (!glimpse) onShow(document);
   return { unreadable };
 }

@@ -6,6 +6,10 @@ import { useToast } from '@/providers/ToastProvider';
 import { openBoardDocument } from '@/session';
 import type { Board } from '@/types';
 import { countOf } from '@/utils/format';
+import { inflate } from '@/utils/geometry';
+
+// In screen pixels: how far the tiles at the screen's edges may reach past it.
+const TILE_OVERHANG = 132;
 
 type Opened = {
   readonly board: Board | null;
@@ -29,7 +33,7 @@ export function useOpenBoard(id: string) {
       show({ board, problem: board ? null : 'missing' });
       if (!board || !isOpen) return;
       const window = Dimensions.get('window');
-      const area = visibleArea(fromStoredView(board, window), window);
+      const area = inflate(visibleArea(fromStoredView(board, window), window), TILE_OVERHANG / board.zoom);
       const onShow = (document: BoardDocument) => show({ document });
       const { unreadable } = await openBoardDocument(notebook, { boardId: id, area, onShow });
       if (isOpen && unreadable > 0) toast(`${countOf(unreadable, 'item')} couldn't be read and will be left as stored`);
