@@ -2,6 +2,8 @@ import type { ThumbnailStore } from './types';
 
 const CACHE = 'thumbnails';
 const NAME_HEADER = 'x-file-name';
+/** An image view may have been given the address and not have loaded it yet. */
+const RELEASE_AFTER_MS = 10_000;
 
 const keyOf = (folder: string) => `/thumbnails/${folder}`;
 const shown = new Map<string, { file: string; uri: Promise<string | null> }>();
@@ -14,7 +16,7 @@ async function read(folder: string, file: string) {
 function release(folder: string) {
   const old = shown.get(folder);
   shown.delete(folder);
-  old?.uri.then((uri) => uri && URL.revokeObjectURL(uri)).catch(() => {});
+  old?.uri.then((uri) => uri && setTimeout(() => URL.revokeObjectURL(uri), RELEASE_AFTER_MS)).catch(() => {});
 }
 
 export const thumbnailStore: ThumbnailStore = {
