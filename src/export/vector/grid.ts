@@ -1,11 +1,9 @@
+import type { PaintView } from '@/render/paint/view';
 import { areaOf, type Page } from '@/render/snapshot';
-import type { Bounds, Paper } from '@/types';
+import type { Paper } from '@/types';
 
 /** Vector files give points as whole steps from the page's top left, `scale` of them to a unit of the board. */
-export type Grid = {
-  readonly area: Bounds;
-  readonly scale: number;
-  readonly paper: Paper;
+export type Grid = PaintView & {
   /** In units: no line is drawn thinner. */
   readonly thinnest: number;
 };
