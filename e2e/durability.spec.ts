@@ -16,7 +16,7 @@ import type { Device } from './support/device';
 import { openExport, savePng } from './support/exports';
 import { times } from './support/killScenarios';
 import { line } from './support/paths';
-import { openRecentlyDeleted, readyToEmpty, removeBoard } from './support/removing';
+import { expectThumbnails, openRecentlyDeleted, readyToEmpty, removeBoard } from './support/removing';
 import { seed, type Seed } from './support/seed';
 import { expect, test } from './support/test';
 import { createTouch } from './support/touch';
@@ -71,7 +71,7 @@ test('Delete for good leaves no trace in the database, its journal or the thumbn
   await control(page, 'Delete').click();
   await tab(page, 'Boards').click();
   const thumbnails = () => page.evaluate(async () => (await (await caches.open('thumbnails')).keys()).length);
-  await expect.poll(thumbnails).toBe(2);
+  await expectThumbnails(page, 2);
   await removeBoard(page, new RegExp(`^${SECRET}`));
   await openRecentlyDeleted(page);
   const empty = await readyToEmpty(page);

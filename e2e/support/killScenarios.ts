@@ -5,7 +5,7 @@ import { expectItems } from './board';
 import { control } from './control';
 import { count, valueOf } from './database';
 import { line } from './paths';
-import { openRecentlyDeleted, readyToEmpty, removeBoard } from './removing';
+import { expectThumbnails, openRecentlyDeleted, readyToEmpty, removeBoard } from './removing';
 import { backupText, pickBackup, type Seed } from './seed';
 import { createTouch } from './touch';
 
@@ -165,6 +165,7 @@ export const SCENARIOS: Record<string, Scenario> = {
     route: '/boards',
     windowMs: 400,
     async prepare(page) {
+      await expectThumbnails(page, 1);
       await removeBoard(page, /^Term/);
       await openRecentlyDeleted(page);
       return readyToEmpty(page);

@@ -1,5 +1,8 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { control } from './control';
+
+export const expectThumbnails = (page: Page, count: number) =>
+  expect(page.locator('img[src^="blob:"]')).toHaveCount(count);
 
 /** From the boards list. */
 export async function removeBoard(page: Page, title: RegExp) {
