@@ -13,10 +13,14 @@ export type FieldRun = { text: string; readonly fontFamily: string };
  */
 export function fieldRuns(text: string, { hand, sans }: FieldFaces): FieldRun[] {
   const runs: FieldRun[] = [];
+  // Each distinct character is looked up once, since a look-up is a call into Skia.
+  const faces: Partial<Record<string, string>> = {};
+  const faceOf = (character: string) =>
+    (faces[character] ??= !covers('hand', character.normalize()) && covers('sans', character) ? sans : hand);
   for (const piece of splitByFamilies('hand', text, [])) {
     const installed = piece.families.find((family) => fallbacks.installed.includes(family));
     for (const { segment } of graphemeSegments(piece.text)) {
-      const fontFamily = installed ?? (!covers('hand', segment.normalize()) && covers('sans', segment) ? sans : hand);
+      const fontFamily = installed ?? faceOf(segment);
       const last = runs.at(-1);
       if (last?.fontFamily === fontFamily) last.text += segment;
       else runs.push({ text: segment, fontFamily });
