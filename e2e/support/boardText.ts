@@ -2,15 +2,15 @@ import { expect, type Page } from '@playwright/test';
 import { PAPER_COLORS } from '@/constants';
 import { OPEN_CANVAS } from './board';
 import { control } from './control';
-import { around, readScreen, unlike, type Pixels } from './pixels';
+import { around, like, readScreen, unlike, type Pixels } from './pixels';
 
 export const textField = (page: Page) => page.getByRole('textbox', { name: 'Board text' });
 
-const SOLID_INK = unlike(PAPER_COLORS.light, 150);
+const SOLID_INK = like('#26201A', 60);
 const ANY_INK = unlike(PAPER_COLORS.light, 60);
 
 /** How many spots of ink in either picture have none near them in the other. */
-export function strayInk(one: Pixels, other: Pixels) {
+function strayInk(one: Pixels, other: Pixels) {
   const strays = (from: Pixels, to: Pixels, x: number, y: number) =>
     SOLID_INK(from.at({ x, y })) && to.count(ANY_INK, around({ x, y }, 2)) === 0;
   let count = 0;
@@ -25,7 +25,9 @@ export function strayInk(one: Pixels, other: Pixels) {
 /** Finishes the open text, and expects the board to paint it just where the field showed it. */
 export async function expectNoJump(page: Page) {
   await page.evaluate(() => document.fonts.ready);
-  const typed = await readScreen(page);
+  let typed = await readScreen(page);
+  // The board beneath the field can be a frame behind.
+  await expect.poll(async () => strayInk(typed, (typed = await readScreen(page)))).toBe(0);
   expect(typed.count(SOLID_INK, OPEN_CANVAS)).toBeGreaterThan(200);
   await control(page, 'Done').tap();
   await expect(textField(page)).toBeHidden();
