@@ -22,7 +22,7 @@ export function createBoardRenderer(document: BoardDocument, initial: Outlook, d
   const slices = createSlices({ step, hasWork, afterSlice: deliverNews });
   const workshop = { retire: (image: SkImage) => retired.push(image), onOutOfMemory: slices.backOff };
   const shown = createStandIns(document.scene);
-  const tiles = createTileLayer({ itemsIn: shown.query, paint: paintItems, bleed: EDGE_BLEED }, outlook, workshop);
+  const tiles = createTileLayer({ ...shown, paint: paintItems, bleed: EDGE_BLEED }, outlook, workshop);
   const selection = createSelectionLayer(outlook, workshop, conceal);
   const overlay = createOverlayLayer();
   const ink = { committed: 0, delivered: 0 };

@@ -12,11 +12,13 @@ export type ItemSource = (area: Bounds) => readonly BoardItem[];
 /** What a layer of tiles shows. */
 export type Artwork = {
   readonly itemsIn: ItemSource;
+  /** False only where there is nothing to paint. */
+  hasItemIn(area: Bounds): boolean;
   paint(canvas: SkCanvas, items: readonly BoardItem[], view: PaintView): void;
   /** How many pixels past an item's bounds `paint` can reach. */
   readonly bleed: number;
-  /** For a layer with no paper of its own, which lies over others. */
-  readonly sheer?: { readonly laying: Laying; hasItemIn(area: Bounds): boolean };
+  /** How it lies over other layers, if it has no paper of its own. */
+  readonly sheer?: Laying;
 };
 
 export function* paintInBatches(

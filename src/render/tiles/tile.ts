@@ -23,6 +23,8 @@ export type Tile = Square & {
   /** New items that only need painting over the image. */
   additions: BoardItem[];
   job: Work | null;
+  /** It has no image, and had no ink when it was last looked at. */
+  isBlank: boolean;
 };
 
 /** What all of a board's layers share. */
@@ -40,10 +42,6 @@ export const isCurrent = (tile: Tile) => !tile.damage && !tile.job && tile.addit
 export function* repaintTile(tile: Tile, screen: Screen, { artwork, farCells, workshop }: Easel): Work {
   const { image, additions, area, scale } = tile;
   const bleed = artwork.bleed / scale;
-  if (artwork.sheer?.hasItemIn(inflate(area, bleed)) === false) {
-    tile.damage = null;
-    return;
-  }
   const surface = createSurface(TILE_PIXELS, TILE_PIXELS);
   if (!surface) return workshop.onOutOfMemory();
 
@@ -55,6 +53,7 @@ export function* repaintTile(tile: Tile, screen: Screen, { artwork, farCells, wo
   const view = viewOf(area, scale, screen);
   tile.damage = null;
   tile.additions = [];
+  tile.isBlank = false;
 
   try {
     const canvas = surface.getCanvas();

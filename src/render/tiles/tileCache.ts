@@ -13,7 +13,17 @@ export function createTileCache({ retire }: Workshop) {
 
   function tileAt(scale: number, { column, row, area }: Square): Tile {
     const key = `${scale} ${column} ${row}`;
-    const tile = tiles.get(key) ?? { scale, column, row, area, image: null, damage: area, additions: [], job: null };
+    const tile = tiles.get(key) ?? {
+      scale,
+      column,
+      row,
+      area,
+      image: null,
+      damage: area,
+      additions: [],
+      job: null,
+      isBlank: false,
+    };
     tiles.delete(key);
     tiles.set(key, tile);
     return tile;
@@ -38,6 +48,7 @@ export function createTileCache({ retire }: Workshop) {
   function spoil(tile: Tile, patches: readonly Bounds[]) {
     tile.damage = unionOf(patches.concat(tile.additions, tile.damage ?? []));
     tile.additions = [];
+    tile.isBlank = false;
   }
 
   return {

@@ -4,6 +4,7 @@ import { byDepth } from '@/engine';
 import type { BoardItem } from '@/model';
 import type { Bounds } from '@/types';
 import { inflate } from '@/utils/geometry';
+import type { Work } from '@/utils/tasks';
 import { looksAlike } from '../paint/screen';
 import type { Artwork } from './artwork';
 import { createFarCells } from './farCells';
@@ -13,13 +14,11 @@ import { createTileCache } from './tileCache';
 import { areaAtZoom, planTiles, type Outlook, type TilePlan } from './tilePlan';
 import { recordLevel, scalesAtHand, type TileSheet } from './tileSheets';
 
-// Tiles kept beyond those in use, for panning or zooming back: 24 MB.
-const SPARE_TILES = 96;
 const OPAQUE = { alpha: 1, blend: BlendMode.Src };
 
 export type TileLayer = ReturnType<typeof createTileLayer>;
 
-const isDue = (tile: Tile) => !isCurrent(tile);
+const lacksInk = (tile: Tile) => !tile.isBlank && !isCurrent(tile);
 const tilesOf = ({ nearby, backdrop }: TilePlan) => nearby.concat(backdrop);
 
 /** Keeps an artwork painted around the view: decides which tile to paint next, and records what there is to show. */
@@ -34,13 +33,21 @@ export function createTileLayer(artwork: Artwork, initial: Outlook, workshop: Wo
   let news: 'none' | 'offScreen' | 'onScreen' = 'none';
   let begun: Tile | undefined;
 
-  const isSharp = () => plan.visible.every(isCurrent);
+  // Paper alone is worth a tile only at the view's own scale.
+  const isDue = sheer ? lacksInk : (tile: Tile) => !isCurrent(tile);
+  const isSharp = () => !plan.visible.some(isDue);
 
   function nextTile(): Tile | undefined {
     const onScreen = plan.visible.find(isDue);
     // Off-screen work waits for the tool to lift or the zoom to settle; a pan needs the tiles just ahead of it.
     if (onScreen || sight.isZooming || (sight.isTouching && !sight.isMoving)) return onScreen;
-    return plan.nearby.find(isDue) ?? (sight.isMoving ? undefined : plan.backdrop.find(isDue));
+    return plan.nearby.find(isDue) ?? (sight.isMoving ? undefined : plan.backdrop.find(lacksInk));
+  }
+
+  function* bringUpToDate(tile: Tile): Work {
+    tile.isBlank = !tile.image && !artwork.hasItemIn(inflate(tile.area, artwork.bleed / tile.scale));
+    const needsPaper = !sheer && tile.scale === plan.scale;
+    if (needsPaper || !tile.isBlank) yield* repaintTile(tile, screen, { artwork, farCells, workshop });
   }
 
   /** Marks where items came or went. */
@@ -84,7 +91,7 @@ export function createTileLayer(artwork: Artwork, initial: Outlook, workshop: Wo
     step(): boolean {
       const tile = (begun ??= nextTile());
       if (!tile) return false;
-      tile.job ??= repaintTile(tile, screen, { artwork, farCells, workshop });
+      tile.job ??= bringUpToDate(tile);
       if (!tile.job.next().done) return true;
       tile.job = null;
       begun = undefined;
@@ -96,7 +103,8 @@ export function createTileLayer(artwork: Artwork, initial: Outlook, workshop: Wo
     record(): TileSheet[] {
       news = 'none';
       if (!sheer || isSharp()) lastSharp = plan;
-      cache.retain(new Set(tilesOf(plan).concat(lastSharp.nearby)), sheer ? 0 : SPARE_TILES);
+      // One more screenful is kept, for panning or zooming back.
+      cache.retain(new Set(tilesOf(plan).concat(lastSharp.nearby)), sheer ? 0 : plan.visible.length);
       // Reaches as far as the camera could get before the next recording.
       const margin = (2 * TILE_PIXELS) / (ZOOM_RANGE.min * screen.pixelRatio);
       const region = inflate(areaAtZoom(sight.camera, ZOOM_RANGE.min, screen), margin);
@@ -104,7 +112,7 @@ export function createTileLayer(artwork: Artwork, initial: Outlook, workshop: Wo
       const scales = sheer
         ? [lastSharp.scale]
         : scalesAtHand(tiles, sight.heading ? sight.camera.zoom * screen.pixelRatio : plan.scale);
-      return scales.map((scale) => recordLevel(tiles, scale, region, sheer?.laying ?? OPAQUE));
+      return scales.map((scale) => recordLevel(tiles, scale, region, sheer ?? OPAQUE));
     },
 
     dispose(): void {

@@ -3,6 +3,8 @@ import { imageDataOf } from './imageData';
 
 export type CelImage = SkImage | ImageData;
 
+const MOST_SPARES = 24;
+
 /** The browser's copies of the images on screen. Those that leave it hand their canvases on. */
 export function createBitmaps() {
   const inUse = new Map<CelImage, { readonly canvas: OffscreenCanvas; readonly spares: OffscreenCanvas[] }>();
@@ -22,7 +24,7 @@ export function createBitmaps() {
 
     release(image: CelImage): void {
       const known = inUse.get(image);
-      known?.spares.push(known.canvas);
+      if (known && known.spares.length < MOST_SPARES) known.spares.push(known.canvas);
       inUse.delete(image);
     },
   };
