@@ -1,5 +1,5 @@
 // The short way through packed points, for ink that is seen from afar. Without a JIT, a call or a named constant for
-// each number would double its time, so the format in packing.ts is spelled out here, once for x and once for y.
+// each number would double its time, so the format in packing.ts is spelled out here at each place that reads one.
 
 const codes = new Uint8Array(4096);
 const encoder = new TextEncoder();
@@ -46,4 +46,19 @@ export function skimPoints(text: string, least: number, most: number, hops: numb
   hops[count++] = x;
   hops[count++] = y;
   return count;
+}
+
+/** The mean of packed pressures, in steps of the packing grid. Of a very long stroke, only the start counts. */
+export function skimPressures(text: string): number {
+  const bytes = codes;
+  const last = encoder.encodeInto(text, bytes).written - 1;
+  let pressure = 0;
+  let sum = 0;
+  let count = 0;
+  for (let i = -1; i < last; count++) {
+    let zigzag = bytes[++i] - 63;
+    if (zigzag > 31) zigzag += (bytes[++i] - 64) << 5;
+    sum += pressure += zigzag & 1 ? ~(zigzag >> 1) : zigzag >> 1;
+  }
+  return sum / count;
 }

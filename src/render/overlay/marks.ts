@@ -17,6 +17,8 @@ const LINES = {
 const HANDLE_RADIUS = 6;
 const PLUS = { radius: 10, arm: 4.5 };
 
+const MOST_BOXES = 16;
+
 type Pens = { readonly accent: SkPaint; readonly paper: SkPaint; readonly pixelRatio: number };
 
 function stroking(paint: SkPaint, { width, alpha }: typeof LINES.outline, pixelRatio: number): SkPaint {
@@ -64,8 +66,13 @@ export function paintMarks(canvas: SkCanvas, marks: readonly Mark[], view: Paint
   pens.paper.dispose();
 }
 
-/** Holds all that the mark paints. */
-export function reachOfMark(mark: Mark, zoom: number): Bounds {
-  const core = boundsOfPoints('points' in mark ? mark.points : [mark.at.x, mark.at.y]);
-  return inflate(core, (mark.type === 'ring' ? mark.radius : 0) + PLUS.radius / zoom);
+/** Boxes that together hold all that the mark paints. Each side of a selection's box has its own. */
+export function reachOfMark(mark: Mark, zoom: number): Bounds[] {
+  const points = 'points' in mark ? mark.points : [mark.at.x, mark.at.y];
+  const margin = (mark.type === 'ring' ? mark.radius : 0) + (PLUS.radius + LINES.outline.width) / zoom;
+  const step = 2 * Math.ceil(points.length / 2 / MOST_BOXES);
+  const boxes: Bounds[] = [];
+  for (let i = 0; i < points.length; i += step)
+    boxes.push(inflate(boundsOfPoints(points.slice(i, i + step + 2)), margin));
+  return boxes;
 }

@@ -1,10 +1,10 @@
 import { byDepth, type Change, type Mark } from '@/engine';
-import { intersectionOf, overlaps, unionOf } from '@/utils/geometry';
+import { inflate, intersectionOf, overlaps, unionOf } from '@/utils/geometry';
 import { paintItems } from '../paint/paintItems';
 import { viewThrough } from '../paint/screen';
-import { touchedPixels } from '../paint/view';
+import { EDGE_BLEED, touchedPixels } from '../paint/view';
 import { recordDrawing, type Recording } from '../present/recording';
-import type { Sheet } from '../present/sheet';
+import { areaUnder, type Sheet } from '../present/sheet';
 import type { Outlook } from '../tiles/tilePlan';
 import { paintMarks, reachOfMark } from './marks';
 
@@ -38,18 +38,27 @@ export function createOverlayLayer() {
       const { area, scale } = view;
       const marks = overlay.dragMarks ?? overlay.selectionMarks(camera.zoom);
       const items = [...(overlay.floating?.values() ?? [])].filter((item) => item !== null).sort(byDepth);
-      const reach = unionOf([...items, ...marks.map((mark) => reachOfMark(mark, camera.zoom))]);
+      const boxes = [...items, ...marks.flatMap((mark) => reachOfMark(mark, camera.zoom))];
+      const reach = unionOf(boxes);
       hasNews = false;
       isEmpty = !reach;
       if (!reach || !overlaps(reach, area)) return [];
 
       const part = touchedPixels(intersectionOf(reach, area), view);
-      const recording = recordDrawing((canvas) => {
-        canvas.translate(-part.x, -part.y);
-        paintItems(canvas, items, view);
-        paintMarks(canvas, marks, view, screen.pixelRatio);
-      }, part);
-      return [{ anchor: { x: area.minX + part.x / scale, y: area.minY + part.y / scale, scale }, recording }];
+      const anchor = { x: area.minX + part.x / scale, y: area.minY + part.y / scale, scale };
+      const recording = recordDrawing({
+        size: part,
+        draw(canvas) {
+          canvas.translate(-part.x, -part.y);
+          paintItems(canvas, items, view);
+          paintMarks(canvas, marks, view, screen.pixelRatio);
+        },
+        mayTouch(pixels) {
+          const under = areaUnder(inflate(pixels, EDGE_BLEED), anchor);
+          return boxes.some((box) => overlaps(box, under));
+        },
+      });
+      return [{ anchor, recording }];
     },
   };
 }

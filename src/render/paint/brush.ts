@@ -49,7 +49,7 @@ export function isFine(width: number, { isDistant, scale }: PaintView): boolean 
   return !!isDistant && width * scale <= FINE_PIXELS;
 }
 
-export function meanWidth(width: number, pressures: readonly number[] | null): number {
+function meanWidth(width: number, pressures: readonly number[] | null): number {
   'worklet';
   return pressures ? 2 * radiusAt(width, pressures.reduce((a, b) => a + b) / pressures.length) : width;
 }

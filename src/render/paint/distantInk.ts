@@ -1,9 +1,9 @@
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
-import { kindOf, unpackPressures, type StrokeItem } from '@/model';
+import { kindOf, radiusAt, type StrokeItem } from '@/model';
 import { STEPS_PER_UNIT } from '@/model/strokes/packing';
-import { skimPoints } from '@/model/strokes/skimming';
+import { skimPoints, skimPressures } from '@/model/strokes/skimming';
 import { continuesStroke } from './batches';
-import { isHairline, meanWidth, strokeEvenly } from './brush';
+import { isHairline, strokeEvenly } from './brush';
 import { drawPath } from './drawPath';
 import { addCenterLine, type PathPen } from './linePaths';
 import { CURVE_TOLERANCE, type PaintView } from './view';
@@ -38,7 +38,8 @@ export function paintFineStrokes(canvas: SkCanvas, run: readonly StrokeItem[], p
 
   while (i < run.length) {
     const { pressures } = run[i];
-    const evenWidth = isOnePath || pressures === null ? width : meanWidth(width, unpackPressures(pressures));
+    const evenWidth =
+      isOnePath || pressures === null ? width : 2 * radiusAt(width, skimPressures(pressures) / STEPS_PER_UNIT);
     if (evenWidth !== strokedWidth) strokeEvenly(paint, (strokedWidth = evenWidth), view);
     drawPath(canvas, paint, traceNext);
   }

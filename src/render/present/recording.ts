@@ -1,5 +1,5 @@
 import { FilterMode, MipmapMode, Skia, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
-import type { Size } from '@/types';
+import type { Bounds, Size } from '@/types';
 import { recordPicture } from '../paint/recordPicture';
 import type { Cel, Laying } from './sheet';
 
@@ -21,8 +21,11 @@ export function drawCels(canvas: SkCanvas, cels: readonly Cel[], { alpha, blend 
 export const recordCels = (cels: readonly Cel[], laying: Laying): Recording =>
   recordPicture((canvas) => drawCels(canvas, cels, laying));
 
-/** For what changes with every frame, and lies within `size` pixels. */
-export const recordDrawing = (draw: (canvas: SkCanvas) => void, _size: Size): Recording => recordPicture(draw);
+/** It lies within `size` pixels, and leaves blank any part of those that it cannot touch. */
+export type Drawing = { readonly size: Size; draw(canvas: SkCanvas): void; mayTouch(pixels: Bounds): boolean };
+
+/** For what changes with every frame. */
+export const recordDrawing = ({ draw }: Drawing): Recording => recordPicture(draw);
 
 export function disposeRecording(recording: Recording): void {
   'worklet';

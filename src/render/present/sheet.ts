@@ -24,6 +24,10 @@ export function anchorOf({ area, scale }: PaintView): Anchor {
   return { x: area.minX, y: area.minY, scale };
 }
 
+export function areaUnder({ minX, minY, maxX, maxY }: Bounds, { x, y, scale }: Anchor): Bounds {
+  return { minX: x + minX / scale, minY: y + minY / scale, maxX: x + maxX / scale, maxY: y + maxY / scale };
+}
+
 /** Where a sheet's first pixel lands in the view, and how many of the view's pixels each of its own takes. */
 export function placeInView(anchor: Anchor, { area, scale }: PaintView) {
   'worklet';

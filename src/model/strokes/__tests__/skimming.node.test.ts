@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { packPoints, STEPS_PER_UNIT, unpackPoints } from '../packing';
-import { skimPoints } from '../skimming';
+import { packPoints, packPressures, STEPS_PER_UNIT, unpackPoints } from '../packing';
+import { skimPoints, skimPressures } from '../skimming';
 
 function skimmed(text, least, most = Infinity) {
   const hops = [];
@@ -20,6 +20,14 @@ test('skimming keeps both ends and real samples only, and passes near all the ot
     expect([kept[0], kept.at(-1)]).toEqual([all[0], all.at(-1)]);
     expect(all).toEqual(expect.arrayContaining(kept));
     expect(all.filter(([x, y]) => kept.every(([a, b]) => Math.hypot(x - a, y - b) > least + 0.01))).toEqual([]);
+  });
+  return fc.assert(property);
+});
+
+test('skimmed pressures give their mean', () => {
+  const property = fc.property(fc.array(fc.nat(STEPS_PER_UNIT), { minLength: 1 }), (steps) => {
+    const text = packPressures(steps.map((step) => step / STEPS_PER_UNIT));
+    expect(skimPressures(text)).toBeCloseTo(steps.reduce((a, b) => a + b) / steps.length);
   });
   return fc.assert(property);
 });

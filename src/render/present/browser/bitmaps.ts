@@ -1,5 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import { imageDataOf } from './imageData';
+import { imageDataOf, recycle } from './imageData';
 
 export type CelImage = SkImage | ImageData;
 
@@ -18,6 +18,7 @@ export function createBitmaps() {
       const spares = (sparesByKind[`${data.width} ${isOpaque}`] ??= []);
       const canvas = spares.pop() ?? new OffscreenCanvas(data.width, data.height);
       canvas.getContext('2d', { alpha: !isOpaque })?.putImageData(data, 0, 0);
+      if (data !== image && !isOpaque) recycle(data);
       inUse.set(image, { canvas, spares });
       return canvas;
     },
