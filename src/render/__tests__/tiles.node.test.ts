@@ -36,6 +36,16 @@ test.each([0.1, 0.3])('the default pen is plainly visible at %f×', (zoom) => {
   expect(darkestIn(pixels, 100, [99, 100, 101])).toBeLessThan(70);
 });
 
+test.each([0.3, 1])('a long stroke that winds through many tiles is whole at %f×', (zoom) => {
+  const spots = Array.from({ length: 900 }, (_, i) => [150 + 145 * Math.sin(i / 31), 150 + 145 * Math.sin(i / 47)]);
+  const item = stroke(
+    spots.flat().map((value) => (value - 150) / zoom),
+    { width: 2.9 / zoom },
+  );
+  const pixels = settledFrame([item], { camera: { x: -150 / zoom, y: -150 / zoom, zoom } });
+  expect(spots.filter(([x, y]) => !isInked(pixels, Math.floor(x), Math.floor(y)))).toEqual([]);
+});
+
 describe('seen from afar, a crowded board', () => {
   const words = wordsOver({ x: 300, y: 300, columns: 24, rows: 20 });
   const from = (zoom) => ({ x: 0, y: 0, zoom });
@@ -49,6 +59,15 @@ describe('seen from afar, a crowded board', () => {
     expect(buildPath).not.toHaveBeenCalled();
     expect(pixels.differences(settledFrame(words, { camera: from(0.19) }))).toBe(0);
     expect(pixels.differences(settledFrame([]), 100)).toBeGreaterThan(1000);
+  });
+
+  test.each([1, 2, 4])('takes the colours of a paper chosen after %i slices of painting', (slices) => {
+    let clock = 0;
+    jest.spyOn(performance, 'now').mockImplementation(() => clock++);
+    const studio = createStudio(words, { camera: from(0.17) });
+    for (let slice = 0; slice < slices; slice++) studio.renderer.catchUp();
+    studio.adapt({ paper: 'dark' });
+    expect(studio.settle().differences(settledFrame(words, { camera: from(0.17), paper: 'dark' }))).toBe(0);
   });
 
   test('never shows stale ink, wherever in the painting an edit or a zoom lands', () => {

@@ -2,10 +2,11 @@ import { BlendMode, PaintStyle, type SkCanvas, type SkPaint } from '@shopify/rea
 import { MARK_COLORS, PAPER_COLORS } from '@/constants';
 import type { Mark } from '@/engine';
 import type { Bounds } from '@/types';
-import { boundsOfPoints, inflate } from '@/utils/geometry';
+import { inflate } from '@/utils/geometry';
 import { createPaint } from '../paint/brush';
 import { drawPath } from '../paint/drawPath';
 import { addCenterLine } from '../paint/linePaths';
+import { boundsOfStretches } from '../paint/outlineIn';
 import type { PaintView } from '../paint/view';
 
 // In screen pixels.
@@ -71,8 +72,5 @@ export function reachOfMark(mark: Mark, zoom: number): Bounds[] {
   const points = 'points' in mark ? mark.points : [mark.at.x, mark.at.y];
   const margin = (mark.type === 'ring' ? mark.radius : 0) + (PLUS.radius + LINES.outline.width) / zoom;
   const step = 2 * Math.ceil(points.length / 2 / MOST_BOXES);
-  const boxes: Bounds[] = [];
-  for (let i = 0; i < points.length; i += step)
-    boxes.push(inflate(boundsOfPoints(points.slice(i, i + step + 2)), margin));
-  return boxes;
+  return boundsOfStretches(points, step).map((box) => inflate(box, margin));
 }

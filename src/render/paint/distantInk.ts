@@ -1,12 +1,13 @@
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
-import { kindOf, radiusAt, type StrokeItem } from '@/model';
+import { radiusAt, type StrokeItem } from '@/model';
 import { STEPS_PER_UNIT } from '@/model/strokes/packing';
 import { skimPoints, skimPressures } from '@/model/strokes/skimming';
 import { continuesStroke } from './batches';
 import { isHairline, strokeEvenly } from './brush';
 import { drawPath } from './drawPath';
 import { addCenterLine, type PathPen } from './linePaths';
-import { CURVE_TOLERANCE, type PaintView } from './view';
+import { isLongStroke, outlineIn } from './outlineIn';
+import type { PaintView } from './view';
 
 // In pixels. Samples closer than the least are passed over, and those farther apart than the most need their curve.
 const HOP = { least: 1.4, most: 5 };
@@ -16,8 +17,10 @@ const hops: number[] = [];
 function addFineLine(pen: PathPen, item: StrokeItem, view: PaintView): void {
   const { area, scale } = view;
   const step = scale / STEPS_PER_UNIT;
-  const count = skimPoints(item.points, Math.round(HOP.least / step), Math.round(HOP.most / step), hops);
-  if (count === 0) return addCenterLine(pen, kindOf(item).outline(item, CURVE_TOLERANCE / scale)[0], item.width, view);
+  const count = isLongStroke(item, scale)
+    ? 0
+    : skimPoints(item.points, Math.round(HOP.least / step), Math.round(HOP.most / step), hops);
+  if (count === 0) return outlineIn(item, view).forEach((line) => addCenterLine(pen, line, item.width, view));
   let x = (hops[0] / STEPS_PER_UNIT - area.minX) * scale;
   let y = (hops[1] / STEPS_PER_UNIT - area.minY) * scale;
   pen.moveTo(x, y);

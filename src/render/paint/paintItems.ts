@@ -7,6 +7,7 @@ import { continuesStroke, isLikeStroke } from './batches';
 import { brushFor, createPaint, isFine, isHairline, paintLines } from './brush';
 import { paintFineStrokes } from './distantInk';
 import { drawPath } from './drawPath';
+import { outlineIn } from './outlineIn';
 import { CURVE_TOLERANCE, type PaintView } from './view';
 
 const toolOf = (item: BoardItem) => kindOf(item).inkTool(item);
@@ -62,7 +63,7 @@ export function paintItems(canvas: SkCanvas, items: readonly BoardItem[], view: 
       paintFineStrokes(canvas, run, paintFor(first.tool, first, view.paper), view);
       continue;
     }
-    const lines = kindOf(first).outline(first, tolerance);
+    const lines = outlineIn(first, view);
     const block = kindOf(first).text(first);
     const fill = kindOf(first).fill(first, tolerance);
     if (fill) paintFill(canvas, fill, paintFor('fill', first, view.paper), view);
@@ -70,7 +71,7 @@ export function paintItems(canvas: SkCanvas, items: readonly BoardItem[], view: 
     if (lines.length === 0) continue;
     for (let item = first; sharesPath(item, items[i + 1], view.scale);) {
       item = items[++i];
-      lines.push(...kindOf(item).outline(item, tolerance));
+      lines.push(...outlineIn(item, view));
     }
     paintLines(canvas, lines, first.width, paintFor(toolOf(first), first, view.paper), view);
   }

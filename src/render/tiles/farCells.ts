@@ -2,7 +2,7 @@ import { ClipOp, type SkCanvas, type SkPicture } from '@shopify/react-native-ski
 import { ZOOM_RANGE } from '@/constants';
 import type { BoardItem } from '@/model';
 import type { Bounds } from '@/types';
-import { inflate, intersectionOf, overlaps, unionOf } from '@/utils/geometry';
+import { containsBounds, inflate, intersectionOf, overlaps, unionOf } from '@/utils/geometry';
 import type { Work } from '@/utils/tasks';
 import { weightOf } from '../paint/batches';
 import { recordInSteps } from '../paint/recordPicture';
@@ -79,17 +79,19 @@ export function createFarCells(artwork: Artwork) {
       });
     },
 
-    /** `only` narrows the work to what an edit touched, and gives the pixels that a picture of those items would. */
-    *paint(canvas: SkCanvas, view: PaintView, screen: Screen, only?: { part: Bounds; itemsIn: ItemSource }): Work {
+    /** Paints `part` of the view. An edit that touches a little of a cell is painted directly, to the same pixels. */
+    *paint(canvas: SkCanvas, view: PaintView, screen: Screen, part: Bounds, itemsIn: ItemSource): Work {
+      const showsAll = itemsIn === artwork.itemsIn;
       const margin = artwork.bleed / (COARSEST_ZOOM * screen.pixelRatio);
-      for (const { column, row, area } of squaresOver(intersectionOf(only?.part ?? view.area, view.area), CELL_UNITS)) {
+      for (const { column, row, area } of squaresOver(intersectionOf(part, view.area), CELL_UNITS)) {
         const key = `${column} ${row}`;
         const reach = inflate(area, margin);
         const cellView = viewOf(reach, CELL_ZOOM * screen.pixelRatio, screen);
-        const picture = !only && kept.get(key)?.picture;
-        const items = picture ? [] : only ? only.itemsIn(intersectionOf(only.part, reach)) : artwork.itemsIn(reach);
+        const isWhole = showsAll && (containsBounds(part, view.area) || containsBounds(part, area));
+        const picture = isWhole && kept.get(key)?.picture;
+        const items = picture ? [] : itemsIn(isWhole ? reach : intersectionOf(part, reach));
         if (!picture && items.length === 0) continue;
-        const weight = only ? 0 : items.reduce((sum, item) => sum + weightOf(item), 0);
+        const weight = isWhole ? items.reduce((sum, item) => sum + weightOf(item), 0) : 0;
 
         enterCell(canvas, area, cellView, view);
         if (picture) canvas.drawPicture(picture);

@@ -61,7 +61,7 @@ export function* repaintTile(tile: Tile, screen: Screen, { artwork, farCells, wo
     else if (!artwork.sheer) paintPaper(canvas, view, screen);
 
     if (scale > FAR_ZOOM * screen.pixelRatio) yield* paintInBatches(canvas, itemsIn(part), view, artwork);
-    else yield* farCells.paint(canvas, view, screen, isWhole ? undefined : { part, itemsIn });
+    else yield* farCells.paint(canvas, view, screen, part, itemsIn);
 
     // Painting inside a clip would shade edges differently, so the undamaged pixels are put back instead.
     if (image && damage && !isWhole) {

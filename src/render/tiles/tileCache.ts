@@ -57,8 +57,15 @@ export function createTileCache({ retire }: Workshop) {
     cover: (area: Bounds, scale: number) =>
       squaresOver(area, TILE_PIXELS / scale).map((square) => tileAt(scale, square)),
     spoil: (patches: readonly Bounds[]) => forEachTouched(patches, spoil),
-    spoilAll: () => tiles.forEach((tile) => spoil(tile, [tile.area])),
     dispose: () => tiles.forEach(drop),
+
+    spoilAll(): void {
+      tiles.forEach((tile) => {
+        tile.job?.return();
+        tile.job = null;
+        spoil(tile, [tile.area]);
+      });
+    },
 
     /** Items that come on top spare a tile from repainting what lies beneath. */
     add(items: readonly BoardItem[]): void {
