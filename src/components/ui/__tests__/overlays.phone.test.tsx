@@ -13,7 +13,9 @@ const wait = (ms) => act(() => jest.advanceTimersByTime(ms));
 
 /** What gesture-handler asks of a view on Android before it stops looking underneath. */
 const stopsGestures = (view) =>
-  Boolean(processColor(styleOf(view).backgroundColor)) && (view.props.pointerEvents ?? 'auto') === 'auto';
+  view.props.collapsable === false &&
+  Boolean(processColor(styleOf(view).backgroundColor)) &&
+  (view.props.pointerEvents ?? 'auto') === 'auto';
 
 function Sample() {
   const [anchor, setAnchor] = useState(null);

@@ -22,7 +22,12 @@ export function Toast({ message }: ToastProps) {
   useEffect(() => AccessibilityInfo.announceForAccessibility(message.text), [message]);
 
   return (
-    <View pointerEvents={action ? 'box-none' : 'none'} className="absolute inset-x-4 items-center" style={{ bottom }}>
+    <View
+      collapsable={false}
+      pointerEvents={action ? 'box-none' : 'none'}
+      className="absolute inset-x-4 items-center"
+      style={{ bottom }}
+    >
       <View className="max-w-full flex-row items-center rounded-xl bg-inverse-surface">
         <AppText variant="detail" tone="inverseOnSurface" role="alert" className="max-w-md shrink px-4 py-3">
           {text}

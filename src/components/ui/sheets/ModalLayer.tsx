@@ -33,6 +33,7 @@ export function ModalLayer({ isActive = true, onClose, children }: ModalLayerPro
     <Portal>
       <View
         ref={layer}
+        collapsable={false}
         accessibilityViewIsModal={isActive}
         onAccessibilityEscape={onClose}
         pointerEvents={isActive ? 'auto' : 'none'}
