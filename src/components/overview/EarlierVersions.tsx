@@ -10,6 +10,8 @@ import { CoverPage } from './CoverPage';
 import { VersionTile } from './VersionTile';
 
 const NARROWEST_TILE = 200;
+/** Just short of the row: a phone adds the shares up in floats, and would wrap the last. */
+const ROW_PERCENT = 99.99;
 
 type EarlierVersionsProps = { board: Board; onClose: () => void };
 
@@ -41,7 +43,7 @@ export function EarlierVersions({ board, onClose }: EarlierVersionsProps) {
           </AppText>
           <View className="flex-row flex-wrap">
             {rows?.map(({ version, picture }) => (
-              <View key={version.id} className="p-1.5" style={{ width: `${100 / columns}%` }}>
+              <View key={version.id} className="p-1.5" style={{ width: `${ROW_PERCENT / columns}%` }}>
                 <VersionTile
                   version={version}
                   picture={picture}
