@@ -1,19 +1,26 @@
-import { kindOf, type BoardItem, type Sweep } from '@/model';
+import { isConnector, kindOf, type BoardItem, type Sweep } from '@/model';
 import type { Point } from '@/types';
 import { remainsOf } from '../erasing/remains';
 import { itemsUnder } from '../geometry/hitTest';
-import { createScene } from '../scene/scene';
+import { createScene, type Scene } from '../scene/scene';
 import { strokesAlong } from './commitInk';
 import type { EraserWay } from './toolbox';
-import type { Drag, Stamp, ToolContext } from './toolContext';
+import type { Drag, ToolContext } from './toolContext';
 
 /** What takes the place of a touched item, or null if it is spared. */
-type Erasure = (item: BoardItem, sweep: Sweep, stamp: Stamp) => BoardItem[] | null;
+type Erasure = (item: BoardItem, sweep: Sweep, context: ToolContext) => BoardItem[] | null;
+
+function isJoined(item: BoardItem, scene: Scene): boolean {
+  if (isConnector(item)) return [item.from, item.to].some((end) => end && scene.get(end.id));
+  return scene.attachedTo(item.id).length > 0;
+}
 
 const ERASURES: Record<EraserWay, Erasure> = {
   whole: () => [],
   highlighter: (item) => (kindOf(item).inkTool(item) === 'highlighter' ? [] : null),
-  part(item, sweep, stamp) {
+  part(item, sweep, { document, stamp }) {
+    // As ink it would look the same, but the diagram would have come apart.
+    if (isJoined(item, document.scene)) return null;
     const { color, pickedOn, width, z, createdAt } = item;
     const style = { color, pickedOn, width, tool: kindOf(item).inkTool(item) };
     const inItsLayer = () => ({ ...stamp(), z, createdAt });
@@ -22,7 +29,7 @@ const ERASURES: Record<EraserWay, Erasure> = {
 };
 
 export function startEraserDrag(context: ToolContext, start: Point, radius: number, way: EraserWay = 'whole'): Drag {
-  const { document, display, pending, stamp } = context;
+  const { document, display, pending } = context;
   const erased = new Set<string>();
   // What this drag has left of the strokes that it cut, which it may cut again.
   const pieces = createScene([]);
@@ -32,7 +39,7 @@ export function startEraserDrag(context: ToolContext, start: Point, radius: numb
     const sweep = { from, to, radius };
     const change = new Map<string, BoardItem | null>();
     for (const item of [...itemsUnder(document.scene, sweep), ...itemsUnder(pieces, sweep)]) {
-      const left = erased.has(item.id) ? null : ERASURES[way](item, sweep, stamp);
+      const left = erased.has(item.id) ? null : ERASURES[way](item, sweep, context);
       if (!left) continue;
       erased.add(item.id);
       change.set(item.id, null);

@@ -102,6 +102,20 @@ describe('Part of a stroke', () => {
     expect(hand.items()).toEqual(before);
   });
 
+  test('spares shapes and arrows that are joined, and cuts an arrow once its shapes are gone', () => {
+    const hand = createHand();
+    hand.shape('rect', [0, 0], [100, 60]);
+    hand.shape('rect', [250, 0], [350, 60]);
+    hand.shape('arrow', [50, 30], [300, 30]);
+    const before = hand.items();
+    for (const x of [50, 170]) erase(hand, 'part', line([x, -50], [x, 100]));
+    expect(hand.items()).toEqual(before);
+
+    erase(hand, 'whole', line([0, 0], [350, 0]));
+    erase(hand, 'part', line([170, -50], [170, 100]));
+    expect(new Set(hand.items().map(({ kind }) => kind))).toEqual(new Set(['stroke']));
+  });
+
   test('takes all the ink that the ring passes over, and moves none of the rest', () => {
     const spot = fc.tuple(fc.integer({ min: 0, max: 120 }), fc.integer({ min: 0, max: 120 }));
     const path = fc.array(spot, { minLength: 1, maxLength: 6 });
