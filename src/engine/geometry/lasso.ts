@@ -1,4 +1,4 @@
-import { kindOf, type BoardItem } from '@/model';
+import { isConnector, kindOf, type BoardItem } from '@/model';
 import { boundsOfPoints, centerOf, loopHolds } from '@/utils/geometry';
 import type { Scene } from '../scene/scene';
 import { mapLasso } from './lassoMap';
@@ -9,6 +9,8 @@ const LASSO_MAJORITY = 0.6;
 
 /** A text has no line, so the middles of its box's sides stand for it. */
 function mainLineOf(item: BoardItem): readonly number[] {
+  // A label parts the outline of an arrow in two.
+  if (isConnector(item)) return [item.x, item.y, item.x + item.w, item.y + item.h];
   const [line] = kindOf(item).outline(item, COARSE_TOLERANCE);
   if (line) return line.points;
   const box = kindOf(item).extent(item);

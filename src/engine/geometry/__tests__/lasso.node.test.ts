@@ -32,3 +32,10 @@ test('a stroke well inside the loop is caught without reading its points', () =>
   expect(itemsInLasso(scene, [-100, -100, 200, -80, 0, 200])).toHaveLength(1);
   expect(readPoints).not.toHaveBeenCalled();
 });
+
+test('a labelled arrow is judged by its whole length', () => {
+  const label = { text: 'yes', fontSize: 20, w: 30, h: 28 };
+  const scene = createScene([makeItem({ ...INK, kind: 'arrow', id: 'a', z: 0, x: 100, y: 0, w: 300, h: 0, label })]);
+  const caughtBetween = (left, right) => itemsInLasso(scene, [left, -50, right, -50, right, 50, left, 50]).length;
+  expect([caughtBetween(50, 220), caughtBetween(170, 450)]).toEqual([0, 1]);
+});
