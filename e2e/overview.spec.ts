@@ -67,9 +67,12 @@ test('places are saved, renamed, reordered, deleted and stepped through, and are
   await enterName('Proof');
   await control(page, 'Area 2').tap();
   await expectBox(page, 120);
-  await control(page, 'Proof, Place 1 of 1').tap();
+  await expect(control(page, 'Next place')).toBeHidden();
+  await chooseFromMenu(page, 'Overview');
   await control(page, 'Save this place').tap();
   await control(page, 'Save').tap();
+  await control(page, 'Close').tap();
+  await control(page, 'Place 2, Place 2 of 2').tap();
   await chooseFor('Place 2', 'Rename');
   await enterName('Claim');
   await control(page, 'Move Claim up').tap();

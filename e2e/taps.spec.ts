@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { expectItems, openBoardWith, openNewBoard } from './support/board';
+import { chooseFromMenu, expectItems, openBoardWith, openNewBoard } from './support/board';
 import { control, shieldGone } from './support/control';
 import { openExport, saveButton } from './support/exports';
 import { card, titleField } from './support/notes';
@@ -137,4 +137,13 @@ test('a double tap on Done does nothing more, while both taps on Undo count', as
 
   await tapTwice(page, await middleOf(control(page, 'Undo')), () => expectItems(page, 1));
   await expectItems(page, 0);
+});
+
+test('a double tap on a place’s arrow moves it once', async ({ page }) => {
+  const area = { minX: 0, minY: 0, maxX: 300, maxY: 400 };
+  await openBoardWith(page, [], { places: ['One', 'Two'].map((name) => ({ id: name, name, area })) });
+  await chooseFromMenu(page, 'Overview');
+  const expectMoved = () => expect(control(page, /, place \d$/)).toHaveText(['Two', 'One']);
+  await tapTwice(page, await middleOf(control(page, 'Move Two up')), expectMoved);
+  await expectMoved();
 });

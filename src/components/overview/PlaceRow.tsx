@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { AppText, IconButton, MenuButton, Touchable } from '@/components/ui';
 import type { PictureSource } from '@/hooks/overview';
 import type { Point } from '@/types';
+import { shieldTap } from '@/utils/taps';
 import { Picture } from './Picture';
 
 type PlaceRowProps = {
@@ -15,6 +16,12 @@ type PlaceRowProps = {
 };
 
 export function PlaceRow({ name, picture, index, count, onPress, onMove, onMenu }: PlaceRowProps) {
+  function moveBy(rows: number) {
+    // A second tap would move the neighbour back.
+    shieldTap();
+    onMove(index, index + rows);
+  }
+
   return (
     <View className="flex-row items-center">
       <Touchable
@@ -28,13 +35,8 @@ export function PlaceRow({ name, picture, index, count, onPress, onMove, onMenu 
           {name}
         </AppText>
       </Touchable>
-      <IconButton label={`Move ${name} up`} icon="up" disabled={index === 0} onPress={() => onMove(index, index - 1)} />
-      <IconButton
-        label={`Move ${name} down`}
-        icon="down"
-        disabled={index === count - 1}
-        onPress={() => onMove(index, index + 1)}
-      />
+      <IconButton label={`Move ${name} up`} icon="up" disabled={index === 0} onPress={() => moveBy(-1)} />
+      <IconButton label={`Move ${name} down`} icon="down" disabled={index === count - 1} onPress={() => moveBy(1)} />
       <MenuButton label={`Options for ${name}`} onMenu={onMenu} />
     </View>
   );

@@ -48,7 +48,7 @@ export function Wayfinding({ session, state, board: { places }, onOverview }: Wa
           {...common}
         />
       )}
-      {!tour && placeIndex >= 0 && (
+      {!tour && placeIndex >= 0 && places.length > 1 && (
         <Stepper
           noun="place"
           title={places[placeIndex].name}
