@@ -1,3 +1,4 @@
+export { isPlainLine } from './items/connector';
 export type { Attachment } from './items/connector';
 export type { InkTool, Lettering, MeasureText, Restyle, TextBlock } from './items/ItemKind';
 export {

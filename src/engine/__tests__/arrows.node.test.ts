@@ -52,6 +52,14 @@ test('dragged by its middle, it comes off both', () => {
   expect(now(hand, arrow)).toMatchObject({ from: null, to: null, x: 100, y: 130, w: 200 });
 });
 
+test('a slip of the finger, or a drag that comes back, leaves it attached', () => {
+  const { hand, arrow } = joinedBoxes();
+  select(hand, [200, 30]);
+  hand.stroke(line([200, 30], [200, 44]));
+  hand.stroke([...line([200, 30], [200, 130]), ...line([200, 130], [203, 32])]);
+  expect(now(hand, arrow)).toBe(arrow);
+});
+
 test.each([
   ['wholly inside a large shape', [40, 40], [260, 300]],
   ['from side to side of a shape', [2, 200], [305, 200]],
@@ -62,6 +70,32 @@ test.each([
   hand.shape('rect', [0, 0], [300, 400]);
   const drawn = hand.shape('line', from, to);
   expect([drawn.from, drawn.to, ...endsOf(drawn)]).toEqual([null, null, ...from, ...to]);
+});
+
+describe('beside a text and a box', () => {
+  function draw(kind, from, to) {
+    const hand = createHand();
+    type(hand, [100, 100], 'Heading one');
+    hand.shape('rect', [100, 200], [300, 300]);
+    return hand.shape(kind, from, to);
+  }
+
+  test.each([
+    ['underlines the text', [100, 116], [230, 116]],
+    ['underlines its last word', [180, 112], [230, 112]],
+    ['strikes it out', [80, 100], [212, 100]],
+    ['divides the box', [100, 230], [325, 230]],
+  ])('a line that %s and overshoots stays whole', (_, from, to) => {
+    expect(endsOf(draw('line', from, to))).toEqual([...from, ...to]);
+  });
+
+  test.each([
+    ['line', 'middle to middle', [155, 100], [200, 250]],
+    ['line', 'edge to edge', [120, 118], [280, 200]],
+    ['arrow', 'far side to far side', [155, 86], [155, 304]],
+  ])('a %s from %s joins them', (kind, _, from, to) => {
+    expect(draw(kind, from, to)).toMatchObject({ from: expect.anything(), to: expect.anything() });
+  });
 });
 
 test('a second arrow between the same shapes stays where it was drawn', () => {

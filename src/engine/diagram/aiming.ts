@@ -1,4 +1,4 @@
-import { isClosedShape, isText, type Attachment, type Connector } from '@/model';
+import { isClosedShape, isPlainLine, isText, type Attachment, type Connector } from '@/model';
 import type { Point } from '@/types';
 import { boundsOfFrame, centerOf, clamp, distanceBetween, distanceToLoop } from '@/utils/geometry';
 import type { Scene } from '../scene/scene';
@@ -13,18 +13,41 @@ const CENTER_PULL = 24;
 /** In shares of a frame: this near its middle lies inside every closed shape. */
 const SURELY_INSIDE = 0.33;
 
+/** In shares of a frame: this far from its middle counts as its edge. */
+const RIM = 0.4;
+const LEVEL_SLOPE = 0.1;
+/** In ems from the middle of a text. */
+const UNDERLINE_DROP = 0.3;
+
 const MIDDLE = { across: 0.5, down: 0.5 };
 
 function isOn(node: DiagramNode, at: Point, zoom: number): boolean {
   return isInside(node, at) || distanceToLoop(bodyOf(node), at) * zoom <= OUTER_REACH[isText(node) ? 'text' : 'shape'];
 }
 
+/** Whether a line that ends at `at` runs right across the node, as a rule or a strike does, or under its words. */
+function isRuled(node: DiagramNode, at: Point, otherEnd: Point): boolean {
+  const { x, y } = centerOf(boundsOfFrame(node));
+  const [dx, dy] = [at.x - otherEnd.x, at.y - otherEnd.y];
+  const pastMiddle = ((at.x - x) * dx + (at.y - y) * dy) / (Math.abs(node.w * dx) + Math.abs(node.h * dy));
+  const isLevel = Math.abs(dy) < LEVEL_SLOPE * Math.abs(dx);
+  const isUnderline = isLevel && isText(node) && Math.abs(at.y - y) > UNDERLINE_DROP * node.fontSize;
+  return pastMiddle > (isUnderline ? -RIM : RIM);
+}
+
 /** What an end at `at` would attach to. Whatever the other end is on as well is only its background. */
-export function targetAt(scene: Scene, at: Point, otherEnd: Point, zoom: number): DiagramNode | undefined {
+export function targetAt(
+  scene: Scene,
+  connector: Connector,
+  [at, otherEnd]: Point[],
+  zoom: number,
+): DiagramNode | undefined {
+  const isPassed = (node: DiagramNode) =>
+    isOn(node, otherEnd, zoom) || (isPlainLine(connector) && isRuled(node, at, otherEnd));
   const isFrame = (node: DiagramNode) =>
     isClosedShape(node) && distanceToLoop(bodyOf(node), at) * zoom > FRAME_DEPTH && itemsHeldBy(scene, node).length > 0;
   const [smallest, next] = nodesNear(scene, at, OUTER_REACH.shape / zoom).filter(
-    (node) => isOn(node, at, zoom) && !isOn(node, otherEnd, zoom) && !isFrame(node),
+    (node) => isOn(node, at, zoom) && !isPassed(node) && !isFrame(node),
   );
   const isLooseLabel = next && isText(smallest) && isClosedShape(next) && itemsHeldBy(scene, next).length === 1;
   return isLooseLabel && itemsHeldBy(scene, next)[0] === smallest ? next : smallest;

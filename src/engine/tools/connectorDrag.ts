@@ -19,8 +19,8 @@ export function startConnectorDrag(context: ToolContext, blank: Connector, start
   return {
     move(at) {
       const end = snappedEnd(start, at);
-      const source = targetAt(scene, start, at, zoom);
-      const target = targetAt(scene, at, start, zoom);
+      const source = targetAt(scene, blank, [start, at], zoom);
+      const target = targetAt(scene, blank, [at, start], zoom);
       const mayCenter = !areJoined(scene, [source?.id, target?.id], blank);
       const from = source ? attachmentTo(source, [start, end], zoom, mayCenter) : null;
       const to = target ? attachmentTo(target, [end, start], zoom, mayCenter) : null;
@@ -48,7 +48,7 @@ export function startEndDrag(
       const at = { x: held.x + x - start.x, y: held.y + y - start.y };
       if (distanceBetween(fixed, at) * zoom < SMALLEST_SHAPE) return;
       const end = snappedEnd(fixed, at);
-      const found = targetAt(scene, at, fixed, zoom);
+      const found = targetAt(scene, connector, [at, fixed], zoom);
       const target = found?.id === otherId ? undefined : found;
       const mayCenter = !areJoined(scene, [otherId, target?.id], connector);
       const attachment = target ? attachmentTo(target, [end, fixed], zoom, mayCenter) : null;

@@ -23,6 +23,8 @@ import type { Mark } from './display';
 import type { Drag, ToolContext } from './toolContext';
 
 const LARGEST_FACTOR = 50;
+/** In screen pixels: an attached arrow that is pulled less than this holds on. */
+const ARROW_GRIP = 20;
 
 /** Shows the outcome of having dragged this far. */
 type DragBy = (by: Point) => void;
@@ -38,7 +40,13 @@ function carry({ pending, display }: ToolContext, selected: Selected, zoom: numb
 function moving(context: ToolContext, selected: Selected, zoom: number): DragBy {
   const guide = createGuides(context.document.scene, selected.items, context.view().area, zoom);
   const show = carry(context, selected, zoom);
+  const connector = lone(selected.items, isConnector);
+  const grip = connector?.from || connector?.to ? ARROW_GRIP / zoom : 0;
   return (wanted) => {
+    if (Math.hypot(wanted.x, wanted.y) < grip) {
+      context.pending.float(null);
+      return context.display.mark(handleMarks(selected, zoom));
+    }
     const { by, marks } = guide?.(wanted) ?? { by: wanted };
     show(shiftBy(by.x, by.y), marks);
   };

@@ -25,15 +25,33 @@ type Ornament = (item: Labelled) => number[][];
 const LABEL_WRAP = 10;
 const LABEL_CLEARANCE = 0.5;
 
+/** In shares of the shaft. A label that needs more lies beside it. */
+const WIDEST_GAP = 0.7;
+
 const share = numberWithin({ min: 0, max: 1 });
 const ATTACHMENT_FIELD = rareField<Attachment | null>(z.object({ id: idSchema, across: share, down: share }), null);
 
-const text = (item: Labelled) => labelBlock(item, LABEL_WRAP);
+/** The share of the shaft that gives way to the label. */
+function gapIn({ w, h, label }: Labelled): number {
+  if (!label) return 0;
+  const gap = Math.min((label.w + LABEL_CLEARANCE * label.fontSize) / Math.abs(w), (label.h || 1) / Math.abs(h));
+  return gap > WIDEST_GAP ? 0 : gap;
+}
+
+function text(item: Labelled) {
+  const block = labelBlock(item, LABEL_WRAP);
+  if (!block || gapIn(item) > 0) return block;
+  const [across, down] = [item.w, item.h].map((span) => Math.abs(span) + LABEL_CLEARANCE * block.fontSize);
+  return across > down
+    ? { ...block, y: block.y - (block.h + down) / 2 }
+    : { ...block, x: block.x + (block.w + across) / 2 };
+}
 
 /** In two pieces when a label needs a gap. */
-function shaftOf({ x, y, w, h, label }: Labelled): number[][] {
-  if (!label) return [[x, y, x + w, y + h]];
-  const gap = Math.min(1, (label.w + LABEL_CLEARANCE * label.fontSize) / Math.abs(w), (label.h || 1) / Math.abs(h));
+function shaftOf(item: Labelled): number[][] {
+  const { x, y, w, h } = item;
+  const gap = gapIn(item);
+  if (gap === 0) return [[x, y, x + w, y + h]];
   const stub = (1 - gap) / 2;
   return [
     [x, y, x + w * stub, y + h * stub],
@@ -83,3 +101,5 @@ export function connector<Kind extends string>(ornament: Ornament): ItemKind<Con
 }
 
 export const line = connector<'line'>(() => []);
+
+export const isPlainLine = ({ kind }: ConnectorFields<string>) => kind === 'line';
