@@ -4,8 +4,6 @@ import { line } from './support/paths';
 import { around, like, readScreen } from './support/pixels';
 import { expect, test } from './support/test';
 
-const SIDES = ['above', 'below', 'left', 'right'];
-
 test.use({ viewport: { width: 360, height: 640 } });
 
 test('an eight-node flow chart takes under 25 taps and drags, and moving a node takes two', async ({ page, touch }) => {
@@ -25,13 +23,13 @@ test('an eight-node flow chart takes under 25 taps and drags, and moving a node 
     await page.keyboard.type(text);
   }
 
-  /** From the buttons round the shape that is being labelled. */
+  /** From the buttons on the free sides of the shape that is being labelled. */
   async function nodeBox() {
-    const [above, below, left, right] = await Promise.all(
-      SIDES.map((side) => control(page, `Add shape ${side}`).boundingBox()),
+    const [below, right] = await Promise.all(
+      ['below', 'right'].map((side) => control(page, `Add shape ${side}`).boundingBox()),
     );
-    const [top, start] = [above.y + 57, left.x + 57];
-    return { top, left: start, x: (left.x + right.x) / 2 + 24, y: (above.y + below.y) / 2 + 24 };
+    const [x, y] = [below.x + 24, right.y + 24];
+    return { x, y, top: 2 * y - (below.y - 9), left: 2 * x - (right.x - 9) };
   }
 
   async function add(side, text, kind?) {

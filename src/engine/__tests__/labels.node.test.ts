@@ -1,5 +1,6 @@
 import { kindOf } from '@/model';
 import { boundsOfFrame, containsBounds, loopHolds, overlaps } from '@/utils/geometry';
+import { plusesOf } from '..';
 import { createHand, line } from './hand';
 import { endsOf, erase, frameOf, now, select, type } from './sketch';
 
@@ -57,12 +58,45 @@ describe('a label', () => {
     const [before, after] = kindOf(arrow).outline(arrow, 1);
     expect([before.points, after.points].flat().map(Math.round)).toEqual([0, 50, 84, 50, 116, 50, 200, 50]);
   });
+
+  test.each([
+    ['level', [168, 100]],
+    ['upright', [100, 150]],
+  ])('lies beside a short %s arrow that it would hide', (_, head) => {
+    const hand = createHand();
+    const bare = hand.shape('arrow', [100, 100], head);
+    const arrow = type(hand, [100, 100], 'otherwise\ngo on');
+    expect(kindOf(arrow).outline(arrow, 1)).toEqual(kindOf(bare).outline(bare, 1));
+    expect(overlaps(boundsOfFrame(labelOf(arrow)), boundsOfFrame(arrow))).toBe(false);
+  });
+
+  test('is opened by a second tap on a shape that has been highlighted', () => {
+    const hand = createHand();
+    hand.shape('rect', [0, 0], [200, 100]);
+    type(hand, [100, 50], 'Go');
+    hand.editor.choose({ tool: 'highlighter' });
+    hand.stroke(line([80, 50], [120, 50]));
+    select(hand, [30, 80]);
+    hand.tap([30, 80]);
+    expect(hand.editor.state().draft.text).toBe('Go');
+  });
+
+  test('needs no exact tap when the view is zoomed out', () => {
+    const hand = createHand({ camera: { x: 0, y: 0, zoom: 0.2 } });
+    hand.shape('rect', [100, 100], [200, 150]);
+    expect(type(hand, [130, 115], 'Go').label.text).toBe('Go');
+  });
 });
 
 describe('a text', () => {
-  test('goes freely inside a large frame', () => {
+  test.each([
+    ['large frame', [340, 400]],
+    ['column', [110, 460]],
+    ['lane', [340, 120]],
+  ])('goes freely inside a %s, whose middle takes a label', (_, [w, h]) => {
     const hand = createHand();
-    hand.shape('rect', [0, 0], [340, 400]);
+    hand.shape('rect', [0, 0], [w, h]);
+    expect(type(hand, [w / 2 + 20, h / 2 - 20]).kind).toBe('rect');
     expect(type(hand, [40, 60], 'Heading').kind).toBe('text');
   });
 
@@ -87,6 +121,13 @@ describe('a text', () => {
     hand.tap([50, 200]);
     hand.editor.setText('Two');
     expect(hand.items().map((item) => item.text)).toEqual(['One', 'Two']);
+  });
+
+  test('hands on a size that was chosen while it was typed', () => {
+    const hand = createHand();
+    type(hand, [50, 50], 'One');
+    hand.editor.restyle({ fontSize: 32 });
+    expect(type(hand, [50, 200], 'Two').fontSize).toBe(32);
   });
 
   test('is recoloured while it is typed, and the pen is not', () => {
@@ -148,6 +189,16 @@ describe('the next node', () => {
     expect(solid).toHaveLength(11);
     expect(solid.filter((a) => solid.some((b) => a !== b && overlaps(a, b)))).toEqual([]);
     expect(Math.max(...solid.map(({ maxY }) => maxY))).toBeLessThan(450);
+  });
+
+  test('has buttons that leave the corner handle free when they step aside from arrows', () => {
+    const { hand, first } = startChart();
+    hand.shape('arrow', [160, 130], [400, 130]);
+    hand.shape('arrow', [160, 130], [160, 400]);
+    const gaps = plusesOf(hand.document.scene, [first], 1).map(
+      ({ at }) => Math.max(Math.abs(at.x - 227), Math.abs(at.y - 167)) - 24,
+    );
+    expect(Math.min(...gaps)).toBeGreaterThanOrEqual(12);
   });
 
   test('can become a diamond while its label is typed, and its arrow follows', () => {

@@ -1,6 +1,6 @@
 import { isConnector, isText, kindOf, type BoardItem, type ClosedShape } from '@/model';
 import type { Point } from '@/types';
-import { boundsOfFrame, centerOf, containsPoint, distanceBetween } from '@/utils/geometry';
+import { boundsOfFrame, centerOf, containsPoint } from '@/utils/geometry';
 import { isNode, itemsHeldBy, smallestShapeAround } from '../diagram/nodes';
 import { byDepth, type Scene } from '../scene/scene';
 import { itemsUnder } from './hitTest';
@@ -8,6 +8,7 @@ import { itemsUnder } from './hitTest';
 // In screen pixels.
 const TAP_REACH = 14;
 const DIRECT_REACH = 3.5;
+const MIDDLE_REACH = 30;
 
 // In ems.
 const LARGEST_NODE = { w: 12, h: 8 };
@@ -34,13 +35,16 @@ export function itemsAtTap(scene: Scene, at: Point, zoom: number): BoardItem[] {
   return missed.length > 0 ? topmost(missed) : [container, ...held].sort(byDepth);
 }
 
-/** Text goes anywhere in a frame: a shape that holds other nodes, or a large one tapped away from its middle. */
-function isFrameAt(scene: Scene, shape: ClosedShape, at: Point, fontSize: number): boolean {
+/** Text goes anywhere in a frame: a shape that holds other nodes, or a wide or tall one tapped away from its middle. */
+function isFrameAt(scene: Scene, shape: ClosedShape, at: Point, zoom: number, fontSize: number): boolean {
   const em = shape.label?.fontSize ?? fontSize;
-  const isLarge = Math.abs(shape.w) > LARGEST_NODE.w * em && Math.abs(shape.h) > LARGEST_NODE.h * em;
-  return (
-    (isLarge && distanceBetween(centerOf(shape), at) > FRAME_MIDDLE * em) || itemsHeldBy(scene, shape).some(isNode)
-  );
+  const [w, h] = [Math.abs(shape.w), Math.abs(shape.h)];
+  const [isWide, isTall] = [w > LARGEST_NODE.w * em, h > LARGEST_NODE.h * em];
+  // A lane or a column may as well be a long node, so all of its middle half takes the label.
+  const middleOf = (span: number) => Math.max(isWide && isTall ? FRAME_MIDDLE * em : span / 4, MIDDLE_REACH / zoom);
+  const { x, y } = centerOf(shape);
+  const isOffMiddle = (isWide && Math.abs(at.x - x) > middleOf(w)) || (isTall && Math.abs(at.y - y) > middleOf(h));
+  return isOffMiddle || itemsHeldBy(scene, shape).some(isNode);
 }
 
 /** The text, shape or line that a tap means to write in, if it is not the place for a new text. */
@@ -52,7 +56,7 @@ export function writableAt(scene: Scene, at: Point, zoom: number, fontSize: numb
   });
   if (written) return written;
   const shape = smallestShapeAround(scene, at);
-  if (shape && !isFrameAt(scene, shape, at, fontSize)) return shape;
+  if (shape && !isFrameAt(scene, shape, at, zoom, fontSize)) return shape;
   // Text is often written just above a rule or an axis, so a loose line has to be hit squarely.
   const touched = within(scene, at, (2 * DIRECT_REACH) / zoom);
   return (

@@ -153,7 +153,10 @@ export function createEditor(given: EditorContext, initial: Toolbox, onChange: (
     /** Goes to the text being typed, else to the selection, else to the tool. */
     restyle(style: Restyle): void {
       endDrag(false);
-      if (typing.draft()) return typing.restyle(style);
+      const draft = typing.draft();
+      // The next text takes up a free text's size.
+      if (draft && !draft.isCentered && 'fontSize' in style) toolbox = restyleTool(toolbox, style);
+      if (draft) return typing.restyle(style);
       if (selection.current()) return edits.restyle(style);
       toolbox = restyleTool(toolbox, style);
       onChange();

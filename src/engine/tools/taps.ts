@@ -43,7 +43,8 @@ export function createTaps(context: ToolContext, selection: Selection, typing: T
     const isSame = tapped.length === current.length && tapped.every((item, index) => item === current[index]);
     if (!isSame) return selection.set(tapped);
     // In a shape with one loose text, that text is its label.
-    const item = tapped.length === 1 ? tapped[0] : tapped.length === 2 ? tapped.find(isText) : undefined;
+    const looseLabel = tapped.length === 2 ? tapped.find(isText) : undefined;
+    const item = tapped.length > 1 ? (looseLabel ?? writableAt(scene, at, zoom, toolbox().fontSize)) : tapped.at(0);
     selection.set([]);
     if (item && kindOf(item).writing) writeIn(item);
   }

@@ -20,7 +20,7 @@ function typeLowOnTheScreen() {
 
 test('the view lifts a shape and its buttons above the keyboard, and returns afterwards', () => {
   const { screen, view } = typeLowOnTheScreen();
-  expect(screen.camera.y).toBeCloseTo(297.25);
+  expect(screen.camera.y).toBeCloseTo(303.25);
   view.follow(null);
   expect(screen.camera).toBe(START);
 });
