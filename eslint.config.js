@@ -25,6 +25,14 @@ module.exports = [
           message: 'Nothing leaves the device.',
         })),
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXOpeningElement[name.name="View"]:not(:has([name.name="collapsable"])) :matches(Identifier[name="TOUCH_STOP"], [name.name="pointerEvents"][value.type="JSXExpressionContainer"])',
+          message: 'Add collapsable={false}, or a phone flattens this view away.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
         ...['Segmenter', 'RelativeTimeFormat', 'PluralRules', 'ListFormat', 'DisplayNames'].map((property) => ({

@@ -32,7 +32,6 @@ import KeyboardSvg from 'lucide-static/icons/keyboard.svg';
 import LassoSelectSvg from 'lucide-static/icons/lasso-select.svg';
 import LineSquiggleSvg from 'lucide-static/icons/line-squiggle.svg';
 import ListChecksSvg from 'lucide-static/icons/list-checks.svg';
-import LocateFixedSvg from 'lucide-static/icons/locate-fixed.svg';
 import MapSvg from 'lucide-static/icons/map.svg';
 import MapPinSvg from 'lucide-static/icons/map-pin.svg';
 import MapPinPlusSvg from 'lucide-static/icons/map-pin-plus.svg';
@@ -90,7 +89,6 @@ export const ICONS = {
   copy: CopySvg,
   trash: TrashSvg,
   finger: PointerSvg,
-  locate: LocateFixedSvg,
   check: CheckSvg,
   more: EllipsisVerticalSvg,
   moreHorizontal: EllipsisSvg,

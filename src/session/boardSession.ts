@@ -146,10 +146,12 @@ export function openBoardSession(opening: Opening, initial: Surroundings, onStat
     showOutcome();
   });
 
-  const stopListening = onFontArrival(() => {
-    remeasure();
-    showOutcome();
-  });
+  const stopListening = onFontArrival(() =>
+    document.whenWhole(() => {
+      remeasure();
+      showOutcome();
+    }),
+  );
 
   return {
     ...view,

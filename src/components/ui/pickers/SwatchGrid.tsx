@@ -14,7 +14,8 @@ type SwatchGridProps = {
 };
 
 export function SwatchGrid({ swatches, chosen, renderDot, onPick }: SwatchGridProps) {
-  const columns = useWindowDimensions().width >= EIGHT_ACROSS_FROM ? 'w-[12.5%]' : 'w-1/4';
+  // Just short of an eighth: a phone adds the shares up in floats, and would wrap the last.
+  const columns = useWindowDimensions().width >= EIGHT_ACROSS_FROM ? 'w-[12.499%]' : 'w-1/4';
   return (
     <View className="-mx-[18px] flex-row flex-wrap">
       {swatches.map(({ name, color }) => (
