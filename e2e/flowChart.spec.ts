@@ -34,8 +34,8 @@ test('an eight-node flow chart takes under 25 taps and drags, and moving a node 
 
   async function add(side, text, kind?) {
     await press(`Add shape ${side}`);
-    await write(text);
     if (kind) await press(kind);
+    await write(text);
     await expect.poll(async () => (await nodeBox()).y).toBeLessThan(500);
     await expect.poll(async () => (await nodeBox()).x).toBeLessThan(264);
   }

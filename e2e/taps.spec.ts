@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { chooseFromMenu, expectItems, openBoardWith, openNewBoard } from './support/board';
+import { textField } from './support/boardText';
 import { control, shieldGone } from './support/control';
 import { openExport, saveButton } from './support/exports';
 import { card, titleField } from './support/notes';
@@ -146,4 +147,17 @@ test('a double tap on a place’s arrow moves it once', async ({ page }) => {
   const expectMoved = () => expect(control(page, /, place \d$/)).toHaveText(['Two', 'One']);
   await tapTwice(page, await middleOf(control(page, 'Move Two up')), expectMoved);
   await expectMoved();
+});
+
+test('a double click on a + adds one shape, whose label keeps the keyboard', async ({ page }) => {
+  await openBoardWith(page, [{ kind: 'rect', x: 140, y: 200, w: 100, h: 50 }]);
+  await page.keyboard.press('Control+a');
+  const { x, y } = await middleOf(control(page, 'Add shape below'));
+  await inNoTime(page, async () => {
+    await page.mouse.click(x, y);
+    await expect(textField(page)).toBeFocused();
+    await page.mouse.click(x, y);
+  });
+  await expect(textField(page)).toBeFocused();
+  await expectItems(page, 3);
 });

@@ -1,5 +1,6 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { KEEP_FOCUS } from '@/components/ui';
 import type { BoardSession } from '@/session';
 import { createWatched } from '@/utils/createWatched';
 
@@ -11,7 +12,12 @@ type HandGuardProps = { session: BoardSession | null; className?: string; childr
 export function HandGuard({ session, className, children }: HandGuardProps) {
   const { subscribe, get } = session?.isStylusDown ?? NO_STYLUS;
   return (
-    <View className={className} pointerEvents={useSyncExternalStore(subscribe, get) ? 'none' : 'box-none'}>
+    <View
+      {...KEEP_FOCUS}
+      collapsable={false}
+      className={className}
+      pointerEvents={useSyncExternalStore(subscribe, get) ? 'none' : 'box-none'}
+    >
       {children}
     </View>
   );

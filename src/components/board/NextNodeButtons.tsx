@@ -1,4 +1,4 @@
-import { TOUCH_STOP, Touchable, TouchPlane } from '@/components/ui';
+import { KEEP_FOCUS, TOUCH_STOP, Touchable, TouchPlane } from '@/components/ui';
 import { plusesOf, toScreen } from '@/engine';
 import type { BoardSession, SessionState } from '@/session';
 
@@ -15,6 +15,7 @@ export function NextNodeButtons({ session, state: { selected, camera } }: NextNo
         return (
           <Touchable
             key={selected[0].id + side}
+            {...KEEP_FOCUS}
             aria-label={`Add shape ${side}`}
             onPress={() => session.addNode(side)}
             className="absolute h-12 w-12 rounded-full"

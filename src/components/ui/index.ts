@@ -2,6 +2,7 @@ export { AppText } from './primitives/AppText';
 export { Button } from './primitives/Button';
 export { Icon } from './primitives/Icon';
 export { IconButton } from './primitives/IconButton';
+export { KEEP_FOCUS } from './primitives/keepFocus';
 export { MenuButton } from './primitives/MenuButton';
 export { Pill } from './primitives/Pill';
 export { ProgressBar } from './primitives/ProgressBar';

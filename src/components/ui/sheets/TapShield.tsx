@@ -2,6 +2,7 @@ import { useSyncExternalStore, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { lastPress, notePress, SHIELD_REACH, shieldedSpot, watchShield } from '@/utils/taps';
 import { TouchPlane } from '../layout/TouchPlane';
+import { KEEP_FOCUS } from '../primitives/keepFocus';
 import { TOUCH_STOP } from '../primitives/touchStop';
 
 const SHIELD = { ...TOUCH_STOP, position: 'absolute', width: 2 * SHIELD_REACH, height: 2 * SHIELD_REACH } as const;
@@ -31,6 +32,7 @@ export function TapShield({ children }: TapShieldProps) {
       <TouchPlane>
         {/* Hidden and not removed, or the lift of a finger that is still on it would go unheard. */}
         <View
+          {...KEEP_FOCUS}
           testID="tap-shield"
           collapsable={false}
           style={[SHIELD, spot ? { left: spot.x - SHIELD_REACH, top: spot.y - SHIELD_REACH } : { display: 'none' }]}
