@@ -60,7 +60,8 @@ export const unpackPoints = (text: string) => unpack(text, 2);
 export const packPressures = (pressures: readonly number[]) => pack(pressures, 1);
 export const unpackPressures = (text: string) => unpack(text, 1);
 
-const NUMBER = '[_-~]{0,9}[?-^]';
+// The usual lengths come first, because a counted repeat is slow without a JIT.
+const NUMBER = '(?:[_-~][?-^]|[?-^]|[_-~]{2,9}[?-^])';
 const WHOLE_POINTS = new RegExp(`^(?:${NUMBER}${NUMBER})+$`);
 const WHOLE_PRESSURES = new RegExp(`^(?:${NUMBER})+$`);
 

@@ -10,7 +10,7 @@ import { isLongStroke, outlineIn } from './outlineIn';
 import type { PaintView } from './view';
 
 // In pixels. Samples closer than the least are passed over, and those farther apart than the most need their curve.
-const HOP = { least: 1.4, most: 5 };
+const HOP = { least: 2, most: 6 };
 
 const hops: number[] = [];
 

@@ -1,5 +1,5 @@
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
-import { isStroke, kindOf, type BoardItem, type StrokeItem, type TextBlock } from '@/model';
+import { isStroke, kindOf, type BoardItem, type TextBlock } from '@/model';
 import type { Ink, Paper } from '@/types';
 import { inkOnPaper, type Medium } from '@/model/ink';
 import { paintText } from '../text';
