@@ -16,6 +16,8 @@ const MOST_STRETCH = 1.5;
 const WIDENING = 1.25;
 // Fingers that pan waver by less.
 const CLEAR_SHRINKING = 0.99;
+// Tiles that arrive meanwhile wait this long.
+const REFRESH_MS = 120;
 
 const presenters = new WeakMap<Stage<Recording>, () => void>();
 
@@ -23,7 +25,13 @@ function createPresenter(stage: Stage<Recording>, context: CanvasRenderingContex
   const compose = createCompositor(context);
   let drawn: { readonly view: PaintView; readonly zoom: number; readonly hasWetInk: boolean } | null = null;
 
+  let drawnTiles = stage.tiles;
+  let refreshTimer: ReturnType<typeof setTimeout> | undefined;
+
   function draw(view: PaintView) {
+    clearTimeout(refreshTimer);
+    refreshTimer = undefined;
+    drawnTiles = stage.tiles;
     const pixels = windowOn(anchorOf(view), view);
     const wet = stage.wet.map((ink) => ({
       anchor: anchorOf(ink.view),
@@ -33,7 +41,13 @@ function createPresenter(stage: Stage<Recording>, context: CanvasRenderingContex
     return { view, zoom: stage.router.camera.zoom, hasWetInk: wet.length > 0 };
   }
 
-  return () => {
+  function refresh() {
+    drawn = null;
+    // A board that has closed has no tiles, and keeps its last frame.
+    if (stage.tiles.length > 0) present();
+  }
+
+  function present() {
     const { screen } = stage;
     const { camera, isZooming, heading } = sightOf(stage.router);
     const view = viewThrough(camera, screen);
@@ -42,10 +56,13 @@ function createPresenter(stage: Stage<Recording>, context: CanvasRenderingContex
       const wider = { ...view, area: areaAtZoom(camera, camera.zoom / WIDENING, screen), scale: view.scale / WIDENING };
       drawn = draw(camera.zoom < drawn.zoom * CLEAR_SHRINKING ? wider : view);
     }
+    if (stage.tiles !== drawnTiles) refreshTimer ??= setTimeout(refresh, REFRESH_MS);
     // The canvas is laid out at its size in device pixels: one in CSS pixels would be rounded, and blur it.
     const { x, y, stretch } = placeInView(anchorOf(drawn.view), view);
     context.canvas.style.transform = `scale(${1 / screen.pixelRatio}) translate(${x}px, ${y}px) scale(${stretch})`;
-  };
+  }
+
+  return present;
 }
 
 /** The pixels are finished, so a 2D canvas shows them at a fraction of the cost of a WebGL frame. */

@@ -18,6 +18,10 @@ function open(seed, items = ITEMS, screen = SCREEN, camera = undefined) {
     while (threads.isBusy()) eachFrame(threads.frame());
   }
 
+  function rest(frames) {
+    for (let frame = 0; frame < frames; frame++) threads.frame();
+  }
+
   /** One path for each finger. They are left on the glass until the function that this gives is called. */
   function slide(...paths) {
     const send = (type, step) =>
@@ -26,7 +30,7 @@ function open(seed, items = ITEMS, screen = SCREEN, camera = undefined) {
       send(step === 0 ? 'down' : 'move', step);
       threads.frame();
     });
-    for (let resting = 0; resting < 12; resting++) threads.frame();
+    rest(12);
     return () => send('up', -1);
   }
 
@@ -43,7 +47,7 @@ function open(seed, items = ITEMS, screen = SCREEN, camera = undefined) {
 
   settle();
   const pinch = (from, to) => slide(...[-1, 1].map((side) => line([100 + side * from, 150], [100 + side * to, 150])));
-  return { ...board, settle, slide, pinch, choose, close, isInked: (x, y) => board.pixels().at(x, y)[0] < 128 };
+  return { ...board, settle, rest, slide, pinch, choose, close, isInked: (x, y) => board.pixels().at(x, y)[0] < 128 };
 }
 
 beforeAll(() => {
@@ -59,6 +63,30 @@ describe.each([1, 2, 3])('with the threads taking turns in order %i', (seed) => 
     for (const y of [60, 80]) board.slide(line([20, y], [180, y]))();
     board.settle(() => expect([board.isInked(100, 60), board.isInked(100, 80)]).toEqual([true, true]));
     expect(board.scene.size()).toBe(ITEMS.length + 2);
+    expect(board.close()).toEqual([]);
+  });
+
+  test('a held stroke shows as its shape before the lift, and the eraser then takes part of another', () => {
+    const board = open(seed);
+    const corners = [
+      [30, 40],
+      [170, 40],
+      [170, 140],
+      [30, 140],
+      [30, 52],
+    ];
+    const lift = board.slide(corners.slice(1).flatMap((corner, side) => line(corners[side], corner)));
+    expect(board.isInked(30, 46)).toBe(false);
+    board.rest(50);
+    expect(board.isInked(30, 46)).toBe(true);
+    lift();
+    board.settle(() => expect(board.isInked(30, 46)).toBe(true));
+
+    board.session.choose({ eraserWay: 'part' });
+    board.choose('eraser');
+    board.slide(line([100, 180], [100, 220]))();
+    board.settle();
+    expect([50, 100, 150].map((x) => board.isInked(x, 200))).toEqual([true, false, true]);
     expect(board.close()).toEqual([]);
   });
 
