@@ -12,10 +12,10 @@ const dashes = Array.from({ length: 900 }, (_, z) => {
   return strokeOf([x, y, x + (z % 7) ** 2 * 3, y + (z % 5) * 6], z);
 });
 
-test('any loop, however it crosses itself, catches just the items whose lines lie mostly inside it', () => {
+test('any loop, however it crosses itself, catches just the items whose lines lie mostly inside it', async () => {
   const scene = createScene(dashes);
   const coordinate = fc.integer({ min: -300, max: 300 });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(fc.tuple(coordinate, coordinate), { minLength: 3, maxLength: 12 }), (corners) => {
       const loop = corners.flat();
       const depthsOf = (items) => items.map((item) => item.z);

@@ -22,12 +22,12 @@ test('the arrows attached to an item are found through every edit', () => {
   expect(['a', 'b', 'c'].flatMap(scene.attachedTo)).toEqual([]);
 });
 
-test('after any edits, small or sweeping, an area holds just the items that overlap it, bottom first', () => {
+test('after any edits, small or sweeping, an area holds just the items that overlap it, bottom first', async () => {
   const coordinate = fc.oneof(fc.integer({ min: -300, max: 300 }), fc.integer({ min: -1e6, max: 1e6 }));
   const frame = fc.record({ x: coordinate, y: coordinate, w: fc.nat(2000), h: fc.nat(200) });
   const edits = fc.array(fc.tuple(fc.nat(30), fc.option(frame)), { maxLength: 30 });
   const box = (z, place) => makeItem({ ...COMMON, ...place, kind: 'rect', id: `box-${z}`, z });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(edits), frame, (changes, place) => {
       const scene = createScene([]);
       const area = box(0, place);
