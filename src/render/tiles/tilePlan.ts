@@ -67,7 +67,7 @@ export function planTiles(
   const camera = sight.heading ?? sight.camera;
   const { area, scale: exact } = viewThrough(camera, screen);
   const scale = workingScale(exact, sight.isZooming, previous?.scale);
-  const key = [scale, ...squareRange(area, TILE_PIXELS / scale)].join();
+  const key = [scale, sight.isZooming, ...squareRange(area, TILE_PIXELS / scale)].join();
   if (key === previous?.key) return previous;
 
   const center = centerOf(area);
@@ -77,7 +77,9 @@ export function planTiles(
       .sort((a, b) => a.gap - b.gap)
       .map(({ tile }) => tile);
 
-  const backdrop = hasBackdrop ? backdropFor(cache, camera, screen) : [];
+  // A pinch falls back on the coarse tiles of the view that it began with.
+  const heldBackdrop = sight.isZooming ? previous?.backdrop : undefined;
+  const backdrop = heldBackdrop ?? (hasBackdrop ? backdropFor(cache, camera, screen) : []);
   const nearby = cache.cover(inflate(area, TILE_PIXELS / scale), scale);
   return { scale, key, visible: centerFirst(cache.cover(area, scale)), nearby, backdrop };
 }
