@@ -13,19 +13,11 @@ export {
   textsIn,
   withBounds,
 } from './items/kinds';
-export type {
-  BoardItem,
-  ClosedShape,
-  ClosedShapeKind,
-  Connector,
-  ConnectorKind,
-  ShapeKind,
-  UnboundedItem,
-} from './items/kinds';
+export type { BoardItem, ClosedShape, ClosedShapeKind, Connector, ShapeKind } from './items/kinds';
 export { isStroke, unpackStroke } from './items/stroke';
-export type { StrokeFields, StrokeItem } from './items/stroke';
+export type { StrokeItem } from './items/stroke';
 export { isText } from './items/text';
-export type { TextFields, TextItem } from './items/text';
+export type { TextItem } from './items/text';
 export { placeBounds, shiftBy } from './placement';
 export type { Placement } from './placement';
 export { colorSchema, coordinateSchema, idSchema, numberWithin, textOfLength, timeSchema } from './schemas';

@@ -1,15 +1,12 @@
-import { useCallback, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui';
-import { useNotebook } from '@/providers/NotebookProvider';
+import { useSaveStatus } from '@/hooks/data';
 
 /** Shown above every screen while saving takes over a second. */
 export function SavingSign() {
-  const notebook = useNotebook();
   const { top } = useSafeAreaInsets();
-  const subscribe = useCallback((listener: () => void) => notebook.subscribe('saving', listener), [notebook]);
-  const isBusy = useSyncExternalStore(subscribe, notebook.isBusy);
+  const isBusy = useSaveStatus('isBusy');
   if (!isBusy) return null;
 
   return (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { BannerFrame, OverlayHost } from '@/components/ui';
-import { useSaveFailed } from '@/hooks/data';
+import { useSaveStatus } from '@/hooks/data';
 import { useTraceRemoval } from '@/hooks/export';
 import { usePalette } from '@/theme';
 import { KeptScreen } from './KeptScreen';
@@ -19,7 +19,7 @@ const keepScreen = ({ children }: { children: ReactNode }) => <KeptScreen>{child
 
 export function ScreenStack() {
   useTraceRemoval();
-  const hasSaveFailed = useSaveFailed();
+  const hasSaveFailed = useSaveStatus('hasSaveFailed');
   const { surface } = usePalette().colors;
   const animation = useReducedMotion() ? 'none' : 'default';
   return (

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { PreferenceLine, SizeSheet } from '@/components/ui';
+import { PreferenceLine, Sheet, WidthPicker } from '@/components/ui';
 import { usePreferences } from '@/providers/PreferencesProvider';
 import { usePalette } from '@/theme';
 import { inkOnPaper } from '@/model/ink';
@@ -17,14 +17,13 @@ export function PenWidthSetting() {
         value={`${preferences.penWidth}`}
         onPress={() => setIsOpen(true)}
       />
-      <SizeSheet
-        open={isOpen}
-        kind="width"
-        value={preferences.penWidth}
-        color={inkOnPaper({ color: preferences.penColor, pickedOn: null }, scheme)}
-        onCommit={(penWidth) => setPreferences({ penWidth })}
-        onClose={() => setIsOpen(false)}
-      />
+      <Sheet open={isOpen} title="Width" onClose={() => setIsOpen(false)}>
+        <WidthPicker
+          value={preferences.penWidth}
+          color={inkOnPaper({ color: preferences.penColor, pickedOn: preferences.penPickedOn }, scheme)}
+          onCommit={(penWidth) => setPreferences({ penWidth })}
+        />
+      </Sheet>
     </>
   );
 }

@@ -39,7 +39,7 @@ export { ModalLayer } from './sheets/ModalLayer';
 export { OverlayHost } from './sheets/OverlayHost';
 export { RenameDialog } from './sheets/RenameDialog';
 export { Sheet } from './sheets/Sheet';
-export { SizeSheet } from './sheets/SizeSheet';
+export { WidthPicker } from './pickers/WidthPicker';
 export { TapShield } from './sheets/TapShield';
 export { useBackClose } from './sheets/useBackClose';
 export { CREATE_BUTTON_CLEARANCE, CreateButton } from './layout/CreateButton';

@@ -1,7 +1,8 @@
 import { TITLE_LIMIT } from '@/constants';
-import { useThumbnailRemoval } from '@/hooks/export';
+import { removeThumbnail } from '@/hooks/export';
 import { blankBoard } from '@/model/boards';
 import { device } from '@/platform/device';
+import { thumbnailStore } from '@/platform/thumbnails';
 import { useNotebook } from '@/providers/NotebookProvider';
 import { useToast } from '@/providers/ToastProvider';
 import type { Notebook } from '@/storage';
@@ -27,7 +28,6 @@ async function readTitles(notebook: Notebook) {
 export function useBoardActions() {
   const notebook = useNotebook();
   const toast = useToast();
-  const removeThumbnail = useThumbnailRemoval();
 
   /** Rejects when the copy cannot be written. */
   function makeCopy(board: Board, titleAmong: (taken: Set<string>) => string, write: (copy: Board) => Promise<void>) {
@@ -81,7 +81,8 @@ export function useBoardActions() {
     remove({ id }: Board): void {
       void notebook.deleteBoard(id);
       // A restored board draws its thumbnail again.
-      removeThumbnail(id);
+      // One that cannot be removed now goes when the board is deleted for good.
+      removeThumbnail(thumbnailStore, id).catch(() => {});
       toast('Board deleted', { label: 'Undo', onPress: () => void notebook.restoreDeleted({ kind: 'board', id }) });
     },
   };

@@ -3,5 +3,5 @@ export { useBackupReminder } from './useBackupReminder';
 export { useDeleted } from './useDeleted';
 export { useNotebookQuery } from './useNotebookQuery';
 export { usePagedRows } from './usePagedRows';
-export { useSaveFailed } from './useSaveFailed';
+export { useSaveStatus } from './useSaveStatus';
 export { useStorageUsed } from './useStorageUsed';

@@ -9,5 +9,5 @@ export type { ExportFailure, ExportRun } from './useExportRun';
 export { useExportSource } from './useExportSource';
 export { useThumbnail } from './useThumbnail';
 export { useThumbnailRefresh } from './useThumbnailRefresh';
-export { useThumbnailRemoval } from './useThumbnailRemoval';
+export { removeThumbnail } from './thumbnails';
 export { useTraceRemoval } from './useTraceRemoval';

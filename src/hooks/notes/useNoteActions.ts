@@ -2,13 +2,12 @@ import { useNotebook } from '@/providers/NotebookProvider';
 import { useToast } from '@/providers/ToastProvider';
 import type { NoteDraft, NoteSummary } from '@/types';
 
-import { usePinToggle } from './usePinToggle';
+import { pinToggled } from './pinToggled';
 
 /** What the list can do to a note without opening it. Neither pinning nor moving counts as an edit for its date. */
 export function useNoteActions() {
   const notebook = useNotebook();
   const toast = useToast();
-  const pinToggled = usePinToggle();
 
   function change(id: string, changes: Partial<NoteDraft>) {
     notebook.getNote(id).then(

@@ -7,7 +7,7 @@ import { createSpanEditor } from '@/model/richText';
 
 import { createAutosave } from './createAutosave';
 import { useNoteActions } from './useNoteActions';
-import { usePinToggle } from './usePinToggle';
+import { pinToggled } from './pinToggled';
 
 type Details = Omit<NoteDraft, 'title' | 'body'>;
 
@@ -15,7 +15,6 @@ type Details = Omit<NoteDraft, 'title' | 'body'>;
 export function useOpenNote(opened: NoteDraft) {
   const notebook = useNotebook();
   const actions = useNoteActions();
-  const pinToggled = usePinToggle();
   const [details, setDetails] = useState<Details>(opened);
   const [autosave] = useState(() => createAutosave(notebook, opened));
   const [editor] = useState(() =>

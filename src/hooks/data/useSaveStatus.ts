@@ -2,8 +2,8 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { useNotebook } from '@/providers/NotebookProvider';
 
 /** True from a failed write until everything queued is on disk. */
-export function useSaveFailed(): boolean {
+export function useSaveStatus(question: 'hasSaveFailed' | 'isBusy'): boolean {
   const notebook = useNotebook();
   const subscribe = useCallback((listener: () => void) => notebook.subscribe('saving', listener), [notebook]);
-  return useSyncExternalStore(subscribe, notebook.hasSaveFailed);
+  return useSyncExternalStore(subscribe, notebook[question]);
 }
