@@ -13,6 +13,8 @@ const BARE_PAGE = `<!doctype html><meta name="viewport" content="width=device-wi
   times = [];
   for (const type of ['down', 'move', 'up', 'cancel'])
     addEventListener('pointer' + type, (e) => {
+      // The browser reports where its idle mouse is after a page is laid out.
+      if (e.pointerType === 'mouse') return;
       log.push([e.pointerType, type, e.x, e.y, e.pressure].join(' '));
       times.push(e.timeStamp);
     });

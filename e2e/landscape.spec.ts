@@ -19,7 +19,7 @@ test('a phone on its side shows every export choice and the button without scrol
   await control(page, 'Select').tap();
   await touch.tap({ x: 120, y: 140 });
   await openExport(page, 'Export PNG');
-  for (const name of ['Selection', 'White']) {
+  for (const name of ['Selection', 'White', 'Dots']) {
     await expect(page.getByRole('radio', { name })).toBeInViewport({ ratio: 1 });
   }
   await expect(saveButton(page)).toBeInViewport({ ratio: 1 });

@@ -10,7 +10,7 @@ import { SheetHandle } from './SheetHandle';
 import { SheetPaper } from './SheetPaper';
 
 const SLIDE = { duration: 220 };
-const WIDEST = { upright: 520, sideways: 680 };
+const ROOM = { upright: { widest: 520, headroom: 48 }, sideways: { widest: 680, headroom: 16 } };
 
 type OpenSheetProps = { open: boolean; title: string; onClose: () => void; onGone: () => void; children: ReactNode };
 
@@ -18,7 +18,7 @@ export function OpenSheet({ open, title, onClose, onGone, children }: OpenSheetP
   const sheet = useRef<SlidingSheet>(null);
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const widest = WIDEST[useIsWindowShort() ? 'sideways' : 'upright'];
+  const { widest, headroom } = ROOM[useIsWindowShort() ? 'sideways' : 'upright'];
 
   // The slide reports its end to the callback it began with, perhaps after this sheet has closed or gone.
   const onSwipedAway = useRef<(() => void) | null>(null);
@@ -55,7 +55,7 @@ export function OpenSheet({ open, title, onClose, onGone, children }: OpenSheetP
           keyboardBlurBehavior="restore"
           animationConfigs={SLIDE}
           topInset={insets.top}
-          maxDynamicContentSize={height - insets.top - 48}
+          maxDynamicContentSize={height - insets.top - headroom}
           style={{ marginHorizontal: Math.max(insets.left, insets.right, (width - widest) / 2) }}
           backgroundComponent={SheetPaper}
           handleComponent={SheetHandle}
