@@ -113,7 +113,7 @@ test('the hex field takes what people type and explains the rest', async ({ page
 
 test('recent colours are the last eight settled on, newest first', async ({ page, touch }) => {
   await page.goto('/settings');
-  for (const name of ['Red', 'Orange', 'Ochre', 'Olive', 'Leaf', 'Pine', 'Teal', 'Sky', 'Ochre']) {
+  for (const name of ['Red', 'Orange', 'Ochre', 'Yellow', 'Leaf', 'Pine', 'Teal', 'Sky', 'Ochre']) {
     await row(page, 'Pen colour').tap();
     await control(page, name).tap();
     await expect(hexField(page)).toBeHidden();

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { kindOf } from '@/model';
-import { createRouter, routeTouch } from '..';
+import { createRouter, routeTouch } from '../..';
 import { createHand, line, pointsOf } from '../../__tests__/hand';
 import { around, FIGURES, sketch } from '../../recognition/__tests__/sketch';
 

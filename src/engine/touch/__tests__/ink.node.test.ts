@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { kindOf, traceCurve } from '@/model';
 import { boundsOfPoints } from '@/utils/geometry';
-import { UNSETTLED_POINTS } from '..';
+import { UNSETTLED_POINTS } from '../..';
 import { createHand, line, pointsOf } from '../../__tests__/hand';
 
 describe('ink', () => {

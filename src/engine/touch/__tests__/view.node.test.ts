@@ -1,5 +1,5 @@
 import { COORDINATE_LIMIT } from '@/constants';
-import { createRouter, routeTouch, visibleArea } from '..';
+import { createRouter, routeTouch, visibleArea } from '../..';
 import { createHand, line, pointsOf } from '../../__tests__/hand';
 
 describe('the view', () => {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { centerOf, containsBounds } from '@/utils/geometry';
-import { layOutMap } from '..';
+import { layOutMap } from '../..';
 
 const SIZE = { width: 328, height: 220 };
 const WHOLE_MAP = { minX: 0, minY: 0, maxX: SIZE.width, maxY: SIZE.height };
