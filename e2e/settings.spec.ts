@@ -91,7 +91,7 @@ test('the hex field takes what people type and explains the rest', async ({ page
   for (const [typed, problem] of [
     ['orange', 'Use hex digits'],
     ['#12345', 'Use hex digits'],
-    ['f800', 'fully transparent'],
+    ['f800', 'too transparent'],
   ]) {
     await hexField(page).fill(typed);
     await hexField(page).press('Enter');
@@ -128,7 +128,7 @@ test('recent colours are the last eight settled on, newest first', async ({ page
 
   await page.reload();
   await row(page, 'Pen colour').tap();
-  const recents = row(page, 'Recent');
+  const recents = row(page, 'Recent #');
   await expect(recents).toHaveCount(8);
   const names = await recents.evaluateAll((swatches) => swatches.map((swatch) => swatch.ariaLabel));
   expect(names.slice(0, 3)).toEqual([`Recent ${mixed}`, 'Recent #AF890C', 'Recent #2A95DB']);
