@@ -21,7 +21,7 @@ export type { TextItem } from './items/text';
 export { placeBounds, shiftBy } from './placement';
 export type { Placement } from './placement';
 export { colorSchema, coordinateSchema, idSchema, numberWithin, textOfLength, timeSchema } from './schemas';
-export { itemRecordSchema, toItemRecord } from './stored/itemRecord';
+export { itemRecordSchema, toItemRecord, writtenItemSchema } from './stored/itemRecord';
 export { fromItemFields, isSameItem, toItemFields } from './stored/itemRow';
 export type { ItemWrites, LoadedItems } from './stored/itemRow';
 export {

@@ -69,7 +69,7 @@ export const stroke: ItemKind<StrokeFields> = {
       schema: numbersFrom(0, 1)
         .refine(({ length }) => length <= STROKE_POINT_LIMIT, 'must hold one value for each point')
         .transform(packPressures),
-      toRecord: (item) => unpackStroke(item).pressures,
+      toRecord: (item) => (item.pressures === null || hasStrayPressures(item) ? null : unpackPressures(item.pressures)),
       unstated: null,
     },
     pickedOn: PICKED_ON_FIELD,

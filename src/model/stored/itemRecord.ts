@@ -27,23 +27,29 @@ const COMMON = {
   createdAt: timeSchema,
 };
 
-const schemaOf = ({ schema, unstated }: NamedField) =>
-  unstated === undefined ? schema : schema.nullish().transform((value) => value ?? unstated);
-
-function schemaFor(kind: string) {
-  const own = Object.fromEntries((LAYOUTS.get(kind) ?? []).map((field) => [field.name, schemaOf(field)]));
-  return z.object({ ...COMMON, kind: z.literal(kind), ...own });
-}
-
 const names = Object.keys(KINDS);
 
-export const itemRecordSchema = z
-  .discriminatedUnion('kind', [schemaFor(names[0]), ...names.slice(1).map(schemaFor)], {
+function schemaOfAnyKind(schemaOf: (field: NamedField) => z.ZodType) {
+  function schemaFor(kind: string) {
+    const own = Object.fromEntries((LAYOUTS.get(kind) ?? []).map((field) => [field.name, schemaOf(field)]));
+    return z.object({ ...COMMON, kind: z.literal(kind), ...own });
+  }
+  return z.discriminatedUnion('kind', [schemaFor(names[0]), ...names.slice(1).map(schemaFor)], {
     error: `must be ${names.slice(0, -1).join(', ')} or ${names.at(-1)}`,
-  })
-  .transform((fields, context) => {
-    const record = fields as ItemRecord;
-    const flaw = kindOf(record).flaw?.(record);
-    if (flaw) context.issues.push({ code: 'custom', input: record, path: [flaw.field], message: flaw.message });
-    return record;
   });
+}
+
+/** Checks what `toItemRecord` gave against a restore's limits, without packing its points again. */
+export const writtenItemSchema = schemaOfAnyKind(({ schema, unstated }) => {
+  const check = schema instanceof z.ZodPipe ? (schema.in as z.ZodType) : schema;
+  return unstated === undefined ? check : check.nullish();
+});
+
+export const itemRecordSchema = schemaOfAnyKind(({ schema, unstated }) =>
+  unstated === undefined ? schema : schema.nullish().transform((value) => value ?? unstated),
+).transform((fields, context) => {
+  const record = fields as ItemRecord;
+  const flaw = kindOf(record).flaw?.(record);
+  if (flaw) context.issues.push({ code: 'custom', input: record, path: [flaw.field], message: flaw.message });
+  return record;
+});

@@ -78,4 +78,8 @@ export function shiftPackedPoints(text: string, dx: number, dy: number): string 
 }
 
 /** How many numbers the text holds. */
-export const countPacked = (text: string) => text.replace(/[_-~]+/g, '').length;
+export function countPacked(text: string): number {
+  let count = 0;
+  for (let i = 0; i < text.length; i++) if (text.charCodeAt(i) < CONTINUED_DIGIT) count++;
+  return count;
+}

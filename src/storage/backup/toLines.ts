@@ -1,5 +1,5 @@
 import { COORDINATE_LIMIT, FOLDER_NAME_LIMIT, PLACE_LIMIT, TITLE_LIMIT } from '@/constants';
-import { kindOf, shiftBy, toItemRecord, type BoardItem } from '@/model';
+import { kindOf, shiftBy, toItemRecord, writtenItemSchema, type BoardItem } from '@/model';
 import { placeSchema, withViewInReach } from '@/model/boards';
 import type { Board, FolderSummary, Note } from '@/types';
 import { clamp } from '@/utils/geometry';
@@ -7,10 +7,11 @@ import { cutText } from '@/utils/text';
 import { LINE_LIMIT_MB, RECORD_SCHEMAS, type RecordKind } from './format';
 
 const LINE_BYTES = LINE_LIMIT_MB * 2 ** 20;
+const CHECKS = { ...RECORD_SCHEMAS, item: writtenItemSchema };
 
 /** Null for a record that a restore would refuse, because it would take the whole file with it. */
 export function toLine(kind: RecordKind, record: unknown): string | null {
-  if (!RECORD_SCHEMAS[kind].safeParse(record).success) return null;
+  if (!CHECKS[kind].safeParse(record).success) return null;
   const line = JSON.stringify({ [kind]: record });
   const fits = line.length * 3 <= LINE_BYTES || new TextEncoder().encode(line).length <= LINE_BYTES;
   return fits ? line : null;
