@@ -1,8 +1,19 @@
 import * as fc from 'fast-check';
 import { centerOf, containsBounds, unionOf } from '@/utils/geometry';
-import { createScene, putting, toScreen, visibleArea } from '../..';
+import {
+  createScene,
+  putting,
+  toScreen,
+  visibleArea,
+  cameraShowing,
+  createWayfinder,
+  freePlaceName,
+  fromStoredView,
+  movePlace,
+  placeAt,
+  toStoredView,
+} from '../..';
 import { dot, figure, line, word } from '../../areas/__tests__/marks';
-import { cameraShowing, createWayfinder, freePlaceName, fromStoredView, movePlace, placeAt, toStoredView } from '../..';
 import { paintsIn } from '../nearestInk';
 
 const CLEAR = { minX: 0, minY: 60, maxX: 400, maxY: 660 };
