@@ -96,8 +96,9 @@ test('a double tap on Save to files saves one file and leaves the selection alon
   await openExport(page, 'Export PNG');
   const spot = { x: bin.x, y: (await middleOf(saveButton(page))).y };
 
-  // A screen has no roles while a sheet covers it.
-  const sheetLeaves = () => expect(control(page, 'More options')).toBeVisible();
+  const isCanvasUncovered = () => !!document.elementFromPoint(340, 90)?.closest('[aria-label^="Board canvas"]');
+  const sheetLeaves = () => expect.poll(() => page.evaluate(isCanvasUncovered)).toBe(true);
+  expect(await page.evaluate(isCanvasUncovered)).toBe(false);
   await tapTwice(page, spot, sheetLeaves, 550);
   await expect.poll(() => saved).toHaveLength(1);
   await expectItems(page, 1);
