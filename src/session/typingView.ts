@@ -2,9 +2,7 @@ import { PLUS_MARGIN, type Draft, type Scene } from '@/engine';
 import { isClosedShape } from '@/model';
 import type { Bounds, Camera } from '@/types';
 import { clamp, containsBounds, inflate } from '@/utils/geometry';
-
-/** In screen pixels: smaller text is enlarged for typing, by following its caret. */
-const LEGIBLE_TEXT = 12;
+import { SMALLEST_TYPED_TEXT } from './viewControls';
 
 type Viewer = {
   camera(): Camera;
@@ -43,7 +41,7 @@ export function createTypingView(scene: Scene, viewer: Viewer) {
     showShape(fontSize: number): boolean {
       const shape = typedId && scene.get(typedId);
       const { x, y, zoom } = viewer.camera();
-      if (!shape || !isClosedShape(shape) || fontSize * zoom < LEGIBLE_TEXT) return false;
+      if (!shape || !isClosedShape(shape) || fontSize * zoom < SMALLEST_TYPED_TEXT) return false;
       const area = viewer.area();
       const wanted = inflate(shape, PLUS_MARGIN / zoom);
       const least = { x: wanted.maxX - area.maxX, y: wanted.maxY - area.maxY };

@@ -12,8 +12,8 @@ import type { BoardItem, TextBlock } from '@/model';
 import { caretRect } from '@/render/text';
 import type { Bounds } from '@/types';
 
-// In screen pixels.
-const SMALLEST_TYPED_TEXT = 12;
+/** In screen pixels: smaller text is enlarged for typing. */
+export const SMALLEST_TYPED_TEXT = 12;
 
 /** The ways the app itself moves the view. */
 export function createViewControls(scene: Scene, viewer: Viewer) {
