@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { control } from './support/control';
+import { caughtUp } from './support/pixels';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';
 
@@ -44,7 +45,9 @@ const TOUR: [route: string, ...presses: (string | RegExp)[][]][] = [
 
 async function problemsOn(page) {
   // Contrast and size mean nothing halfway through a slide.
-  await page.waitForTimeout(500);
+  await caughtUp(page);
+  await page.waitForTimeout(400);
+  await caughtUp(page);
   const { violations } = await new AxeBuilder({ page }).withTags(WCAG_AA).disableRules(WHOLE_TEXT_IN_NAME).analyze();
   const small = await page
     .locator(TARGETS)

@@ -1,5 +1,5 @@
 import { expectItems, inkBounds, near, openBoardWith, openNewBoard, reopenBoard } from './support/board';
-import { control } from './support/control';
+import { boxOf, control } from './support/control';
 import { line, ring } from './support/paths';
 import { expect, test } from './support/test';
 
@@ -37,7 +37,7 @@ test('while the stylus is down, the hand neither zooms nor presses Undo', async 
   await openNewBoard(page);
   await stylus.stroke([WRITING[0]]);
   await expectItems(page, 1);
-  const undo = await control(page, 'Undo').boundingBox();
+  const undo = await boxOf(control(page, 'Undo'));
   const onUndo = { x: undo.x + undo.width / 2, y: undo.y + undo.height / 2 };
   await stylus.down(WRITING[0]);
   await touch.pinch({ x: 200, y: 500 }, 60, 200, { holdMs: 0 });

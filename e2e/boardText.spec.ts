@@ -1,6 +1,6 @@
 import { expectItems, inkBounds, near, openBoardWith, openNewBoard, reopenBoard } from './support/board';
 import { expectNoJump, textField } from './support/boardText';
-import { control } from './support/control';
+import { boxOf, control } from './support/control';
 import { like, readScreen } from './support/pixels';
 import { expect, test } from './support/test';
 
@@ -100,13 +100,11 @@ test('the caret stays above the keyboard and the text keeps its place on the boa
   await page.setViewportSize({ width: 390, height: 520 });
   await page.keyboard.type('one\ntwo\nthree\nfour');
   const lineHeight = 28;
-  const doneTop = async () => (await control(page, 'Done').boundingBox()).y;
-  await expect
-    .poll(async () => (await textField(page).boundingBox()).y + 4 * lineHeight - (await doneTop()))
-    .toBeLessThan(0);
+  const doneTop = async () => (await boxOf(control(page, 'Done'))).y;
+  await expect.poll(async () => (await boxOf(textField(page))).y + 4 * lineHeight - (await doneTop())).toBeLessThan(0);
   const markerGap = async () => {
     const marker = (await readScreen(page)).boundsOf(like('#CC3430'));
-    return marker && (await textField(page).boundingBox()).y + lineHeight / 2 - (marker.y + marker.height / 2);
+    return (await boxOf(textField(page))).y + lineHeight / 2 - (marker.y + marker.height / 2);
   };
   await expect.poll(markerGap).toBeCloseTo(70, -0.3);
 });

@@ -8,7 +8,7 @@ import {
   openNewBoard,
   reopenBoard,
 } from './support/board';
-import { control } from './support/control';
+import { boxOf, control } from './support/control';
 import { line } from './support/paths';
 import { like, readScreen, unlike } from './support/pixels';
 import { expect, test } from './support/test';
@@ -52,19 +52,18 @@ test('Undo never moves, and on a tablet the tray is one row at the top', async (
     { width: 820, height: 1180 },
   ]) {
     await page.setViewportSize(viewport);
-    const rowGap = async () =>
-      (await control(page, 'Undo').boundingBox()).y - (await control(page, 'Pen').boundingBox()).y;
+    const rowGap = async () => (await boxOf(control(page, 'Undo'))).y - (await boxOf(control(page, 'Pen'))).y;
     await expect.poll(rowGap).toBe(viewport.width === 360 ? 49 : 0);
     const places = new Set();
     for (const tool of ['Highlighter', 'Eraser', 'Shape', 'Text', 'Select', 'Pen']) {
       await control(page, tool).tap();
       await expectChosen(page, tool);
       await expect(control(page, 'Redo')).toBeInViewport({ ratio: 1 });
-      places.add(JSON.stringify(await control(page, 'Undo').boundingBox()));
+      places.add(JSON.stringify(await boxOf(control(page, 'Undo'))));
     }
     expect(places.size).toBe(1);
   }
-  expect((await control(page, 'Undo').boundingBox()).y).toBeLessThan(80);
+  expect((await boxOf(control(page, 'Undo'))).y).toBeLessThan(80);
 });
 
 test('shortcuts work on a Latin layout and, by the place of the key, on a Russian one', async ({ page }) => {

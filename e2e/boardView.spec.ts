@@ -9,7 +9,7 @@ import {
   openNewBoard,
   reopenBoard,
 } from './support/board';
-import { control } from './support/control';
+import { boxOf, control } from './support/control';
 import { line } from './support/paths';
 import { readScreen } from './support/pixels';
 import { seed } from './support/seed';
@@ -57,9 +57,7 @@ test('the wheel pans, and zooms with Ctrl', async ({ page }) => {
 test('far from the content, a pointer at the edge leads back', async ({ page }) => {
   await openBoardWith(page, [BOX], { viewX: 50_000 });
   const pointer = control(page, 'Back to content');
-  await expect
-    .poll(() => pointer.boundingBox())
-    .toMatchObject({ x: expect.closeTo(9, -1), y: expect.closeTo(364, -1.3) });
+  await expect.poll(() => boxOf(pointer)).toMatchObject({ x: expect.closeTo(9, -1), y: expect.closeTo(364, -1.3) });
   await pointer.tap();
   await expect.poll(() => inkBounds(page)).toEqual(FRAMED_BOX);
   await expect(pointer).toBeHidden();
@@ -98,7 +96,7 @@ test('at 8×, ink drawn ten million units out looks as it does at the origin', a
     for (const { title } of boards) {
       await control(page, new RegExp(`^${title},`)).tap();
       await expectItems(page, 1);
-      await expect.poll(async () => (await inkBounds(page))?.width).toBeGreaterThan(300);
+      await expect.poll(async () => (await inkBounds(page)).width).toBeGreaterThan(300);
       screens.push(await readScreen(page));
       await control(page, 'Back').tap();
     }

@@ -1,5 +1,5 @@
 import { chooseFromMenu, expectItems } from './support/board';
-import { control } from './support/control';
+import { boxOf, control } from './support/control';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';
 
@@ -33,7 +33,7 @@ test('a double tap on New board makes one board, with a dated title', async ({ p
 
 test('renaming refuses a blank or overlong title, and survives a tap outside', async ({ page, touch }) => {
   await seed(page, { boards: [PLAN] }, '/boards');
-  const box = await tile(page, 'Plan').boundingBox();
+  const box = await boxOf(tile(page, 'Plan'));
   await touch.down({ x: box.x + 40, y: box.y + 40 });
   await expect(page.getByRole('menu')).toBeVisible();
   await touch.up();

@@ -1,5 +1,5 @@
 import { expectItems, openNewBoard } from './support/board';
-import { control } from './support/control';
+import { boxOf, control } from './support/control';
 import { line } from './support/paths';
 import { around, like, readScreen } from './support/pixels';
 import { expect, test } from './support/test';
@@ -26,7 +26,7 @@ test('an eight-node flow chart takes under 25 taps and drags, and moving a node 
   /** From the buttons on the free sides of the shape that is being labelled. */
   async function nodeBox() {
     const [below, right] = await Promise.all(
-      ['below', 'right'].map((side) => control(page, `Add shape ${side}`).boundingBox()),
+      ['below', 'right'].map((side) => boxOf(control(page, `Add shape ${side}`))),
     );
     const [x, y] = [below.x + 24, right.y + 24];
     return { x, y, top: 2 * y - (below.y - 9), left: 2 * x - (right.x - 9) };

@@ -23,6 +23,8 @@ const BARE_PAGE = `<!doctype html><meta name="viewport" content="width=device-wi
 async function openBarePage(page: Page) {
   await page.route('/bare', (route) => route.fulfill({ contentType: 'text/html', body: BARE_PAGE }));
   await page.goto('/bare');
+  // Until the page's first frame, the browser scales touches by the zoom of the page before it.
+  await readScreen(page);
 }
 
 test('fingers land, move and lift one at a time, beside a pen with pressure', async ({ page, touch, stylus }) => {

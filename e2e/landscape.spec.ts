@@ -1,5 +1,5 @@
 import { openBoardWith } from './support/board';
-import { control } from './support/control';
+import { boxOf, control } from './support/control';
 import { openExport, saveButton } from './support/exports';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';
@@ -11,7 +11,7 @@ test.use({ viewport: { width: 740, height: 360 } });
 test('a phone on its side gives most of its height to the list', async ({ page }) => {
   await seed(page, { boards: [{ title: 'Plan', items: [BOX] }] }, '/boards');
   await expect(control(page, /^Plan, /)).toBeInViewport({ ratio: 1 });
-  expect((await page.getByRole('tab', { name: 'Notes' }).boundingBox()).height).toBe(48);
+  expect((await boxOf(page.getByRole('tab', { name: 'Notes' }))).height).toBe(48);
 });
 
 test('a phone on its side shows every export choice and the button without scrolling', async ({ page, touch }) => {

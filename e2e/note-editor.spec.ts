@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { control } from './support/control';
+import { boxOf, control } from './support/control';
 import { card, expectLines, noteText, shownLines, startNote, titleField } from './support/notes';
 import { checkItem, paragraph } from './support/richText';
 import { seed } from './support/seed';
@@ -137,7 +137,7 @@ test('rotating mid-sentence keeps the caret and the unsaved text', async ({ page
   await press(page, 'ArrowLeft', 'ArrowLeft', 'ArrowLeft');
   await page.keyboard.type('qui');
   await page.setViewportSize({ width: 844, height: 390 });
-  await expect.poll(async () => (await noteText(page).boundingBox())!.width).toBeGreaterThan(600);
+  await expect.poll(async () => (await boxOf(noteText(page))).width).toBeGreaterThan(600);
   await page.keyboard.type('ck ');
   await expectSaved(page, ['The quick fox']);
 });

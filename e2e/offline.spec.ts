@@ -13,6 +13,7 @@ const test = base.extend({ serviceWorkers: 'allow' });
 const text = (y, words) => ({ kind: 'text', x: 40, y, w: 10, h: 28, fontSize: 30, text: words });
 const TEXTS = [text(200, 'it’s café'), text(300, 'תוכנית לשבוע')];
 
+/** A page that is still loading when the worker starts is never taken over, so do not navigate before this. */
 const waitUntilStored = (page) =>
   page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 90_000 });
 
@@ -21,7 +22,7 @@ function expectFontKept(page) {
   return expect.poll(() => page.evaluate(keptFonts)).toEqual([expect.stringContaining('hebrew')]);
 }
 
-const widthOf = async (page, { y }) => (await inkBounds(page, { x: 0, y, width: 390, height: 42 }))?.width ?? 0;
+const widthOf = async (page, { y }) => (await inkBounds(page, { x: 0, y, width: 390, height: 42 })).width;
 
 /** The boxes that stand in for missing Hebrew letters are half as wide again. */
 async function expectProperTexts(page) {
@@ -31,9 +32,10 @@ async function expectProperTexts(page) {
 }
 
 test('once loaded, the app starts, opens boards and exports with its host gone', async ({ page, context, host }) => {
+  await page.goto('/');
+  await waitUntilStored(page);
   await openBoardWith(page, TEXTS);
   await expectProperTexts(page);
-  await waitUntilStored(page);
   await expectFontKept(page);
   const browser = await context.newCDPSession(page);
   const { installabilityErrors } = await browser.send('Page.getInstallabilityErrors');

@@ -1,12 +1,11 @@
 import { chooseFromMenu, expectItems, inkBounds, openBoardWith } from './support/board';
-import { control } from './support/control';
+import { boxOf, control } from './support/control';
 import { line } from './support/paths';
 import { expect, test } from './support/test';
 
 // Boxes are told apart on screen by their widths.
 const box = (x, y, width) => ({ kind: 'rect', x, y, w: width - 2, h: 60 });
-const expectBox = (page, width) =>
-  expect.poll(async () => (await inkBounds(page))?.width ?? 0).toBeCloseTo(width, -0.6);
+const expectBox = (page, width) => expect.poll(async () => (await inkBounds(page)).width).toBeCloseTo(width, -0.6);
 const dialog = (page, name) => page.getByRole('dialog', { name, exact: true });
 
 async function reopen(page, title, count) {
@@ -41,7 +40,7 @@ test('any of twenty scattered areas is three taps away, by its picture or on the
   await expectBox(page, 250);
 
   await touch.pinch({ x: 195, y: 300 }, 380, 20);
-  const mark = await page.getByRole('img', { name: 'Map of the board' }).getByText('7', { exact: true }).boundingBox();
+  const mark = await boxOf(page.getByRole('img', { name: 'Map of the board' }).getByText('7', { exact: true }));
   await expect(page.getByTestId('tap-shield')).toBeHidden();
   await touch.tap({ x: mark.x + mark.width / 2, y: mark.y + mark.height / 2 });
   await expectBox(page, 120);

@@ -89,14 +89,13 @@ test('a match deep in a long note opens in view, on a marked line, with no keybo
     await search(page, word);
     await card(page, 'Long').filter({ hasText: word }).tap();
     await expect(band).toBeInViewport();
-    const wordTop = await page
-      .locator('[contenteditable] span', { hasText: word })
-      .evaluate(({ firstChild: text }, found) => {
+    const wordTop = () =>
+      page.locator('[contenteditable] span', { hasText: word }).evaluate(({ firstChild: text }, found) => {
         const range = new Range();
         range.setStart(text!, text!.textContent!.indexOf(found) + 1);
         return range.getBoundingClientRect().top;
       }, word);
-    expect(wordTop).toBeCloseTo(await topOf(band), -1);
+    await expect.poll(async () => (await topOf(band)) - (await wordTop())).toBeCloseTo(0, -1);
     await expect(page.locator('[contenteditable]:focus')).toHaveCount(0);
     expect(page.url()).not.toContain(word);
     await control(page, 'Back').tap();

@@ -1,6 +1,6 @@
 import PALETTES from '@/theme/palette.json';
 import { openNewBoard } from './support/board';
-import { control } from './support/control';
+import { boxOf, control } from './support/control';
 import { line } from './support/paths';
 import { like, readScreen } from './support/pixels';
 import { seed } from './support/seed';
@@ -15,9 +15,7 @@ async function expectGround(page, color) {
 
 async function settledBox(locator) {
   await expect(locator).toBeInViewport({ ratio: 1 });
-  // Checks that it has stopped moving, and sends no touch.
-  await (await locator.elementHandle()).waitForElementState('stable');
-  return locator.boundingBox();
+  return boxOf(locator);
 }
 
 test('a chosen theme applies at once and survives a restart', async ({ page }) => {

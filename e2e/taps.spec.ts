@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { chooseFromMenu, expectItems, openBoardWith, openNewBoard } from './support/board';
 import { textField } from './support/boardText';
-import { control, shieldGone } from './support/control';
+import { boxOf, control, shieldGone } from './support/control';
 import { openExport, saveButton } from './support/exports';
 import { card, titleField } from './support/notes';
 import { line, type Spot } from './support/paths';
@@ -13,7 +13,7 @@ test.beforeEach(({ page }) => page.clock.install());
 
 async function middleOf(target: Locator): Promise<Spot> {
   await target.tap({ trial: true });
-  const { x, y, width, height } = (await target.boundingBox())!;
+  const { x, y, width, height } = await boxOf(target);
   return { x: x + width / 2, y: y + height / 2 };
 }
 
@@ -132,7 +132,7 @@ test('a double tap on Done does nothing more, while both taps on Undo count', as
   const before = await controls();
   await touch.tap({ x: 80, y: 300 });
   await page.getByRole('textbox').fill('Keep me');
-  const done = (await control(page, 'Done').boundingBox())!;
+  const done = await boxOf(control(page, 'Done'));
   const overUndo = { x: done.x + done.width - 5, y: done.y + done.height / 2 };
   await tapTwice(page, overUndo, () => expect(control(page, 'Done')).toBeHidden());
   await expectItems(page, 2);

@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { control } from './control';
+import { boxOf, control } from './control';
 import type { Touch } from './touch';
 
 export const titleField = (page: Page) => page.getByRole('textbox', { name: 'Title' });
@@ -8,7 +8,7 @@ export const noteText = (page: Page) => page.getByRole('textbox', { name: 'Note 
 /** A card is named by its title, then a comma and its details. */
 export const card = (page: Page, title: string) => page.getByRole('button', { name: new RegExp(`^${title}, `) });
 
-export const topOf = async (locator: Locator) => (await locator.boundingBox())!.y;
+export const topOf = async (locator: Locator) => (await boxOf(locator)).y;
 
 export async function startNote(page: Page) {
   await control(page, 'New note').tap();
@@ -24,7 +24,7 @@ export async function writeNote(page: Page, title: string, text = '') {
 
 export async function chooseFromCardMenu(page: Page, touch: Touch, title: string, label: string) {
   await card(page, title).hover();
-  const box = (await card(page, title).boundingBox())!;
+  const box = await boxOf(card(page, title));
   await touch.down({ x: box.x + box.width / 2, y: box.y + box.height / 2 });
   await expect(page.getByRole('menu')).toBeVisible();
   await touch.up();

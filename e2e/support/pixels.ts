@@ -64,10 +64,10 @@ export function readPng(bytes: Buffer, scale = 1) {
     pixel,
     at: ({ x, y }: Spot) => pixel(Math.floor(x * scale), Math.floor(y * scale)),
     count: (test: ColorTest, area = whole) => find(test, area).count,
-    /** The smallest area that holds every matching pixel, or null. */
-    boundsOf(test: ColorTest, area = whole): Area | null {
+    /** The smallest area that holds every matching pixel. With none it is all NaN, which fails a poll but lets it go on. */
+    boundsOf(test: ColorTest, area = whole): Area {
       const { count, left, top, right, bottom } = find(test, area);
-      if (count === 0) return null;
+      if (count === 0) return { x: NaN, y: NaN, width: NaN, height: NaN };
       return { x: left / scale, y: top / scale, width: (right - left) / scale, height: (bottom - top) / scale };
     },
     /** How many pixels differ from those of a picture of the same size. */
@@ -78,8 +78,18 @@ export function readPng(bytes: Buffer, scale = 1) {
 
 export type Pixels = ReturnType<typeof readPng>;
 
-/** What is on the screen now, addressed in CSS pixels like touches are. */
+/** Waits for the work at hand, however slow the machine is. An edit and its picture pass back and forth a few times. */
+export const caughtUp = (page: Page) =>
+  page.evaluate(async () => {
+    for (let pass = 0; pass < 3; pass++) {
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 }));
+      await new Promise(requestAnimationFrame);
+    }
+  });
+
+/** What is on the screen once the page has caught up, addressed in CSS pixels like touches are. */
 export async function readScreen(page: Page) {
+  await caughtUp(page);
   return readPng(await page.screenshot(), await page.evaluate(() => devicePixelRatio));
 }
 
