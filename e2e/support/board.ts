@@ -31,9 +31,9 @@ export async function openBoardWith(page: Page, items: Record<string, unknown>[]
 export async function reopenBoard(page: Page, count: number) {
   const address = page.url();
   await control(page, 'Back').click();
-  await page.waitForURL('/boards');
-  // A reload is a kill, which may cost the last second.
-  await page.waitForTimeout(1000);
+  // A reload is a kill. The storage used is read only after what was queued has been written.
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page.getByText(/^[\d.]+ [KM]B$/)).toBeVisible();
   await page.goto(address);
   await expectItems(page, count);
 }

@@ -87,11 +87,12 @@ export const caughtUp = (page: Page) =>
     }
   });
 
-/** What is on the screen once the page has caught up, addressed in CSS pixels like touches are. */
-export async function readScreen(page: Page) {
-  await caughtUp(page);
+/** What is on the screen, addressed in CSS pixels like touches are. */
+export async function readScreenNow(page: Page) {
   return readPng(await page.screenshot(), await page.evaluate(() => devicePixelRatio));
 }
+
+export const readScreen = (page: Page) => caughtUp(page).then(() => readScreenNow(page));
 
 export const around = ({ x, y }: Spot, reach: number): Area => ({
   x: x - reach,
