@@ -8,6 +8,8 @@ export const TEXT_WRAP_EMS = 24;
 
 /** Doubles still resolve a hundredth of a unit this far out, and no finger can pan there. */
 export const COORDINATE_LIMIT = 2e12;
+const BEYOND = 2 * COORDINATE_LIMIT;
+export const WHOLE_CANVAS = { minX: -BEYOND, minY: -BEYOND, maxX: BEYOND, maxY: BEYOND };
 /** A view stays well inside that, so that there is room to draw. */
 export const VIEW_LIMIT = 1e12;
 export const STROKE_POINT_LIMIT = 5000;

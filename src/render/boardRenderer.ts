@@ -1,6 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { removing, type BoardDocument, type Display } from '@/engine';
 import type { BoardItem } from '@/model';
+import type { Bounds } from '@/types';
 import type { Delivery } from './live/stage';
 import { createOverlayLayer } from './overlay/overlayLayer';
 import { paintItems } from './paint/paintItems';
@@ -9,6 +10,7 @@ import { EDGE_BLEED } from './paint/view';
 import { createSelectionLayer } from './selection/selectionLayer';
 import { createSlices } from './slices';
 import { createStandIns } from './standIns';
+import { MOST_PATCHES } from './tiles/squares';
 import { createTileLayer } from './tiles/tileLayer';
 import type { Outlook } from './tiles/tilePlan';
 
@@ -32,9 +34,9 @@ export function createBoardRenderer(document: BoardDocument, initial: Outlook, d
 
   const freeRetired = () => retired.splice(0).forEach((image) => image.dispose());
 
-  function handOver(items: readonly BoardItem[]) {
-    tiles.spoil(items);
-    isHandingOver ||= items.length > 0;
+  function handOver(places: readonly Bounds[]) {
+    tiles.spoil(places);
+    isHandingOver ||= places.length > 0;
   }
 
   function conceal(items: readonly BoardItem[]) {
@@ -75,8 +77,9 @@ export function createBoardRenderer(document: BoardDocument, initial: Outlook, d
 
   const unsubscribe = document.subscribe(({ before, after, filledIn = [] }, cause) => {
     tiles.spoil(filledIn);
-    tiles.spoil(shown.withoutReplaced(before));
-    (cause === 'addition' ? tiles.add : tiles.spoil)(shown.withoutReplaced(after));
+    tiles.spoil(shown.placesOf(before));
+    if (cause === 'addition' && after.length <= MOST_PATCHES) tiles.add(shown.withoutReplaced(after));
+    else tiles.spoil(shown.placesOf(after));
     isHandingOver = true;
     slices.schedule();
   });

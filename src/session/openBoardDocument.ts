@@ -1,9 +1,9 @@
-import { COORDINATE_LIMIT } from '@/constants';
+import { WHOLE_CANVAS } from '@/constants';
 import { createDocument, putting, removing, writesFor, type BoardDocument, type Scene } from '@/engine';
 import { isSameItem, type BoardItem } from '@/model';
 import type { Notebook } from '@/storage';
 import type { Bounds } from '@/types';
-import { inflate, overlaps } from '@/utils/geometry';
+import { overlaps } from '@/utils/geometry';
 import { createTurns } from '@/utils/tasks';
 import { inSlices, measuredAfresh, readBoardItems } from './readBoardItems';
 
@@ -18,10 +18,8 @@ type Request = {
 // A board that is opened again at once must be read after the strokes that waited for its last opening.
 const inTurn = createTurns();
 
-const EVERYWHERE = inflate({ minX: 0, minY: 0, maxX: 0, maxY: 0 }, 2 * COORDINATE_LIMIT);
-
 const allAround = ({ minX, minY, maxX, maxY }: Bounds) =>
-  [{ maxX: minX }, { maxY: minY }, { minX: maxX }, { minY: maxY }].map((side) => ({ ...EVERYWHERE, ...side }));
+  [{ maxX: minX }, { maxY: minY }, { minX: maxX }, { minY: maxY }].map((side) => ({ ...WHOLE_CANVAS, ...side }));
 
 /** Makes the scene hold just these items, and says whether `area` is as it was. */
 async function fillScene(scene: Scene, items: readonly BoardItem[], area: Bounds): Promise<boolean> {
@@ -49,7 +47,7 @@ async function open(notebook: Notebook, { boardId, area, onShow }: Request) {
 
   const { items, unreadable } = await readBoardItems(notebook, boardId);
   const isViewUnchanged = await fillScene(document.scene, items, area);
-  document.complete({ before: [], after: [], filledIn: isViewUnchanged ? allAround(area) : [EVERYWHERE] });
+  document.complete({ before: [], after: [], filledIn: isViewUnchanged ? allAround(area) : [WHOLE_CANVAS] });
   if (!glimpse) onShow(document);
   return { unreadable };
 }

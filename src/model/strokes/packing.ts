@@ -72,9 +72,10 @@ export const isPackedPressures = (text: string) => WHOLE_PRESSURES.test(text);
 /** Only the first point is absolute, so a move rewrites just that. */
 export function shiftPackedPoints(text: string, dx: number, dy: number): string {
   let end = 0;
-  for (let numbers = 0; numbers < 2; end++) if (!(text.charCodeAt(end) >= CONTINUED_DIGIT)) numbers++;
-  const start = unpackPoints(text.slice(0, end));
-  return packPoints([start[0] + dx, start[1] + dy]) + text.slice(end);
+  while (text.charCodeAt(end++) >= CONTINUED_DIGIT);
+  while (text.charCodeAt(end++) >= CONTINUED_DIGIT);
+  const start = unpack(text.slice(0, end), 2);
+  return pack([start[0] + dx, start[1] + dy], 2) + text.slice(end);
 }
 
 /** How many numbers the text holds. */

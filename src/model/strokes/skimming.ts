@@ -3,18 +3,23 @@
 
 const codes = new Uint8Array(4096);
 const encoder = new TextEncoder();
+const spots: number[] = [];
 
-/**
- * Fills `hops` with the first point, then the offset to each next one that is over `least` away, all in steps of the
- * packing grid. Gives how many numbers that is, or 0 if the stroke is very long or a hop is over `most`.
- */
-export function skimPoints(text: string, least: number, most: number, hops: number[]): number {
+/** In steps of the packing grid. `spots` holds the first point, then the offset of each other one from that. */
+export type Sketch = { readonly spots: readonly number[]; readonly longestHop: number };
+
+/** A stroke's ends, and the samples between that each lie over `least` from the one before. Null if it is very long. */
+export function skimPoints(text: string, least: number): Sketch | null {
   const bytes = codes;
-  if (text.length > bytes.length) return 0;
+  const found = spots;
+  if (text.length > bytes.length) return null;
   encoder.encodeInto(text, bytes);
   const last = text.length - 1;
   let reach = -1;
+  let longest = 0;
   let count = 0;
+  let fromX = 0;
+  let fromY = 0;
   let x = 0;
   let y = 0;
 
@@ -35,17 +40,20 @@ export function skimPoints(text: string, least: number, most: number, hops: numb
     }
     y += zigzag & 1 ? (zigzag + 1) / -2 : zigzag / 2;
 
-    if (x * x + y * y > reach) {
-      if (count === 0) reach = least * least;
-      else if (x * x + y * y > most * most) return 0;
-      hops[count++] = x;
-      hops[count++] = y;
+    const squared = x * x + y * y;
+    if (squared > reach) {
+      found[count++] = fromX += x;
+      found[count++] = fromY += y;
+      if (count === 2) {
+        reach = least * least;
+        fromX = fromY = 0;
+      } else if (squared > longest) longest = squared;
       x = y = 0;
     }
   }
-  hops[count++] = x;
-  hops[count++] = y;
-  return count;
+  found[count++] = fromX + x;
+  found[count++] = fromY + y;
+  return { spots: found.slice(0, count), longestHop: Math.sqrt(longest) };
 }
 
 /** The mean of packed pressures, in steps of the packing grid. Of a very long stroke, only the start counts. */

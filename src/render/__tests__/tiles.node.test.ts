@@ -36,6 +36,20 @@ test.each([0.1, 0.3])('the default pen is plainly visible at %f×', (zoom) => {
   expect(darkestIn(pixels, 100, [99, 100, 101])).toBeLessThan(70);
 });
 
+test('an edit of thousands of items is painted, and so is its undoing', () => {
+  const dots = Array.from({ length: 5100 }, (_, i) => stroke([10 + (i % 51) * 40, 10 + Math.floor(i / 51) * 40]));
+  const studio = createStudio(dots);
+  const before = studio.settle();
+  studio.document.commit(removing(dots));
+  expect(studio.settle().differences(settledFrame([]))).toBe(0);
+  studio.document.undo();
+  expect(studio.settle().differences(before)).toBe(0);
+  studio.renderer.display.pretend(removing(dots));
+  expect(studio.settle().differences(before)).toBeGreaterThan(100);
+  studio.renderer.display.restore();
+  expect(studio.settle().differences(before)).toBe(0);
+});
+
 test.each([0.3, 1])('a long stroke that winds through many tiles is whole at %f×', (zoom) => {
   const spots = Array.from({ length: 900 }, (_, i) => [150 + 145 * Math.sin(i / 31), 150 + 145 * Math.sin(i / 47)]);
   const item = stroke(
@@ -59,6 +73,23 @@ describe('seen from afar, a crowded board', () => {
     expect(buildPath).not.toHaveBeenCalled();
     expect(pixels.differences(settledFrame(words, { camera: from(0.19) }))).toBe(0);
     expect(pixels.differences(settledFrame([]), 100)).toBeGreaterThan(1000);
+  });
+
+  test('of over 15,000 items has specks for letters, with as much ink in the same places, until it is nearer', () => {
+    const dot = stroke([1e6, 1e6]);
+    const others = Array.from({ length: 15_000 }, (_, i) => ({ ...dot, id: `dot-${i}` }));
+    const studio = createStudio([...words, ...others], { camera: from(0.12) });
+    const [specks, letters] = [studio.settle(), settledFrame(words, { camera: from(0.12) })];
+    studio.look(from(0.13));
+    expect(studio.settle().differences(settledFrame(words, { camera: from(0.13) }))).toBe(0);
+
+    expect(specks.differences(letters)).toBeGreaterThan(0);
+    const spots = Array.from({ length: 110 ** 2 }, (_, i) => [i % 110, Math.floor(i / 110)]);
+    const inkOn = (pixels) => spots.reduce((sum, spot) => sum + 255 - pixels.at(...spot)[0], 0);
+    const isNearLetter = ([x, y]) =>
+      [x - 1, x, x + 1].some((near) => darkestIn(letters, near, [y - 1, y, y + 1]) < 200);
+    expect(inkOn(specks) / inkOn(letters)).toBeCloseTo(1, 0.4);
+    expect(spots.filter((spot) => isInked(specks, ...spot) && !isNearLetter(spot))).toEqual([]);
   });
 
   test.each([1, 2, 4])('takes the colours of a paper chosen after %i slices of painting', (slices) => {

@@ -1,13 +1,13 @@
 import { STROKE_POINT_LIMIT } from '@/constants';
 import { isStroke, type BoardItem, type StrokeItem } from '@/model';
 import { countPacked } from '@/model/strokes/packing';
-import { isFine } from './brush';
+import { widestFine } from './brush';
 import type { PaintView } from './view';
 
 // Measured in characters of packed points, which painting time roughly follows.
 const BATCH_WEIGHT = 1000;
 const OTHER_ITEM_WEIGHT = 150;
-const FINE_INK_SHARE = 1 / 8;
+const FINE_INK_SHARE = 1 / 12;
 
 export const weightOf = (item: BoardItem) => (isStroke(item) ? item.points.length : OTHER_ITEM_WEIGHT);
 
@@ -28,15 +28,16 @@ export function continuesStroke(previous: BoardItem, next: BoardItem): boolean {
 /** Runs of items that each paint in about a millisecond, and together paint just as the whole list would. */
 export function splitIntoBatches(items: readonly BoardItem[], view?: PaintView): BoardItem[][] {
   const batches: BoardItem[][] = [];
+  const fineWidth = view ? widestFine(view) : 0;
   let start = 0;
   let weight = 0;
-  items.forEach((item, index) => {
-    weight += view && isFine(item.width, view) && isStroke(item) ? item.points.length * FINE_INK_SHARE : weightOf(item);
-    const next = items[index + 1];
-    if (next && (weight < BATCH_WEIGHT || continuesStroke(item, next))) return;
-    batches.push(items.slice(start, index + 1));
-    start = index + 1;
+  for (let end = 1; end <= items.length; end++) {
+    const item = items[end - 1];
+    weight += isStroke(item) ? item.points.length * (item.width <= fineWidth ? FINE_INK_SHARE : 1) : OTHER_ITEM_WEIGHT;
+    if (end < items.length && (weight < BATCH_WEIGHT || continuesStroke(item, items[end]))) continue;
+    batches.push(items.slice(start, end));
+    start = end;
     weight = 0;
-  });
+  }
   return batches;
 }

@@ -44,9 +44,9 @@ export function isHairline(width: number, scale: number): boolean {
 /** From afar, a line this many pixels wide shows nothing of its pressure. */
 const FINE_PIXELS = 3;
 
-export function isFine(width: number, { isDistant, scale }: PaintView): boolean {
+export function widestFine({ isDistant, scale }: PaintView): number {
   'worklet';
-  return !!isDistant && width * scale <= FINE_PIXELS;
+  return isDistant ? FINE_PIXELS / scale : 0;
 }
 
 function meanWidth(width: number, pressures: readonly number[] | null): number {
@@ -71,7 +71,7 @@ export function paintLines(
 ) {
   'worklet';
   const evenWidth = meanWidth(width, lines[0].pressures);
-  const isStroked = isFine(width, view) || isHairline(evenWidth, view.scale);
+  const isStroked = width <= widestFine(view) || isHairline(evenWidth, view.scale);
   if (isStroked) strokeEvenly(paint, evenWidth, view);
   else paint.setStyle(PaintStyle.Fill);
   drawPath(canvas, paint, (pen) => {

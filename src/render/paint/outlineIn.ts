@@ -1,17 +1,16 @@
 import { isStroke, kindOf, radiusAt, type BoardItem, type Polyline } from '@/model';
 import type { Bounds } from '@/types';
 import { boundsOfPoints, inflate, overlaps } from '@/utils/geometry';
+import { createItemCache } from './itemCache';
 import { CURVE_TOLERANCE, EDGE_BLEED, type PaintView } from './view';
 
 const LONG = { characters: 600, pixels: 256 };
-// In numbers, two to a point. All that is kept takes about 8 MB at most.
+// In numbers, two to a point.
 const STRETCH = 32;
-const MOST_KEPT = 700_000;
 
 type Traced = { readonly scale: number; readonly line: Polyline; readonly stretches: readonly Bounds[] };
 
-let kept = new WeakMap<BoardItem, Traced>();
-let keptNumbers = 0;
+const kept = createItemCache<Traced>();
 
 /** Whether many tiles would each trace the whole of it. */
 export const isLongStroke = (item: BoardItem, scale: number) =>
@@ -24,14 +23,7 @@ function traced(item: BoardItem, scale: number): Traced {
   if (known?.scale === scale) return known;
   const [line] = kindOf(item).outline(item, CURVE_TOLERANCE / scale);
   const stretches = boundsOfStretches(line.points, STRETCH);
-  keptNumbers += line.points.length - (known?.line.points.length ?? 0);
-  if (keptNumbers > MOST_KEPT) {
-    kept = new WeakMap();
-    keptNumbers = line.points.length;
-  }
-  const fresh = { scale, line, stretches };
-  kept.set(item, fresh);
-  return fresh;
+  return kept.keep(item, { scale, line, stretches }, line.points.length + (line.pressures?.length ?? 0));
 }
 
 /** A box for each `step` numbers of a line, which reaches to the first point of the next. */

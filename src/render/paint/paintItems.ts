@@ -4,7 +4,7 @@ import type { Ink, Paper } from '@/types';
 import { inkOnPaper, type Medium } from '@/model/ink';
 import { paintText } from '../text';
 import { continuesStroke, isLikeStroke } from './batches';
-import { brushFor, createPaint, isFine, isHairline, paintLines } from './brush';
+import { brushFor, createPaint, isHairline, paintLines, widestFine } from './brush';
 import { paintFineStrokes } from './distantInk';
 import { drawPath } from './drawPath';
 import { outlineIn } from './outlineIn';
@@ -57,7 +57,7 @@ export function paintItems(canvas: SkCanvas, items: readonly BoardItem[], view: 
   const tolerance = CURVE_TOLERANCE / view.scale;
   for (let i = 0; i < items.length; i++) {
     const first = items[i];
-    if (isFine(first.width, view) && isStroke(first)) {
+    if (first.width <= widestFine(view) && isStroke(first)) {
       const run = [first];
       for (let next = items[i + 1]; isLikeStroke(first, next); next = items[++i + 1]) run.push(next);
       paintFineStrokes(canvas, run, paintFor(first.tool, first, view.paper), view);

@@ -7,7 +7,12 @@ export type PaintView = {
   readonly paper: Paper;
   /** On a screen that is zoomed far out, fine lines are painted the quick way, and never fade. */
   readonly isDistant?: boolean;
+  /** Fine ink of at most this many units is too small to show its form, and is painted from its box. */
+  readonly speckSize?: number;
 };
+
+/** Only a board with more items than this has specks. A smaller one is quick enough to paint in its true forms. */
+export const CROWDED_BOARD = 15_000;
 
 /** How far, in pixels, a painted curve may stray from the true one. */
 export const CURVE_TOLERANCE = 0.2;

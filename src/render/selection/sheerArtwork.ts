@@ -25,5 +25,5 @@ export function* sheerArtwork(
   });
   const itemsIn = (area: Bounds) => grid.overlapping(area).sort(byDepth);
   const hasItemIn = (area: Bounds) => grid.some(area, () => true);
-  return count > 0 ? { itemsIn, hasItemIn, paint, bleed, sheer: laying } : null;
+  return count > 0 ? { itemsIn, itemCount: () => count, hasItemIn, paint, bleed, sheer: laying } : null;
 }

@@ -4,7 +4,7 @@ import type { Bounds, Paper, Point, Size } from '@/types';
 import { inflate } from '@/utils/geometry';
 import { splitIntoBatches } from '../paint/batches';
 import { paintItems } from '../paint/paintItems';
-import { EDGE_BLEED } from '../paint/view';
+import { CROWDED_BOARD, EDGE_BLEED } from '../paint/view';
 import { itemsIn } from './itemsIn';
 import type { Drawing } from './types';
 
@@ -22,6 +22,9 @@ export type Framing = {
 /** Ink on a very large board is kept this many pixels wide, rather than fading to nothing. */
 const THINNEST_INK = 0.6;
 
+/** In an overview, ink of this many pixels across is too small to show its form. */
+const SPECK = 4;
+
 /** Batches are made as they are needed, since making all those of a large board takes longer than a slice. */
 const LONGEST_BATCH = 64;
 
@@ -38,12 +41,13 @@ export function areaOf({ origin, scale, size }: Framing, top = 0, height = size.
 export function boardDrawing(items: readonly BoardItem[], framing: Framing, paper: Paper): Drawing {
   const { scale, size } = framing;
   const thinnest = (framing.isOverview ? overviewInk(items.length) : THINNEST_INK) / scale;
+  const speckSize = items.length > CROWDED_BOARD ? SPECK / scale : 0;
   return {
     size,
     background: PAPER_COLORS[paper],
     *paint(canvas, top, height, report) {
       const area = areaOf(framing, top, height);
-      const view = { area, scale, paper, isDistant: framing.isOverview };
+      const view = { area, scale, paper, isDistant: framing.isOverview, speckSize };
       const visible = yield* itemsIn(inflate(area, EDGE_BLEED / scale), items);
       for (let painted = 0; painted < visible.length;) {
         const [batch] = splitIntoBatches(visible.slice(painted, painted + LONGEST_BATCH), view);

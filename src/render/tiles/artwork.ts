@@ -12,6 +12,7 @@ export type ItemSource = (area: Bounds) => readonly BoardItem[];
 /** What a layer of tiles shows. */
 export type Artwork = {
   readonly itemsIn: ItemSource;
+  itemCount(): number;
   /** False only where there is nothing to paint. */
   hasItemIn(area: Bounds): boolean;
   paint(canvas: SkCanvas, items: readonly BoardItem[], view: PaintView): void;

@@ -7,7 +7,7 @@ import type { Work } from '@/utils/tasks';
 import { weightOf } from '../paint/batches';
 import { recordInSteps } from '../paint/recordPicture';
 import { viewOf, type Screen } from '../paint/screen';
-import { pixelRect, type PaintView } from '../paint/view';
+import { CROWDED_BOARD, pixelRect, type PaintView } from '../paint/view';
 import { paintInBatches, type Artwork, type ItemSource } from './artwork';
 import { squaresOver } from './squares';
 
@@ -18,6 +18,8 @@ const CELL_UNITS = 512;
 const CELL_ZOOM = (ZOOM_RANGE.min + FAR_ZOOM) / 2;
 // The coarsest tiles have up to half the scale of the smallest zoom.
 const COARSEST_ZOOM = ZOOM_RANGE.min / 2;
+// So a speck is always under three screen pixels across.
+const SPECKS = { underZoom: 0.125, size: 24 };
 // In characters of packed points, of which a picture takes about half as many bytes.
 const WEIGHT = { leastOfCell: 4000, mostOfAll: 30e6 };
 
@@ -83,10 +85,12 @@ export function createFarCells(artwork: Artwork) {
     *paint(canvas: SkCanvas, view: PaintView, screen: Screen, part: Bounds, itemsIn: ItemSource): Work {
       const showsAll = itemsIn === artwork.itemsIn;
       const margin = artwork.bleed / (COARSEST_ZOOM * screen.pixelRatio);
+      const hasSpecks = view.scale < SPECKS.underZoom * screen.pixelRatio && artwork.itemCount() > CROWDED_BOARD;
+      const speckSize = hasSpecks ? SPECKS.size : 0;
       for (const { column, row, area } of squaresOver(intersectionOf(part, view.area), CELL_UNITS)) {
-        const key = `${column} ${row}`;
+        const key = `${speckSize} ${column} ${row}`;
         const reach = inflate(area, margin);
-        const cellView = viewOf(reach, CELL_ZOOM * screen.pixelRatio, screen);
+        const cellView = { ...viewOf(reach, CELL_ZOOM * screen.pixelRatio, screen), speckSize };
         const isWhole = showsAll && (containsBounds(part, view.area) || containsBounds(part, area));
         const picture = isWhole && kept.get(key)?.picture;
         const items = picture ? [] : itemsIn(isWhole ? reach : intersectionOf(part, reach));

@@ -8,7 +8,7 @@ import type { Work } from '@/utils/tasks';
 import { looksAlike } from '../paint/screen';
 import type { Artwork } from './artwork';
 import { createFarCells } from './farCells';
-import { MOST_PATCHES, patchesOver } from './squares';
+import { patchesOver } from './squares';
 import { isCurrent, repaintTile, TILE_PIXELS, type Tile, type Workshop } from './tile';
 import { createTileCache } from './tileCache';
 import { areaAtZoom, planTiles, type Outlook, type TilePlan } from './tilePlan';
@@ -65,9 +65,8 @@ export function createTileLayer(artwork: Artwork, initial: Outlook, workshop: Wo
     /** Whether anything has changed since the last recording, and whether it shows. */
     news: () => news,
 
-    /** For items that came on top of all others. */
+    /** For a few items that came on top of all others. */
     add(items: readonly BoardItem[]): void {
-      if (items.length > MOST_PATCHES) return spoil(items);
       farCells.forget(items);
       cache.add([...items].sort(byDepth));
       begun = undefined;
