@@ -1,4 +1,4 @@
-import { nextTask } from '@/utils/tasks';
+import { BACKGROUND_SLICE_MS, nextTask } from '@/utils/tasks';
 
 type Worker = {
   /** Works for a millisecond or two. False ends the slice. */
@@ -7,7 +7,6 @@ type Worker = {
   hasWork(): boolean;
 };
 
-const SLICE_MS = 4;
 const BACK_OFF_MS = 250;
 
 /** Runs a worker in short slices of the JS thread for as long as it has work. */
@@ -18,7 +17,7 @@ export function createSlices(worker: Worker) {
 
   function run() {
     if (isStopped) return;
-    const deadline = performance.now() + SLICE_MS;
+    const deadline = performance.now() + BACKGROUND_SLICE_MS;
     isBackingOff = false;
     while (worker.step() && !isBackingOff && performance.now() < deadline);
     worker.afterSlice();

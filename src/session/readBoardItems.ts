@@ -1,13 +1,12 @@
 import { remeasured, textsIn, type BoardItem, type LoadedItems } from '@/model';
 import { loadFontsBriefly, measureText } from '@/render/text';
 import type { Notebook } from '@/storage';
-import { inChunks, runInSlices } from '@/utils/tasks';
+import { inBackground, inChunks } from '@/utils/tasks';
 
 const BATCH_ITEMS = 50;
-const READING = { signal: new AbortController().signal, sliceMs: 4 };
 
 export const inSlices = (items: readonly BoardItem[], take: (batch: BoardItem[]) => void) =>
-  runInSlices(inChunks(items, BATCH_ITEMS, take), READING);
+  inBackground(inChunks(items, BATCH_ITEMS, take));
 
 /** Text may have been typed on a device with other fallback fonts. */
 export async function measuredAfresh(items: readonly BoardItem[]): Promise<readonly BoardItem[]> {

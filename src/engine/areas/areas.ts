@@ -1,7 +1,8 @@
 import type { BoardItem } from '@/model';
 import type { Bounds, Size } from '@/types';
+import { addTo } from '@/utils/addTo';
 import { boundsOfPoints, centerOf } from '@/utils/geometry';
-import { inChunks, type Work } from '@/utils/tasks';
+import { visitAll, type Work } from '@/utils/tasks';
 import { boxRound, weightOf, WRITING_WEIGHT, type AreaPart, type InkBox } from './inkBox';
 import { createInkGrid, joinPatches, rootOf, type Patch } from './inkGrid';
 import { inkPiecesOf } from './inkPieces';
@@ -12,20 +13,6 @@ export type Area = AreaPart & { readonly items: readonly BoardItem[] };
 
 /** About a phone's width at 100%: ink that is further apart is never seen together while writing. */
 export const AREA_GAP = 400;
-
-/** Items or patches. */
-const STEP_LENGTH = 256;
-
-function addTo<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value) {
-  const group = groups.get(key);
-  if (group) group.push(value);
-  else groups.set(key, [value]);
-}
-
-function visitInSteps<Value>(values: readonly Value[], visit: (value: Value, index: number) => void): Work {
-  let index = 0;
-  return inChunks(values, STEP_LENGTH, (chunk) => chunk.forEach((value) => visit(value, index++)));
-}
 
 const cornersOf = ({ minX, minY, maxX, maxY }: Bounds) => [boundsOfPoints([minX, minY]), boundsOfPoints([maxX, maxY])];
 
@@ -40,7 +27,7 @@ export function* areaSteps(items: readonly BoardItem[], gap = AREA_GAP): Work<Ar
     home.weight += weightOf(items[index]);
   }
 
-  yield* visitInSteps(items, (item, index) => {
+  yield* visitAll(items, (item, index) => {
     if (item.maxX - item.minX > gap || item.maxY - item.minY > gap) large.push(index);
     else settle(index, grid.add(item));
   });
@@ -51,14 +38,14 @@ export function* areaSteps(items: readonly BoardItem[], gap = AREA_GAP): Work<Ar
     settle(index, pieces.map(grid.add).reduce(joinPatches));
     yield;
   }
-  yield* visitInSteps(grid.patches, grid.joinNeighbours);
+  yield* visitAll(grid.patches, grid.joinNeighbours);
 
   const itemsByRoot = new Map<Patch, BoardItem[]>();
   const patchesByRoot = new Map<Patch, Patch[]>();
   const areas: Area[] = [];
-  yield* visitInSteps(items, (item, index) => addTo(itemsByRoot, rootOf(homes[index]), item));
-  yield* visitInSteps(grid.patches, (patch) => addTo(patchesByRoot, rootOf(patch), patch));
-  yield* visitInSteps([...patchesByRoot], ([root, patches]) => {
+  yield* visitAll(items, (item, index) => addTo(itemsByRoot, rootOf(homes[index]), item));
+  yield* visitAll(grid.patches, (patch) => addTo(patchesByRoot, rootOf(patch), patch));
+  yield* visitAll([...patchesByRoot], ([root, patches]) => {
     areas.push({ ...boxRound(patches), items: itemsByRoot.get(root) ?? [] });
   });
   return inReadingOrder(areas, gap / 2);

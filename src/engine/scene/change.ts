@@ -4,6 +4,9 @@ import type { Bounds } from '@/types';
 /** What each edited id becomes. Null removes the item. */
 export type Change = ReadonlyMap<string, BoardItem | null>;
 
+/** A change that can only be gone through, which is all that making it takes. It names each id once. */
+export type Edits = { forEach(edit: (item: BoardItem | null, id: string) => void): void };
+
 /** What a change did: `before` left the scene and `after` entered it. An id in both was updated. */
 export type Swap = {
   readonly before: readonly BoardItem[];
@@ -40,15 +43,31 @@ export function mergeChanges(first: Change, second: Change): Change {
 const unpaired = (items: readonly BoardItem[], others: readonly BoardItem[]) =>
   others.length === 0 ? items : items.filter((item, index) => item.id !== others[index]?.id);
 
-/** The change that takes a swap back. */
-export function reversing({ before, after }: Swap): Change {
-  const change = changeOf(unpaired(after, before), () => null);
-  before.forEach((item) => change.set(item.id, item));
+/** The ids that are among `items` and not among `others`. */
+function idsOnlyIn(items: readonly BoardItem[], others: readonly BoardItem[]): string[] {
+  const ids = unpaired(items, others).map((item) => item.id);
+  if (ids.length === 0 || others.length === 0) return ids;
+  const otherIds = new Set(unpaired(others, items).map((item) => item.id));
+  return ids.filter((id) => !otherIds.has(id));
+}
+
+/** What takes a swap back. It costs nothing until it is used, which most steps of a history never are. */
+export function reversing({ before, after }: Swap): Edits {
+  return {
+    forEach(edit) {
+      before.forEach((item) => edit(item, item.id));
+      idsOnlyIn(after, before).forEach((id) => edit(null, id));
+    },
+  };
+}
+
+export function toChange(edits: Edits): Change {
+  const change = new Map<string, BoardItem | null>();
+  edits.forEach((item, id) => change.set(id, item));
   return change;
 }
 
-export function writesFor({ before, after }: Swap): ItemWrites {
-  const kept = new Set(unpaired(after, before).map((item) => item.id));
-  const leftIds = unpaired(before, after).map((item) => item.id);
-  return { put: after, removedIds: kept.size === 0 ? leftIds : leftIds.filter((id) => !kept.has(id)) };
-}
+export const writesFor = ({ before, after }: Swap): ItemWrites => ({
+  put: after,
+  removedIds: idsOnlyIn(before, after),
+});

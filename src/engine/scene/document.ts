@@ -1,6 +1,6 @@
 import { isSameItem, kindOf, remeasured, type BoardItem, type MeasureText } from '@/model';
 import { withDependents } from '../diagram/dependents';
-import { mergeChanges, putting, type Change, type Swap } from './change';
+import { mergeChanges, putting, type Change, type Edits, type Swap } from './change';
 import { createHistory } from './history';
 import { createScene } from './scene';
 
@@ -21,9 +21,9 @@ export function createDocument(items: readonly BoardItem[], extent: 'whole' | 'g
   const waiting: (() => void)[] = [];
   let isWhole = extent === 'whole';
 
-  function apply(change: Change, cause: 'edit' | 'measuring' = 'edit'): Swap {
+  function apply(edits: Edits, cause: 'edit' | 'measuring' = 'edit'): Swap {
     const top = scene.nextZ();
-    const swap = scene.apply(change);
+    const swap = scene.apply(edits);
     const isOnTop = swap.before.length === 0 && swap.after.every((item) => item.z >= top);
     if (!isEmpty(swap)) listeners.forEach((listener) => listener(swap, isOnTop ? 'addition' : cause));
     return swap;

@@ -2,7 +2,7 @@ import { isConnector, type BoardItem } from '@/model';
 import type { Bounds } from '@/types';
 import { unionOf } from '@/utils/geometry';
 import { createAttachmentIndex } from './attachmentIndex';
-import type { Change, Swap } from './change';
+import type { Edits, Swap } from './change';
 import { createSpatialGrid } from './spatialGrid';
 
 export type Scene = ReturnType<typeof createScene>;
@@ -44,10 +44,10 @@ export function createScene(initial: readonly BoardItem[]) {
     /** Bottom first. */
     query: (area: Bounds) => grid.overlapping(area).sort(byDepth),
 
-    apply(change: Change): Swap {
+    apply(edits: Edits): Swap {
       const before: BoardItem[] = [];
       const after: BoardItem[] = [];
-      change.forEach((item, id) => {
+      edits.forEach((item, id) => {
         const held = byId.get(id) ?? null;
         if (held === item) return;
         if (held) {

@@ -70,9 +70,14 @@ export function createSpatialGrid<Item extends Bounds>() {
       someCell(area, (cell) => cell.some((item) => overlaps(item, area) && test(item))),
 
     overlapping(area: Bounds): Item[] {
+      const { minX, minY, maxX, maxY } = area;
       const found: Item[] = [];
       someCell(area, (cell) => {
-        for (let index = 0; index < cell.length; index++) if (overlaps(cell[index], area)) found.push(cell[index]);
+        for (let index = 0; index < cell.length; index++) {
+          const item = cell[index];
+          // Spelled out: a far view asks this of every item, and without a JIT the call costs more than the test.
+          if (item.maxX > minX && item.maxY > minY && item.minX < maxX && item.minY < maxY) found.push(item);
+        }
         return false;
       });
       return found;

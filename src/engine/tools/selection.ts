@@ -30,7 +30,11 @@ export function createSelection({ document, display }: ToolContext, isTyping: ()
     onChange();
   }
 
-  document.subscribe(() => set(items.map((item) => document.scene.get(item.id)).filter((item) => item !== undefined)));
+  // An edit of the selection keeps its order, so thousands of items are found without looking up an id.
+  document.subscribe(({ after }) => {
+    const latest = items.map(({ id }, index) => (after[index]?.id === id ? after[index] : document.scene.get(id)));
+    set(latest.filter((item) => item !== undefined));
+  });
 
   return { items: () => items, current: () => selected, set, show };
 }

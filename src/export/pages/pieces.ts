@@ -1,5 +1,6 @@
 import { isText, type BoardItem } from '@/model';
 import type { Bounds } from '@/types';
+import { addTo } from '@/utils/addTo';
 import { inflate, intersectionOf, joinBounds, overlaps } from '@/utils/geometry';
 import { visitAll, type Work } from '@/utils/tasks';
 import { spanOf } from './a4';
@@ -46,6 +47,6 @@ export function* piecesOf(items: readonly BoardItem[]): Work<Block[]> {
   }
 
   const groups = new Map<number, BoardItem[]>();
-  yield* visitAll(items, (item, index) => groups.get(rootOf(index))?.push(item) ?? groups.set(rootOf(index), [item]));
+  yield* visitAll(items, (item, index) => addTo(groups, rootOf(index), item));
   return yield* blocksOf(groups.values());
 }

@@ -7,16 +7,13 @@ import type { Notebook } from '@/storage';
 import type { Board } from '@/types';
 import { paperFor } from '@/model/ink';
 import { readBoardItems } from '@/session';
-import { partition, runInSlices, createTurns } from '@/utils/tasks';
+import { BACKGROUND_SLICE_MS, createTurns, partition, runInSlices } from '@/utils/tasks';
 
 export type ThumbnailContext = {
   readonly notebook: Notebook;
   readonly store: ThumbnailStore;
   readonly scheme: 'light' | 'dark';
 };
-
-/** Short enough for the list to scroll while a thumbnail is painted. */
-const SLICE_MS = 4;
 
 /** One at a time, so that a screen of large boards is never in memory at once. */
 const inTurn = createTurns();
@@ -59,7 +56,7 @@ export function renewThumbnail(
 
     const shown = items ?? (await readBoardItems(notebook, boardId)).items;
     const drawing = thumbnailDrawing(shown, paperFor(board.background, scheme));
-    const job = { signal, sliceMs: SLICE_MS };
+    const job = { signal, sliceMs: BACKGROUND_SLICE_MS };
     const [written] = await runInSlices(
       partition(shown, (item) => kindOf(item).writing !== null),
       job,

@@ -71,6 +71,31 @@ test.each([
   expect(await statesAfter(kills.slice(0, kills.indexOf('applying')))).toEqual(['2500×2', '2500×9', end]);
 });
 
+test('an edit that builds on a large one in the same breath is saved with it', async () => {
+  const kills = recordKills(db, file, newFile, (sql) => sql === 'COMMIT');
+  notebook.saveItems('b', widened(9));
+  notebook.saveItems('b', removing('s7'));
+  await notebook.flush();
+  expect(await statesAfter(kills)).toEqual(['2500×2', '2499×9']);
+});
+
+test('on a slow thread a large edit pauses often, takes in what is edited meanwhile, and a stroke never waits', async () => {
+  let clock = 0;
+  let pauses = 0;
+  jest.spyOn(performance, 'now').mockImplementation(() => (clock += 10));
+  jest.spyOn(globalThis, 'requestIdleCallback').mockImplementation((resume) => {
+    if (pauses < 40) notebook.saveItems('b', removing(`s${2499 - 60 * pauses}`));
+    pauses++;
+    resume();
+  });
+  notebook.saveItems('b', widened(1, [stroke('alone')]));
+  await notebook.flush();
+  expect(pauses).toBe(0);
+  notebook.saveItems('b', widened(9));
+  await notebook.flush();
+  expect(tally(await store.loadItems('b'))).toBe('1×1 2460×9');
+});
+
 test('other work gets its turn after one batch, and reads show the whole edit while it is half applied', async () => {
   let reading;
   const batches = during('applyBatch', () => {

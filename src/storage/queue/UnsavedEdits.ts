@@ -1,5 +1,6 @@
+import type { ItemWrites } from '@/model';
 import type { Board, Folder, NoteDraft } from '@/types';
-import type { ItemEdits } from '../itemEdits';
+import { toItemEdits, type ItemEdits } from '../itemEdits';
 import type { BoardChanges, Deletion, Store } from '../Store';
 
 /** `created` is the whole board until its row exists. */
@@ -11,7 +12,8 @@ export type Backlog = {
   readonly taken: ItemEdits[];
   /** The ids of the newest of them that have yet to be logged, in batches. */
   unlogged: string[][];
-  waiting: ItemEdits;
+  /** Oldest first, and just as they came: filing a large edit by id would hold up the gesture that made it. */
+  readonly waiting: ItemWrites[];
 };
 
 /** `hasVersion` once the board, as it was before the sitting, has been kept. */
@@ -47,5 +49,5 @@ export async function editedBoard(store: Store, edits: UnsavedEdits, id: string)
 export function itemEditsOf(edits: UnsavedEdits, boardId: string): ItemEdits[] {
   const small = edits.boards.get(boardId)?.items ?? new Map();
   const backlog = edits.backlogs.get(boardId);
-  return backlog ? [small, ...backlog.taken, backlog.waiting] : [small];
+  return backlog ? [small, ...backlog.taken, toItemEdits(backlog.waiting)] : [small];
 }

@@ -1,9 +1,8 @@
 import type { ItemWrites } from '@/model';
 import { parseJson } from '../parseJson';
 import type { Store } from '../Store';
-import { toJsonColumn } from './columns';
 import { withoutZeroing } from './fileUpkeep';
-import { fromBatchRows, toBatchRows, writeBatch } from './itemWriting';
+import { encodeBatch, fromBatchRows, listWrites, writeBatch } from './itemWriting';
 import { numberFrom, type SqlDatabase } from './SqlDatabase';
 import type { Write } from './transactions';
 
@@ -26,8 +25,8 @@ export function batchLog(db: SqlDatabase, write: Write): BatchLog {
 
   return {
     logBatch: (boardId, writes, isLast) =>
-      write(() => {
-        const values = [boardId, Number(isLast), toJsonColumn(toBatchRows(writes))];
+      write(async () => {
+        const values = [boardId, Number(isLast), await encodeBatch(listWrites(writes))];
         return db.runAsync('INSERT INTO batch_log (boardId, isLast, batch) VALUES (?, ?, ?)', values);
       }),
 

@@ -9,7 +9,7 @@ type Batch = { readonly count: number; readonly lastId: string; readonly joined:
 type Choice = { readonly where: string; readonly params: readonly number[]; readonly mostRows: number };
 
 // A batch is decoded in one go, so it is sized to take a few milliseconds without a JIT, however long its strokes are.
-const BATCH = { firstRows: 128, mostRows: 1000, characters: 160_000 };
+const BATCH = { firstRows: 128, mostRows: 1000, characters: 100_000 };
 const LARGE_BOARD_ROWS = 5000;
 const GLIMPSE_ROWS = 2000;
 

@@ -3,7 +3,7 @@ import { textsOf } from '../matching';
 import type { Search, Store } from '../Store';
 import { containing, HOLDS_WORD, IN_IDS, toJsonColumn } from './columns';
 import { readGlimpse, readItems, toItem, type ItemRow } from './itemReading';
-import { toBatchRows, writeBatch } from './itemWriting';
+import { encodeBatch, listWrites, writeBatch } from './itemWriting';
 import { numberFrom, type SqlDatabase } from './SqlDatabase';
 import type { Write } from './transactions';
 
@@ -41,7 +41,8 @@ export function itemTable(db: SqlDatabase, write: Write): ItemTable {
 
     saveItems: (boardId, writes) =>
       write(async () => {
-        for (const rows of inBatches(toBatchRows(writes))) await writeBatch(db, boardId, '?2', toJsonColumn(rows));
+        for (const batch of inBatches(listWrites(writes)))
+          await writeBatch(db, boardId, '?2', await encodeBatch(batch));
       }),
   };
 }

@@ -1,10 +1,14 @@
 import { fromItemFields, kindOf, toItemFields, type BoardItem, type ItemWrites } from '@/model';
+import { inBackground, inChunks } from '@/utils/tasks';
 import { foldText } from '@/utils/text';
-import { updatingOnConflict } from './columns';
+import { toJsonColumn, updatingOnConflict } from './columns';
 import type { SqlDatabase, SqlValue } from './SqlDatabase';
 
 /** An id by itself removes the item. */
 type BatchRow = string | readonly [id: string, searchText: string | null, fields: unknown[]];
+type ItemWrite = string | BoardItem;
+
+const ROWS_A_STEP = 50;
 
 // A version holds the first state that its sitting replaced; null fields say that the item was not there yet.
 const keepReplaced = (batch: string) => `
@@ -27,10 +31,18 @@ function searchTextOf(item: BoardItem): string | null {
   return block && foldText(block.text);
 }
 
-export const toBatchRows = ({ put, removedIds }: ItemWrites): BatchRow[] => [
-  ...removedIds,
-  ...put.map((item) => [item.id, searchTextOf(item), toItemFields(item)] as const),
-];
+const toBatchRow = (write: ItemWrite): BatchRow =>
+  typeof write === 'string' ? write : [write.id, searchTextOf(write), toItemFields(write)];
+
+export const listWrites = ({ put, removedIds }: ItemWrites): ItemWrite[] => [...removedIds, ...put];
+
+/** A JSON array of rows. A full batch is too much to encode in one slice. */
+export async function encodeBatch(writes: readonly ItemWrite[]): Promise<string> {
+  const parts: string[] = [];
+  const encode = (some: ItemWrite[]) => parts.push(toJsonColumn(some.map(toBatchRow)).slice(1, -1));
+  await inBackground(inChunks(writes, ROWS_A_STEP, encode));
+  return `[${parts.join()}]`;
+}
 
 export const fromBatchRows = (rows: readonly BatchRow[]): ItemWrites => ({
   removedIds: rows.filter((row) => typeof row === 'string'),

@@ -3,11 +3,11 @@ import { nextTask } from './nextTask';
 /** Long work that can pause at each `yield`, which it reaches every millisecond or two. `return` abandons it. */
 export type Work<Result = void> = Generator<void, Result>;
 
-/** Hands over `size` values at each step. */
+/** Hands over `size` values at each step. So few that they fit in one never pause. */
 export function* inChunks<Value>(values: readonly Value[], size: number, take: (chunk: Value[]) => void): Work {
   for (let start = 0; start < values.length; start += size) {
+    if (start > 0) yield;
     take(values.slice(start, start + size));
-    yield;
   }
 }
 
@@ -53,3 +53,11 @@ export async function runInSlices<Result>(work: Work<Result>, { signal, sliceMs 
     sliceEnd = performance.now() + sliceMs;
   }
 }
+
+/** Leaves room, within half a frame, for a slice's last step and a garbage collection. */
+export const BACKGROUND_SLICE_MS = 3;
+
+const BACKGROUND = { signal: new AbortController().signal, sliceMs: BACKGROUND_SLICE_MS };
+
+/** For work that goes on while the user does, and that nobody cancels. */
+export const inBackground = <Result>(work: Work<Result>) => runInSlices(work, BACKGROUND);
