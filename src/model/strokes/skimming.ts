@@ -30,7 +30,7 @@ export function skimPoints(text: string, least: number): Sketch | null {
       zigzag += digit << 5;
       if (digit > 30) for (let place = 1024; digit > 30; place *= 32) zigzag += (digit = bytes[++i] - 64) * place;
     }
-    x += zigzag & 1 ? (zigzag + 1) / -2 : zigzag / 2;
+    x += (zigzag & 1 ? -1 - zigzag : zigzag) / 2;
 
     zigzag = bytes[++i] - 63;
     if (zigzag > 31) {
@@ -38,7 +38,7 @@ export function skimPoints(text: string, least: number): Sketch | null {
       zigzag += digit << 5;
       if (digit > 30) for (let place = 1024; digit > 30; place *= 32) zigzag += (digit = bytes[++i] - 64) * place;
     }
-    y += zigzag & 1 ? (zigzag + 1) / -2 : zigzag / 2;
+    y += (zigzag & 1 ? -1 - zigzag : zigzag) / 2;
 
     const squared = x * x + y * y;
     if (squared > reach) {

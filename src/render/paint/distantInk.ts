@@ -46,7 +46,7 @@ function addFineLine(pen: PathPen, item: StrokeItem, view: PaintView): void {
   const down = item.maxY - minY - width;
   if (speckSize && across <= speckSize && down <= speckSize) {
     // A zigzag takes about as much ink as writing, and is still a dash or a dot in the box of one.
-    const legs = across > down ? 4 : 2;
+    const legs = across > 1.5 * down ? 4 : 2;
     const left = (minX + width / 2 - area.minX) * scale;
     const top = (minY + width / 2 - area.minY) * scale;
     const bottom = top + down * scale;
