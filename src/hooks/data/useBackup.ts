@@ -16,6 +16,9 @@ type Result = {
   readonly action?: { readonly label: string; readonly onPress: () => void };
 };
 
+/** Each step renders the screen, which takes time from the work. */
+const PROGRESS_STEP = 0.04;
+
 function backupName(): string {
   const now = new Date();
   const day = [now.getFullYear(), now.getMonth() + 1, now.getDate()].map((part) => String(part).padStart(2, '0'));
@@ -46,11 +49,13 @@ export function useBackup() {
     const { signal } = running.current;
     setResult(null);
     setJob({ kind, fraction: null });
-    await work({ signal, onProgress: (fraction) => signal.aborted || setJob({ kind, fraction }) }).catch(
-      (error: unknown) => {
-        if (!signal.aborted) setResult(describeFailure(kind, error));
-      },
-    );
+    let shown = -Infinity;
+    function onProgress(fraction: number) {
+      if (!signal.aborted && fraction >= shown + PROGRESS_STEP) setJob({ kind, fraction: (shown = fraction) });
+    }
+    await work({ signal, onProgress }).catch((error: unknown) => {
+      if (!signal.aborted) setResult(describeFailure(kind, error));
+    });
     if (!signal.aborted) end();
   }
 
