@@ -1,15 +1,8 @@
-import { PLUS_MARGIN, type Draft, type Scene } from '@/engine';
+import { PLUS_MARGIN, type Draft, type Scene, type Viewer } from '@/engine';
 import { isClosedShape } from '@/model';
 import type { Bounds, Camera } from '@/types';
 import { clamp, containsBounds, inflate } from '@/utils/geometry';
 import { SMALLEST_TYPED_TEXT } from './viewControls';
-
-type Viewer = {
-  camera(): Camera;
-  /** The part of the board that shows between the bars. */
-  area(): Bounds;
-  look(camera: Camera, isAnimated: boolean): void;
-};
 
 /** The view steps aside for the keyboard, and comes back when it goes. */
 export function createTypingView(scene: Scene, viewer: Viewer) {

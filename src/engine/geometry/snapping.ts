@@ -9,6 +9,11 @@ const SQUARE_SLACK = 0.1;
 const ANGLE_STEP = Math.PI / 4;
 const ANGLE_SLACK = (4 * Math.PI) / 180;
 
+export function isNearlySquare(width: number, height: number): boolean {
+  'worklet';
+  return Math.abs(width - height) <= SQUARE_SLACK * Math.max(width, height);
+}
+
 /** The end of a line from `from` to `to`, turned onto a multiple of 45° when it is close to one. */
 export function snappedEnd(from: Point, to: Point): Point {
   const angle = Math.atan2(to.y - from.y, to.x - from.x);
@@ -33,5 +38,5 @@ export function draggedFrame(from: Point, to: Point): Frame {
   const w = snapToGrid(Math.abs(to.x - from.x));
   const h = snapToGrid(Math.abs(to.y - from.y));
   const side = Math.max(w, h);
-  return Math.abs(w - h) <= side * SQUARE_SLACK ? frameFrom(from, to, side, side) : frameFrom(from, to, w, h);
+  return isNearlySquare(w, h) ? frameFrom(from, to, side, side) : frameFrom(from, to, w, h);
 }

@@ -1,5 +1,6 @@
 import { snapToGrid, type ClosedShapeKind } from '@/model';
 import type { Frame, Point } from '@/types';
+import { isNearlySquare } from '../geometry/snapping';
 import { fromRound, type Axes } from './axes';
 import { meanOf, middleOf, turnAt, turnsRound } from './paths';
 
@@ -13,7 +14,6 @@ export type Figure = {
 };
 
 const ELLIPSE_POINTS = 48;
-const EVEN_SLACK = 0.1;
 /** How closely an ellipse's x and y may go together before it is meant to be tilted. */
 const STEEPEST_LEAN = 0.5;
 // In degrees.
@@ -22,7 +22,7 @@ const RIGHT_ANGLE_SLACK = 15;
 
 function frameAround({ x, y }: Point, width: number, height: number): Frame {
   'worklet';
-  const isEven = Math.abs(width - height) <= EVEN_SLACK * Math.max(width, height);
+  const isEven = isNearlySquare(width, height);
   const [w, h] = [width, height].map((side) => snapToGrid(isEven ? (width + height) / 2 : side));
   return { x: snapToGrid(x - w / 2), y: snapToGrid(y - h / 2), w, h };
 }

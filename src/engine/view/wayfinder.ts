@@ -1,23 +1,27 @@
 import { ZOOM_RANGE } from '@/constants';
 import type { BoardItem } from '@/model';
 import type { Bounds, Camera, Place, Point } from '@/types';
+import { createWatched } from '@/utils/createWatched';
 import { centerOf, unionOf } from '@/utils/geometry';
 import { findAreas, mainOf, type Area } from '../areas';
 import type { Scene } from '../scene/scene';
 import { pinCamera } from '../touch/camera';
-import { areaInClear, canFit, frameBounds, roomIn, screenfulsOf } from './framing';
+import { canFit, frameBounds, roomIn, screenfulsOf } from './framing';
 import { nearestWork, paintsIn } from './nearestInk';
 
 export type Viewer = {
   camera(): Camera;
   /** The part of the screen that no bar covers. */
   clear(): Bounds;
+  /** The part of the board that shows there. */
+  area(): Bounds;
   selected(): readonly BoardItem[];
   look(camera: Camera, isAnimated: boolean): void;
 };
 
 /** The areas that Fit could not show at once, and the one that it shows. */
 type AreaTour = { readonly stops: readonly Bounds[]; readonly index: number; readonly revision: number };
+type Steps = { readonly tour: AreaTour | null; readonly placeId: string | null };
 
 /** Screen pixels left free above and below an area, for the control that steps to the others. */
 const STEPPER_ROOM = 48;
@@ -26,24 +30,19 @@ const READING_ZOOM = 0.5;
 
 /** Finds work on an open board and takes the view there. */
 export function createWayfinder(scene: Scene, viewer: Viewer) {
-  const listeners = new Set<() => void>();
   let found: { readonly areas: readonly Area[]; readonly revision: number } | null = null;
-  let tour: AreaTour | null = null;
-  let placeId: string | null = null;
+  const steps = createWatched<Steps>({ tour: null, placeId: null });
 
   const room = () => roomIn(viewer.clear());
-  const viewArea = () => areaInClear(viewer.camera(), viewer.clear());
-  const announce = () => listeners.forEach((listener) => listener());
 
   function areas() {
     if (found?.revision !== scene.revision()) found = { areas: findAreas(scene.items()), revision: scene.revision() };
     return screenfulsOf(found.areas, room());
   }
 
-  function flyWith(camera: Camera, nextTour: AreaTour | null = null) {
+  function flyWith(camera: Camera, tour: AreaTour | null = null, placeId = steps.get().placeId) {
     viewer.look(camera, true);
-    tour = nextTour;
-    announce();
+    steps.set({ tour, placeId });
   }
 
   function tourTo(stops: readonly Bounds[], index: number) {
@@ -54,7 +53,7 @@ export function createWayfinder(scene: Scene, viewer: Viewer) {
 
   return {
     areas,
-    viewArea,
+    viewArea: viewer.area,
     tourTo,
 
     /** Frames the selection, or else everything. When that needs less than the smallest zoom, the main work. */
@@ -77,30 +76,25 @@ export function createWayfinder(scene: Scene, viewer: Viewer) {
 
     /** Null while any ink is in view. */
     wayToWork() {
-      const visible = viewArea();
+      const visible = viewer.area();
       return scene.hasItemIn(visible, (item) => paintsIn(item, visible)) ? null : nearestWork(scene, areas(), visible);
     },
 
     visitPlace({ id, area }: Place): void {
-      placeId = id;
-      flyWith(frameBounds(area, viewer.clear(), ZOOM_RANGE.max));
+      flyWith(frameBounds(area, viewer.clear(), ZOOM_RANGE.max), null, id);
     },
 
     /** Sets the place from which next and previous count, without moving the view. */
-    markPlace(id: string | null): void {
-      placeId = id;
-      tour = null;
-      announce();
-    },
+    markPlace: (placeId: string | null) => steps.set({ tour: null, placeId }),
 
     /** An edit ends it, since the areas may have changed. */
-    areaTour: () => (tour?.revision === scene.revision() ? tour : null),
-    placeId: () => placeId,
-
-    /** For changes to `areaTour` and `placeId`. */
-    watchSteps(listener: () => void): () => void {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+    areaTour(): AreaTour | null {
+      const { tour } = steps.get();
+      return tour?.revision === scene.revision() ? tour : null;
     },
+
+    placeId: () => steps.get().placeId,
+    /** For changes to `areaTour` and `placeId`. */
+    watchSteps: steps.subscribe,
   };
 }

@@ -1,4 +1,5 @@
 import type { Point } from '@/types';
+import { createWatched } from '../createWatched';
 
 const SHIELD_MS = 600;
 
@@ -8,24 +9,13 @@ export const SHIELD_REACH = 32;
 export type Press = { readonly at: Point; isShielded: boolean };
 
 let press: Press | null = null;
-let spot: Point | null = null;
 let timer: ReturnType<typeof setTimeout> | undefined;
-const listeners = new Set<() => void>();
-
-function moveShield(to: Point | null) {
-  spot = to;
-  listeners.forEach((listener) => listener());
-}
 
 export const lastPress = () => press;
-export const shieldedSpot = () => spot;
-
-export function watchShield(listener: () => void) {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
+export const shieldedSpot = createWatched<Point | null>(null);
 
 export function notePress(at: Point) {
+  const spot = shieldedSpot.get();
   const isShielded = spot !== null && Math.max(Math.abs(at.x - spot.x), Math.abs(at.y - spot.y)) < SHIELD_REACH;
   press = { at, isShielded };
 }
@@ -34,7 +24,7 @@ export function notePress(at: Point) {
 export function shieldTap() {
   if (!press) return;
   press.isShielded = true;
-  moveShield(press.at);
+  shieldedSpot.set(press.at);
   clearTimeout(timer);
-  timer = setTimeout(() => moveShield(null), SHIELD_MS);
+  timer = setTimeout(() => shieldedSpot.set(null), SHIELD_MS);
 }

@@ -1,6 +1,6 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
-import { lastPress, notePress, SHIELD_REACH, shieldedSpot, watchShield } from '@/utils/taps';
+import { lastPress, notePress, SHIELD_REACH, shieldedSpot } from '@/utils/taps';
 import { TouchPlane } from '../layout/TouchPlane';
 import { KEEP_FOCUS } from '../primitives/keepFocus';
 import { TOUCH_STOP } from '../primitives/touchStop';
@@ -21,7 +21,7 @@ type TapShieldProps = { children: ReactNode };
 
 /** Lies over the whole app, and covers the spot that `shieldTap` asks for. */
 export function TapShield({ children }: TapShieldProps) {
-  const spot = useSyncExternalStore(watchShield, shieldedSpot);
+  const spot = useSyncExternalStore(shieldedSpot.subscribe, shieldedSpot.get);
   return (
     <View
       className="flex-1 web:overflow-clip"

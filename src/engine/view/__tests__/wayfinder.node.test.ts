@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { centerOf, containsBounds, unionOf } from '@/utils/geometry';
 import {
+  areaInClear,
   createScene,
   putting,
   toScreen,
@@ -25,6 +26,7 @@ function open(items, start = {}) {
   const finder = createWayfinder(scene, {
     camera: () => state.camera,
     clear: () => state.clear,
+    area: () => areaInClear(state.camera, state.clear),
     selected: () => state.selected,
     look: (camera) => (state.camera = camera),
   });
