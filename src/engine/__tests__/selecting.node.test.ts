@@ -1,4 +1,4 @@
-import { placing } from '../scene/change';
+import { placing, toChange } from '../scene/change';
 import { createHand, line, NO_DISPLAY, pointsOf } from './hand';
 import { frameOf, now, select, selectedKinds, type } from './sketch';
 
@@ -49,7 +49,7 @@ describe('scaling', () => {
     hand.stroke(line(corner(), to));
     expect(now(hand, text)).toMatchObject({ x: 0, y: 0, fontSize, w: expect.closeTo(5 * fontSize) });
     expect(shown.floating.carried.placement.factor).toBeCloseTo(fontSize / 20);
-    expect(placing(shown.floating.carried).get(text.id)).toEqual(now(hand, text));
+    expect(toChange(placing(shown.floating.carried)).get(text.id)).toEqual(now(hand, text));
   });
 });
 

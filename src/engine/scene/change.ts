@@ -28,8 +28,16 @@ function changeOf(items: readonly BoardItem[], edit: (item: BoardItem) => BoardI
 
 export const putting = (items: readonly BoardItem[]): Change => changeOf(items, (item) => item);
 export const removing = (items: readonly BoardItem[]): Change => changeOf(items, () => null);
-export const placing = ({ items, placement }: Carried): Change =>
-  changeOf(items, (item) => kindOf(item).place(item, placement));
+
+/** Puts the carried items down, and makes the edits that go with that. */
+export function placing({ items, placement }: Carried, others: Edits = NO_CHANGE): Edits {
+  return {
+    forEach(edit) {
+      items.forEach((item) => edit(kindOf(item).place(item, placement), item.id));
+      others.forEach(edit);
+    },
+  };
+}
 
 /** Has the effect of making one and then the other. */
 export function mergeChanges(first: Change, second: Change): Change {

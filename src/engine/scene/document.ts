@@ -38,6 +38,12 @@ export function createDocument(items: readonly BoardItem[], extent: 'whole' | 'g
 
   const { record, revise, ...history } = createHistory({ apply, matches });
 
+  /** For edits that already hold all that follows from them. */
+  function commitWhole(edits: Edits, run?: object): void {
+    const swap = apply(edits);
+    if (!isEmpty(swap)) record(swap, run);
+  }
+
   return {
     ...history,
     scene,
@@ -56,10 +62,8 @@ export function createDocument(items: readonly BoardItem[], extent: 'whole' | 'g
       waiting.splice(0).forEach((act) => act());
     },
 
-    commit(change: Change, run?: object): void {
-      const swap = apply(withDependents(scene, change));
-      if (!isEmpty(swap)) record(swap, run);
-    },
+    commit: (change: Change, run?: object) => commitWhole(withDependents(scene, change), run),
+    commitWhole,
 
     /** Measures every text again, those that undo and redo could bring back too, once a font has arrived. */
     remeasure(measure: MeasureText): void {

@@ -1,6 +1,6 @@
 import type { BoardItem, Placement } from '@/model';
 import { carryingWithDependents, withDependents } from '../diagram/dependents';
-import { mergeChanges, NO_CHANGE, placing, type Change } from '../scene/change';
+import { mergeChanges, NO_CHANGE, placing, toChange, type Change } from '../scene/change';
 import type { BoardDocument } from '../scene/document';
 import type { Display, Floating } from './display';
 
@@ -11,10 +11,12 @@ export function createPending(document: BoardDocument, display: Display) {
   let inPlace = new Map<string, BoardItem | null>();
   let floating: Floating | null = null;
 
-  function whole(): Change {
-    if (!floating) return inPlace;
-    const moves = floating.carried ? placing(floating.carried) : NO_CHANGE;
-    return mergeChanges(mergeChanges(inPlace, moves), floating.edits);
+  function commit() {
+    const { carried, edits = NO_CHANGE } = floating ?? {};
+    if (!carried) return document.commit(mergeChanges(inPlace, edits));
+    // Arrows that are moved with both their ends keep their routes, but scaled ones need their gaps set again.
+    if (carried.placement.factor === 1) document.commitWhole(placing(carried, edits));
+    else document.commit(toChange(placing(carried, edits)));
   }
 
   return {
@@ -37,7 +39,7 @@ export function createPending(document: BoardDocument, display: Display) {
     },
 
     end(isKept: boolean): void {
-      if (isKept) document.commit(whole());
+      if (isKept) commit();
       inPlace = new Map();
       floating = null;
       display.restore();
