@@ -24,4 +24,4 @@ export { areaInClear, cameraShowing, frameBounds, nudgeIntoClear, roomIn, zoomAb
 export { placeAt, movePlace, freePlaceName } from './view/places';
 export { fromStoredView, toStoredView } from './view/storedView';
 export { createWayfinder } from './view/wayfinder';
-export type { Viewer } from './view/wayfinder';
+export type { Viewer, Way } from './view/wayfinder';

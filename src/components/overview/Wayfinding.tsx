@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { placeAt } from '@/engine';
+import { useWayToWork } from '@/hooks/overview';
 import type { BoardSession, SessionState } from '@/session';
 import type { Board } from '@/types';
 import { EdgePointer } from './EdgePointer';
@@ -18,6 +19,7 @@ export function Wayfinding({ session, state, board: { places }, onOverview }: Wa
   const isWide = useWindowDimensions().width >= WIDE_SCREEN;
   const tour = useSyncExternalStore(session.watchSteps, session.areaTour);
   const placeId = useSyncExternalStore(session.watchSteps, session.placeId);
+  const way = useWayToWork(session, state);
 
   // A lesson goes on from the place at which the board was closed.
   const resume = useEffectEvent(() => session.markPlace(placeAt(places, session.viewArea())?.id ?? null));
@@ -25,7 +27,6 @@ export function Wayfinding({ session, state, board: { places }, onOverview }: Wa
 
   if (state.draft) return null;
 
-  const way = session.wayToWork();
   const placeIndex = places.findIndex((place) => place.id === placeId);
   const common = { onOverview, onClose: () => session.markPlace(null) };
 

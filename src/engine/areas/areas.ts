@@ -2,7 +2,7 @@ import type { BoardItem } from '@/model';
 import type { Bounds, Size } from '@/types';
 import { addTo } from '@/utils/addTo';
 import { boundsOfPoints, centerOf } from '@/utils/geometry';
-import { visitAll, type Work } from '@/utils/tasks';
+import { runAtOnce, visitAll, type Work } from '@/utils/tasks';
 import { boxRound, weightOf, WRITING_WEIGHT, type AreaPart, type InkBox } from './inkBox';
 import { createInkGrid, joinPatches, rootOf, type Patch } from './inkGrid';
 import { inkPiecesOf } from './inkPieces';
@@ -56,10 +56,7 @@ export function* areaSteps(items: readonly BoardItem[], gap = AREA_GAP): Work<Ar
  * Each item is in exactly one area, and items keep their order.
  */
 export function findAreas(items: readonly BoardItem[], gap = AREA_GAP): Area[] {
-  const steps = areaSteps(items, gap);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
+  return runAtOnce(areaSteps(items, gap));
 }
 
 /** Past this many parts, those that a long line only passes through are left out. */

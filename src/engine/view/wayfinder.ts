@@ -3,7 +3,8 @@ import type { BoardItem } from '@/model';
 import type { Bounds, Camera, Place, Point } from '@/types';
 import { createWatched } from '@/utils/createWatched';
 import { centerOf, unionOf } from '@/utils/geometry';
-import { findAreas, mainOf, type Area } from '../areas';
+import { runAtOnce, type Work } from '@/utils/tasks';
+import { areaSteps, findAreas, mainOf, type Area, type AreaPart } from '../areas';
 import type { Scene } from '../scene/scene';
 import { pinCamera } from '../touch/camera';
 import { canFit, frameBounds, roomIn, screenfulsOf } from './framing';
@@ -18,6 +19,8 @@ export type Viewer = {
   selected(): readonly BoardItem[];
   look(camera: Camera, isAnimated: boolean): void;
 };
+
+export type Way = NonNullable<ReturnType<typeof nearestWork>>;
 
 /** The areas that Fit could not show at once, and the one that it shows. */
 type AreaTour = { readonly stops: readonly Bounds[]; readonly index: number; readonly revision: number };
@@ -35,10 +38,13 @@ export function createWayfinder(scene: Scene, viewer: Viewer) {
 
   const room = () => roomIn(viewer.clear());
 
-  function areas() {
-    if (found?.revision !== scene.revision()) found = { areas: findAreas(scene.items()), revision: scene.revision() };
+  function* findScreenfuls(): Work<AreaPart[]> {
+    const revision = scene.revision();
+    if (found?.revision !== revision) found = { areas: yield* areaSteps(scene.items()), revision };
     return screenfulsOf(found.areas, room());
   }
+
+  const areas = () => runAtOnce(findScreenfuls());
 
   function flyWith(camera: Camera, tour: AreaTour | null = null, placeId = steps.get().placeId) {
     viewer.look(camera, true);
@@ -74,10 +80,11 @@ export function createWayfinder(scene: Scene, viewer: Viewer) {
       flyWith('minX' in target ? frameBounds(target, room()) : pinCamera(target, centerOf(room()), zoom));
     },
 
-    /** Null while any ink is in view. */
-    wayToWork() {
+    /** Null while any ink is in view. It is asked after each pan, so it must not hold up a large board. */
+    *wayToWork(): Work<Way | null> {
       const visible = viewer.area();
-      return scene.hasItemIn(visible, (item) => paintsIn(item, visible)) ? null : nearestWork(scene, areas(), visible);
+      if (scene.hasItemIn(visible, (item) => paintsIn(item, visible))) return null;
+      return nearestWork(scene, yield* findScreenfuls(), visible);
     },
 
     visitPlace({ id, area }: Place): void {

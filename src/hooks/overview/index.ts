@@ -4,3 +4,4 @@ export { usePicture } from './usePicture';
 export type { PictureSource } from './usePicture';
 export { usePlaces } from './usePlaces';
 export { useVersionOpening } from './useVersionOpening';
+export { useWayToWork } from './useWayToWork';

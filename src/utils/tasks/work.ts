@@ -37,6 +37,12 @@ export function* partition<Value>(
   return [passed, rest];
 }
 
+export function runAtOnce<Result>(work: Work<Result>): Result {
+  let step = work.next();
+  while (!step.done) step = work.next();
+  return step.value;
+}
+
 export async function pause(signal: AbortSignal) {
   await new Promise<void>(nextTask);
   signal.throwIfAborted();

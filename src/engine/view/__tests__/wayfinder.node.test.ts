@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { centerOf, containsBounds, unionOf } from '@/utils/geometry';
+import { runAtOnce } from '@/utils/tasks';
 import {
   areaInClear,
   createScene,
@@ -32,6 +33,7 @@ function open(items, start = {}) {
   });
   return {
     ...finder,
+    wayToWork: () => runAtOnce(finder.wayToWork()),
     scene,
     state,
     middleOf: (shown) => toScreen(state.camera, centerOf(unionOf(shown))),
