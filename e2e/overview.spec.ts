@@ -90,6 +90,16 @@ test('places are saved, renamed, reordered, deleted and stepped through, and are
   await expectBox(page, 60);
 });
 
+test('a board opened on a search match does not claim to be at the place where it was closed', async ({ page }) => {
+  const area = { minX: 0, minY: 50, maxX: 390, maxY: 730 };
+  const places = ['Claim', 'Proof'].map((name) => ({ id: name, name, area }));
+  await openBoardWith(page, [box(100, 300, 60), box(50_000, 300, 120)], { places });
+  await expect(control(page, 'Next place')).toBeVisible();
+  await page.goto('/board/board-0?item=item-1');
+  await expectBox(page, 120);
+  await expect(control(page, 'Next place')).toBeHidden();
+});
+
 test('an earlier version opens as a new board, and versions can be cleared', async ({ page, touch }) => {
   await openBoardWith(page, [box(100, 300, 60), box(100, 450, 120)], { title: 'Plan' });
   await chooseFromMenu(page, 'Earlier versions');

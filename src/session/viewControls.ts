@@ -18,10 +18,15 @@ export const SMALLEST_TYPED_TEXT = 12;
 /** The ways the app itself moves the view. */
 export function createViewControls(scene: Scene, viewer: Viewer) {
   const roomy = () => roomIn(viewer.clear());
+  const wayfinder = createWayfinder(scene, viewer);
   return {
-    ...createWayfinder(scene, viewer),
+    ...wayfinder,
     resetZoom: () => viewer.look(zoomAboutCenter(viewer.camera(), viewer.clear(), 1), true),
-    jumpTo: (bounds: Bounds) => viewer.look(frameBounds(bounds, roomy()), false),
+
+    jumpTo(bounds: Bounds): void {
+      viewer.look(frameBounds(bounds, roomy()), false);
+      wayfinder.markPlace(null);
+    },
 
     reveal(changed: readonly BoardItem[]): void {
       const camera = cameraShowing(changed, viewer.camera(), roomy());
