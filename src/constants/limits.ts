@@ -8,10 +8,10 @@ export const TEXT_WRAP_EMS = 24;
 
 /** Doubles still resolve a hundredth of a unit this far out, and no finger can pan there. */
 export const COORDINATE_LIMIT = 2e12;
-const BEYOND = 2 * COORDINATE_LIMIT;
-export const WHOLE_CANVAS = { minX: -BEYOND, minY: -BEYOND, maxX: BEYOND, maxY: BEYOND };
 /** A view stays well inside that, so that there is room to draw. */
 export const VIEW_LIMIT = 1e12;
+const BEYOND = 2 * COORDINATE_LIMIT;
+export const WHOLE_CANVAS = { minX: -BEYOND, minY: -BEYOND, maxX: BEYOND, maxY: BEYOND };
 export const STROKE_POINT_LIMIT = 5000;
 export const BOARD_TEXT_LIMIT = 2000;
 export const TITLE_LIMIT = 200;

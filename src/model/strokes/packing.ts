@@ -44,7 +44,7 @@ function unpack(text: string, stride: number): number[] {
       zigzag += (digit - 1) * place;
       allDigits |= place > LARGEST_PLACE ? -1 : digit;
     }
-    // Dividing by -2 would have Chromium throw away its compiled code at each call, and take ten times as long.
+    // Dividing by -2 would have Chromium throw away its compiled code over and over, and take several times as long.
     const steps = due + (zigzag & 1 ? -1 - zigzag : zigzag) / 2;
     values.push(steps / STEPS_PER_UNIT);
     // With a stride of two, x and y take turns.

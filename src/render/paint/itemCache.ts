@@ -3,7 +3,7 @@ import type { BoardItem } from '@/model';
 /** All that one cache keeps takes about 8 MB at most. */
 const MOST_NUMBERS = 1_000_000;
 
-/** Keeps what was worked out from an item's points. Items never change, so it cannot go stale. Once full it starts afresh. */
+/** Keeps what was worked out from an item's points, which never change. Once full it starts afresh. */
 export function createItemCache<Value>() {
   let kept = new WeakMap<BoardItem, Value>();
   let keptNumbers = 0;
